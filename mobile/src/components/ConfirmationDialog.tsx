@@ -1,0 +1,47 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { resolveConfirmation, type ConfirmationRequest } from '../stores/feedbackStore';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { Button } from './Button';
+import { Column } from './Column';
+import { Text } from './Text';
+
+export function ConfirmationDialog({ request }: { request: ConfirmationRequest }): ReactElement {
+  const { t } = useTranslation();
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive = false } = request;
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Dialog visible onDismiss={() => resolveConfirmation(false)} style={styles.dialog}>
+      <ScrollView
+        role="alertdialog"
+        aria-label={title}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <Column gap="sm">
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <Text color="muted">{message}</Text>
+        </Column>
+        <Column gap="sm">
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => resolveConfirmation(true)}
+          />
+          <Button variant="secondary" label={cancelLabel} onPress={() => resolveConfirmation(false)} />
+        </Column>
+      </ScrollView>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '85%', borderRadius: RADIUS.sheet },
+  content: { gap: SPACING.xl, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+});

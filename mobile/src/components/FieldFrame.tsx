@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from './Column';
+import { FieldError } from './FieldError';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export interface FieldFrameProps {
+  label: string;
+  errorMessage?: string;
+  /** Shown while there is no `errorMessage`. */
+  hint?: string;
+  isOptional?: boolean;
+}
+
+/** The label above a form control, and its hint, error and counter below. */
+export function FieldFrame({
+  label,
+  errorMessage,
+  hint,
+  isOptional = false,
+  counter,
+  children,
+}: FieldFrameProps & { counter?: ReactNode; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column gap="xs">
+      <Row gap="sm">
+        <Text variant="label">{label}</Text>
+        {isOptional && (
+          <Text variant="caption" color="muted">
+            {t('common.optional')}
+          </Text>
+        )}
+      </Row>
+      {children}
+      {!!(errorMessage || hint || counter) && (
+        <Row gap="md" align="flex-start">
+          <Column isFlexible>
+            {errorMessage ? (
+              <FieldError message={errorMessage} />
+            ) : (
+              <Text variant="caption" color="muted">
+                {hint}
+              </Text>
+            )}
+          </Column>
+          {counter}
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { SPACING } from '../theme/tokens';
+import { Notice } from './Notice';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+  return (
+    <View style={styles.banner}>
+      <Notice tone="warning" icon="cloud-offline-outline" message={t('common.offlineBanner')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../theme/tokens';
+import { Button } from './Button';
+import { Column } from './Column';
+import type { GlyphName } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface SectionProps {
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void; icon?: GlyphName };
+  children: ReactNode;
+}
+
+export function Section({ title, detail, action, children }: SectionProps): ReactElement {
+  return (
+    <Column gap="md" style={styles.section}>
+      <Row gap="md" isWrapping>
+        <Text variant="heading" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        )}
+        {action && <Button {...action} variant="text" style={styles.action} />}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: SPACING.xs },
+  title: { flexGrow: 1 },
+  // Keeps the heading row at the height of its text although the touch target is 44.
+  action: { marginVertical: -10 },
+});
