@@ -1,0 +1,4 @@
+export * from './contracts';
+export * from './normalizePhoneNumber';
+export * from './user';
+export * from './verificationCode';

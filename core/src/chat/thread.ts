@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { CLOSURE_REASONS } from '../account';
+import { ROLES } from '../auth';
+import { compositeIdSchema, idSchema, instantSchema, storageKeySchema } from '../schemas';
+
+/** A company and a student, with the names and pictures that the server copies for lists to show. */
+export const pairSchema = z.object({
+  companyId: idSchema,
+  companyName: z.string(),
+  companyLogoKey: storageKeySchema.nullable(),
+  studentId: idSchema,
+  /** Empty once the student has deleted their account. */
+  studentName: z.string(),
+  studentPhotoKey: storageKeySchema.nullable(),
+});
+export type Pair = z.output<typeof pairSchema>;
+
+/** What started a thread. `text` is the interest's message, or the posting's title for an interview. */
+export const threadOriginSchema = z.object({
+  kind: z.enum(['offer', 'want_to_talk', 'interview']),
+  senderId: idSchema,
+  text: z.string(),
+});
+export type ThreadOrigin = z.output<typeof threadOriginSchema>;
+
+/** `threads/{companyId}_{studentId}` */
+export const threadSchema = z.object({
+  id: compositeIdSchema,
+  ...pairSchema.shape,
+  origin: threadOriginSchema,
+  isOpen: z.boolean(),
+  closureReason: z.enum(CLOSURE_REASONS).nullable(),
+  createdAt: instantSchema,
+  lastMessageAt: instantSchema,
+  lastMessage: z
+    .object({
+      senderId: idSchema,
+      senderRole: z.enum(ROLES),
+      kind: z.enum(['text', 'image', 'meeting', 'deleted']),
+      preview: z.string(),
+    })
+    .nullable(),
+  studentUnreadCount: z.int(),
+  companyUnreadCount: z.int(),
+});
+export type Thread = z.output<typeof threadSchema>;
+
+export function buildThreadId(companyId: string, studentId: string): string {
+  return `${companyId}_${studentId}`;
+}

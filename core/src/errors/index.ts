@@ -1,0 +1,3 @@
+export * from './DomainError';
+export * from './errorReasons';
+export * from './getErrorReason';

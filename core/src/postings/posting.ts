@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { EMPLOYMENT_TYPES, JOB_TYPES, PREFECTURES } from '../catalog';
+import { getJapanDate } from '../dates';
+import { MAX_QUESTION_COUNT, questionSchema } from '../entrySheets';
+import {
+  calendarDateSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  MAX_NAME_LENGTH,
+} from '../schemas';
+
+export const POSTING_STATUSES = ['draft', 'open', 'closed'] as const;
+export type PostingStatus = (typeof POSTING_STATUSES)[number];
+
+export const MAX_POSTING_DESCRIPTION_LENGTH = 10_000;
+export const MAX_POSTING_TERM_LENGTH = 300;
+
+/** The working conditions that a job posting in Japan must state (職業安定法 第5条の3). */
+export const POSTING_TERMS = [
+  'pay',
+  'fixedOvertime',
+  'hours',
+  'holidays',
+  'contractTerm',
+  'probation',
+  'renewal',
+  'dutyChanges',
+  'workplaceChanges',
+  'insurance',
+  'smokingPolicy',
+] as const;
+export type PostingTerm = (typeof POSTING_TERMS)[number];
+
+/** `postings/{postingId}` */
+export const postingSchema = z.object({
+  id: idSchema,
+  companyId: idSchema,
+  status: z.enum(POSTING_STATUSES),
+  title: createRequiredTextSchema(MAX_NAME_LENGTH),
+  jobType: z.enum(JOB_TYPES),
+  employmentType: z.enum(EMPLOYMENT_TYPES),
+  prefecture: z.enum(PREFECTURES),
+  description: createTextSchema(MAX_POSTING_DESCRIPTION_LENGTH),
+  deadline: calendarDateSchema.nullable(),
+  exclusive: z.boolean(),
+  isRemote: z.boolean(),
+  /** Empty when any graduation year may apply. */
+  gradYears: z.array(z.int()).max(10),
+  internshipStartDate: calendarDateSchema.nullable(),
+  internshipEndDate: calendarDateSchema.nullable(),
+  terms: z.record(z.enum(POSTING_TERMS), createTextSchema(MAX_POSTING_TERM_LENGTH)),
+  /** The company's own entry-sheet questions. */
+  questions: z.array(questionSchema).max(MAX_QUESTION_COUNT),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Posting = z.output<typeof postingSchema>;
+
+/** A deadline lasts through 23:59:59 in Japan. */
+export function isPostingOpen(
+  posting: { status: PostingStatus; deadline: string | null },
+  now: Date,
+): boolean {
+  return posting.status === 'open' && (posting.deadline === null || getJapanDate(now) <= posting.deadline);
+}

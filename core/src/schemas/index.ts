@@ -1,0 +1,4 @@
+export * from './contract';
+export * from './createNormalizedSchema';
+export * from './fields';
+export * from './validationCodes';

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+  storageKeySchema,
+} from '../schemas';
+
+/** The fields that a recruiter edits. */
+export const recruiterProfileSchema = z.object({
+  displayName: createRequiredTextSchema(MAX_NAME_LENGTH),
+  title: createTextSchema(MAX_NAME_LENGTH),
+  photoKey: storageKeySchema.nullable(),
+});
+export type RecruiterProfile = z.output<typeof recruiterProfileSchema>;
+
+/** `recruiters/{userId}`. It outlives a removal, so that messages keep their author, but not a deletion. */
+export const recruiterSchema = z.object({
+  id: idSchema,
+  ...recruiterProfileSchema.shape,
+  companyId: idSchema.nullable(),
+  isAdmin: z.boolean(),
+});
+export type Recruiter = z.output<typeof recruiterSchema>;

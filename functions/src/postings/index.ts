@@ -1,0 +1,5 @@
+import type { FunctionTable, ServerContext } from '../runtime/ServerContext';
+
+export function createPostingFunctions(_context: ServerContext): FunctionTable {
+  return {};
+}

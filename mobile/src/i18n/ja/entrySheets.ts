@@ -1,0 +1,3 @@
+import type { entrySheets as english } from '../en/entrySheets';
+
+export const entrySheets: typeof english = {};

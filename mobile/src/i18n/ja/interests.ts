@@ -1,0 +1,3 @@
+import type { interests as english } from '../en/interests';
+
+export const interests: typeof english = {};

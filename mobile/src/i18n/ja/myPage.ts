@@ -1,0 +1,3 @@
+import type { myPage as english } from '../en/myPage';
+
+export const myPage: typeof english = {};

@@ -1,0 +1,3 @@
+import type { postings as english } from '../en/postings';
+
+export const postings: typeof english = {};

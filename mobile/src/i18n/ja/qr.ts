@@ -1,0 +1,3 @@
+import type { qr as english } from '../en/qr';
+
+export const qr: typeof english = {};

@@ -1,0 +1,3 @@
+import type { resumePdf as english } from '../en/resumePdf';
+
+export const resumePdf: typeof english = {};
