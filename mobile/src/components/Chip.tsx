@@ -70,5 +70,5 @@ const useStyles = createStyleHook((colors) => ({
   },
   content: { flexShrink: 1, gap: SPACING.xs, paddingHorizontal: 13, paddingVertical: SPACING.md },
   contentBeforeClear: { paddingRight: 0 },
-  clear: { marginLeft: -SPACING.md },
+  clear: { marginLeft: -10 },
 }));

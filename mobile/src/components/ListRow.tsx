@@ -43,10 +43,19 @@ export function ListRow({
           </Text>
         )}
       </Column>
-      {hasChevron ? <Icon name="chevron-forward" size={16} color="muted" /> : trailing}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
+      {!!trailing && (
+        <Row gap="sm" style={styles.trailing}>
+          {trailing}
+        </Row>
+      )}
     </Row>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 56, paddingVertical: SPACING.sm + 2 } });
+const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingVertical: 10 },
+  // At large text sizes the trailing content wraps, so that the title keeps its share of the row.
+  trailing: { maxWidth: '45%' },
+});

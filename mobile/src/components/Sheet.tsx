@@ -2,6 +2,7 @@ import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dismissSnackbar } from '../stores/feedbackStore';
 import { createStyleHook } from '../theme/createStyleHook';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { SheetBackdrop } from './SheetBackdrop';
@@ -38,7 +39,9 @@ function PresentedSheet({ onClose, title, children, footer }: Omit<SheetProps, '
 
   useEffect(() => {
     const modal = modalRef.current;
+    // Both would cover the sheet's controls.
     Keyboard.dismiss();
+    dismissSnackbar();
     modal?.present();
     isPresentedRef.current = true;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleHardwareBack());
