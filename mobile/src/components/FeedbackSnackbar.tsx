@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
-import { dismissSnackbar, type SnackbarMessage } from '../stores/feedbackStore';
+import { dismissSnackbar, useFeedbackStore, type SnackbarMessage } from '../stores/feedbackStore';
 import { DARK_COLORS, LIGHT_COLORS } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
@@ -27,11 +27,16 @@ export function FeedbackSnackbar({ snackbar }: { snackbar: SnackbarMessage }): R
   // Paper marks the snackbar as a live region, which VoiceOver ignores.
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
+  function handleDismiss(): void {
+    // Paper calls onDismiss after the action, which may already have shown the next snackbar.
+    if (useFeedbackStore.getState().snackbar === snackbar) dismissSnackbar();
+  }
+
   return (
     <Snackbar
       visible
       duration={durationMs}
-      onDismiss={dismissSnackbar}
+      onDismiss={handleDismiss}
       action={
         action && {
           label: action.label,

@@ -1,6 +1,6 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissSnackbar } from '../stores/feedbackStore';
 import { createStyleHook } from '../theme/createStyleHook';
@@ -22,6 +22,15 @@ interface SheetProps {
 export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
   // BottomSheetModal plays its closing animation in the portal after it is unmounted here.
   return isOpen ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+/** A sibling of the app's content in the portal host, so VoiceOver skips the screen behind the sheet. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
 }
 
 function PresentedSheet({ onClose, title, children, footer }: Omit<SheetProps, 'isOpen'>): ReactElement {
@@ -63,6 +72,7 @@ function PresentedSheet({ onClose, title, children, footer }: Omit<SheetProps, '
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + SPACING.xl}
+      containerComponent={ModalContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={null}
       handleComponent={null}
