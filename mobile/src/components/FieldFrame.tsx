@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column } from './Column';
 import { FieldError } from './FieldError';
 import { Row } from './Row';
@@ -35,8 +36,8 @@ export function FieldFrame({
       </Row>
       {children}
       {!!(errorMessage || hint || counter) && (
-        <Row gap="md" align="flex-start">
-          <Column isFlexible>
+        <Row gap="xs" align="flex-start" justify="flex-end" isWrapping>
+          <Column style={styles.message}>
             {errorMessage ? (
               <FieldError message={errorMessage} />
             ) : (
@@ -51,3 +52,5 @@ export function FieldFrame({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ message: { flexGrow: 1, flexBasis: '50%' } });

@@ -33,22 +33,20 @@ export function ListRow({
   const content = (
     <Row gap="md" style={styles.row}>
       {icon ? <IconTile icon={icon} color={isDestructive ? 'danger' : 'accent'} /> : leading}
-      <Column isFlexible>
-        <Text weight="medium" color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="muted">
-            {subtitle}
+      <Row isFlexible isWrapping gap="sm">
+        <Column style={styles.texts}>
+          <Text weight="medium" color={isDestructive ? 'danger' : 'text'}>
+            {title}
           </Text>
-        )}
-      </Column>
-      {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
-      {!!trailing && (
-        <Row gap="sm" style={styles.trailing}>
-          {trailing}
-        </Row>
-      )}
+          {!!subtitle && (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
+        {trailing}
+      </Row>
     </Row>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
@@ -56,6 +54,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: 10 },
-  // At large text sizes the trailing content wraps, so that the title keeps its share of the row.
-  trailing: { maxWidth: '45%' },
+  // Wide trailing content wraps below the texts instead of narrowing them past this basis.
+  texts: { flexGrow: 1, flexBasis: '55%' },
 });
