@@ -1,2 +1,4 @@
 export * from './contracts';
+export * from './notification';
+export * from './notificationUrl';
 export * from './userSettings';
