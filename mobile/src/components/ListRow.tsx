@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../theme/tokens';
 import { Column } from './Column';
 import { Icon, type GlyphName } from './Icon';
 import { IconTile } from './IconTile';

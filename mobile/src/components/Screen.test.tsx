@@ -1,0 +1,89 @@
+import { DomainError } from '@engawa/core';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { renderComponent } from '../../../test/components/renderComponent';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
+import { Text } from './Text';
+
+jest.mock('../hooks/useIsOnline');
+
+const Stack = createNativeStackNavigator();
+
+function renderPushedScreen(element: ReactElement) {
+  renderComponent(
+    <NavigationContainer initialState={{ index: 1, routes: [{ name: 'Previous' }, { name: 'Current' }] }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Previous">{() => <Text>Previous screen</Text>}</Stack.Screen>
+        <Stack.Screen name="Current">{() => element}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+}
+
+describe('Screen', () => {
+  beforeEach(() => {
+    jest.mocked(useIsOnline).mockReturnValue(true);
+  });
+
+  it('returns to the previous screen on Back', () => {
+    renderPushedScreen(<Screen title="Posting">{null}</Screen>);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(screen.queryByText('Posting')).toBeNull();
+    expect(screen.getByText('Previous screen')).toBeOnTheScreen();
+  });
+
+  it('calls onBack instead of navigating', () => {
+    const onBack = jest.fn();
+    renderPushedScreen(
+      <Screen title="Posting" onBack={onBack}>
+        {null}
+      </Screen>,
+    );
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(onBack).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('Posting')).toBeOnTheScreen();
+  });
+
+  it('has no Back button in the tab variant', () => {
+    renderPushedScreen(
+      <Screen variant="tab" title="Search">
+        {null}
+      </Screen>,
+    );
+
+    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  });
+
+  it('shows the offline banner and keeps the content while offline', () => {
+    jest.mocked(useIsOnline).mockReturnValue(false);
+
+    renderPushedScreen(
+      <Screen>
+        <Text>Saved content</Text>
+      </Screen>,
+    );
+
+    expect(screen.getByText("You're offline. Showing what was saved.")).toBeOnTheScreen();
+    expect(screen.getByText('Saved content')).toBeOnTheScreen();
+  });
+
+  it('returns to the previous screen from a not_found error', () => {
+    renderPushedScreen(
+      <Screen title="Posting">
+        <ErrorState error={new DomainError('not_found')} onRetry={jest.fn()} />
+      </Screen>,
+    );
+
+    fireEvent.press(screen.getByRole('button', { name: 'Go back' }));
+
+    expect(screen.queryByText('Posting')).toBeNull();
+  });
+});
