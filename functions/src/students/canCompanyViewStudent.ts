@@ -1,0 +1,81 @@
+import {
+  buildInterestId,
+  buildThreadId,
+  getInterestStatus,
+  hasOfferBasics,
+  interestSchema,
+  type StudentProfile,
+  studentProfileSchema,
+  userSchema,
+} from '@engawa/core';
+import type { Transaction } from 'firebase-admin/firestore';
+import { isPairBlocked } from '../account/isPairBlocked';
+import { findDocument } from '../runtime/documents';
+import type { ServerContext } from '../runtime/ServerContext';
+
+/** Null when the student is deleted or suspended. */
+export async function findActiveProfile(
+  { firestore }: ServerContext,
+  studentId: string,
+  transaction?: Transaction,
+): Promise<StudentProfile | null> {
+  const [user, profile] = await Promise.all([
+    findDocument(firestore.doc(`users/${studentId}`), userSchema, transaction),
+    findDocument(firestore.doc(`studentProfiles/${studentId}`), studentProfileSchema, transaction),
+  ]);
+  return user?.deletedAt === null && !user.isSuspended ? profile : null;
+}
+
+/** Whether any company may find the student and send an offer. */
+export function isProfileDiscoverable(profile: StudentProfile): boolean {
+  return profile.visible && hasOfferBasics(profile);
+}
+
+async function hasStudentContactedCompany(
+  context: ServerContext,
+  companyId: string,
+  studentId: string,
+): Promise<boolean> {
+  const { firestore } = context;
+  const [thread, wantToTalk, applications] = await Promise.all([
+    firestore.doc(`threads/${buildThreadId(companyId, studentId)}`).get(),
+    findDocument(
+      firestore.doc(`interests/${buildInterestId(companyId, studentId, 'want_to_talk')}`),
+      interestSchema,
+    ),
+    firestore
+      .collection('applications')
+      .where('companyId', '==', companyId)
+      .where('studentId', '==', studentId)
+      .select()
+      .limit(1)
+      .get(),
+  ]);
+  const isWantToTalkPending =
+    wantToTalk !== null && getInterestStatus(wantToTalk, context.getNow()) === 'pending';
+  return thread.exists || isWantToTalkPending || !applications.empty;
+}
+
+/** The student's profile, or null when the company may not see it. */
+export async function findViewableProfile(
+  context: ServerContext,
+  companyId: string,
+  studentId: string,
+): Promise<StudentProfile | null> {
+  const [profile, isBlocked] = await Promise.all([
+    findActiveProfile(context, studentId),
+    isPairBlocked(context, { companyId, studentId }),
+  ]);
+  if (profile === null || isBlocked) return null;
+  if (isProfileDiscoverable(profile)) return profile;
+  return (await hasStudentContactedCompany(context, companyId, studentId)) ? profile : null;
+}
+
+/** A company sees a hidden student only through their application, pending Want to talk or thread. */
+export async function canCompanyViewStudent(
+  context: ServerContext,
+  companyId: string,
+  studentId: string,
+): Promise<boolean> {
+  return (await findViewableProfile(context, companyId, studentId)) !== null;
+}
