@@ -1,2 +1,3 @@
+export * from './meetingEvent';
 export * from './message';
 export * from './thread';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ROLES } from '../auth';
 import { createTextSchema, idSchema, instantSchema, storageKeySchema } from '../schemas';
+import { meetingEventSchema } from './meetingEvent';
 
 export const MAX_MESSAGE_LENGTH = 4_000;
 
@@ -14,6 +15,8 @@ export const messageSchema = z.object({
   sentAt: instantSchema,
   /** Set by the server, which also empties the message, when the sender deletes their account. */
   isDeleted: z.boolean().default(false),
+  /** Set on a message that the server writes for the user who changed a meeting. Its `body` is empty. */
+  meetingEvent: meetingEventSchema.nullable().default(null),
 });
 export type Message = z.output<typeof messageSchema>;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CLOSURE_REASONS } from '../account';
 import { ROLES } from '../auth';
 import { compositeIdSchema, idSchema, instantSchema, storageKeySchema } from '../schemas';
+import { meetingEventSchema } from './meetingEvent';
 
 /** A company and a student, with the names and pictures that the server copies for lists to show. */
 export const pairSchema = z.object({
@@ -38,6 +39,7 @@ export const threadSchema = z.object({
       senderRole: z.enum(ROLES),
       kind: z.enum(['text', 'image', 'meeting', 'deleted']),
       preview: z.string(),
+      meetingEvent: meetingEventSchema.nullable().default(null),
     })
     .nullable(),
   studentUnreadCount: z.int(),
