@@ -1,1 +1,5 @@
 export * from './bookmark';
+export * from './companySearchEntry';
+export * from './matchCompany';
+export * from './searchFilters';
+export * from './searchKeys';

@@ -1,1 +1,3 @@
 export * from './countCharacters';
+export * from './keywords';
+export * from './normalizeSearchText';

@@ -1,5 +1,7 @@
+import { createCallable } from '../runtime/createCallable';
 import type { FunctionTable, ServerContext } from '../runtime/ServerContext';
+import { deletePosting } from './deletePosting';
 
-export function createPostingFunctions(_context: ServerContext): FunctionTable {
-  return {};
+export function createPostingFunctions(context: ServerContext): FunctionTable {
+  return { deletePosting: createCallable(context, 'deletePosting', deletePosting) };
 }

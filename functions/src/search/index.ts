@@ -1,5 +1,21 @@
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
 import type { FunctionTable, ServerContext } from '../runtime/ServerContext';
+import { pruneExpiredPostings } from './pruneExpiredPostings';
+import { updateCompanySearchIndex } from './updateCompanySearchIndex';
 
-export function createSearchFunctions(_context: ServerContext): FunctionTable {
-  return {};
+export function createSearchFunctions(context: ServerContext): FunctionTable {
+  return {
+    indexCompany: onDocumentWritten({ document: 'companies/{companyId}', retry: true }, ({ params }) =>
+      updateCompanySearchIndex(context, params.companyId),
+    ),
+    indexPosting: onDocumentWritten({ document: 'postings/{postingId}', retry: true }, async ({ data }) => {
+      const openVersion = [data?.before, data?.after].find((version) => version?.get('status') === 'open');
+      if (openVersion) await updateCompanySearchIndex(context, String(openVersion.get('companyId')));
+    }),
+    pruneExpiredPostings: onSchedule(
+      { schedule: 'every day 00:05', timeZone: 'Asia/Tokyo', timeoutSeconds: 540 },
+      () => pruneExpiredPostings(context),
+    ),
+  };
 }
