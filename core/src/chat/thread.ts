@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CLOSURE_REASONS } from '../account';
-import { ROLES } from '../auth';
+import { type Role, ROLES } from '../auth';
 import { compositeIdSchema, idSchema, instantSchema, storageKeySchema } from '../schemas';
 import { meetingEventSchema } from './meetingEvent';
 
@@ -24,6 +24,15 @@ export const threadOriginSchema = z.object({
 });
 export type ThreadOrigin = z.output<typeof threadOriginSchema>;
 
+const messageSummarySchema = z.object({
+  senderId: idSchema,
+  senderRole: z.enum(ROLES),
+  kind: z.enum(['text', 'image', 'meeting', 'deleted']),
+  preview: z.string(),
+  meetingEvent: meetingEventSchema.nullable().default(null),
+});
+export type MessageSummary = z.output<typeof messageSummarySchema>;
+
 /** `threads/{companyId}_{studentId}` */
 export const threadSchema = z.object({
   id: compositeIdSchema,
@@ -33,19 +42,17 @@ export const threadSchema = z.object({
   closureReason: z.enum(CLOSURE_REASONS).nullable(),
   createdAt: instantSchema,
   lastMessageAt: instantSchema,
-  lastMessage: z
-    .object({
-      senderId: idSchema,
-      senderRole: z.enum(ROLES),
-      kind: z.enum(['text', 'image', 'meeting', 'deleted']),
-      preview: z.string(),
-      meetingEvent: meetingEventSchema.nullable().default(null),
-    })
-    .nullable(),
+  lastMessage: messageSummarySchema.nullable(),
   studentUnreadCount: z.int(),
   companyUnreadCount: z.int(),
 });
 export type Thread = z.output<typeof threadSchema>;
+
+/** A company's recruiters share one count: a message that one of them has read is read. */
+export const UNREAD_COUNT_FIELDS = {
+  student: 'studentUnreadCount',
+  recruiter: 'companyUnreadCount',
+} as const satisfies Record<Role, keyof Thread>;
 
 export function buildThreadId(companyId: string, studentId: string): string {
   return `${companyId}_${studentId}`;

@@ -1,0 +1,62 @@
+import {
+  buildThreadId,
+  DomainError,
+  getEndTime,
+  hasTimeClash,
+  type Meeting,
+  meetingSchema,
+  pairSchema,
+  threadSchema,
+} from '@engawa/core';
+import { uniq } from 'es-toolkit';
+import type { CallableHandler } from '../runtime/createCallable';
+import { findDocument, requireDocument } from '../runtime/documents';
+import { requireRecruiter } from '../runtime/requireCaller';
+import { listRecruiterMeetings, saveMeetingChange } from './meetingDocuments';
+
+export const proposeMeeting: CallableHandler<'proposeMeeting'> = async (context, caller, request) => {
+  const { firestore } = context;
+  const { meetingId, studentId, ...proposal } = request;
+  const recruiter = await requireRecruiter(context, caller);
+  const threadId = buildThreadId(recruiter.companyId, studentId);
+  const proposedTimes = uniq(proposal.proposedTimes).sort((left, right) => left - right);
+
+  await firestore.runTransaction(async (transaction) => {
+    const existingMeeting = await findDocument(
+      firestore.doc(`meetings/${meetingId}`),
+      meetingSchema,
+      transaction,
+    );
+    if (existingMeeting?.recruiterId === recruiter.id) return;
+    if (existingMeeting)
+      throw new DomainError('forbidden', `meeting ${meetingId} belongs to another recruiter`);
+
+    const thread = await requireDocument(firestore.doc(`threads/${threadId}`), threadSchema, transaction);
+    if (!thread.isOpen) throw new DomainError('thread_closed', `thread ${threadId} is closed`);
+
+    const nowMs = context.getNow().getTime();
+    const recruiterMeetings = await listRecruiterMeetings(context, transaction, recruiter.id);
+    const unavailableTime = proposedTimes.find(
+      (time) => time <= nowMs || hasTimeClash(time, proposal.durationMinutes, recruiterMeetings),
+    );
+    if (unavailableTime !== undefined) {
+      throw new DomainError('time_unavailable', `proposed time ${unavailableTime} is past or booked`);
+    }
+
+    const meeting: Meeting = {
+      id: meetingId,
+      ...pairSchema.parse(thread),
+      ...proposal,
+      proposedTimes,
+      recruiterId: recruiter.id,
+      status: 'proposed',
+      startsAt: null,
+      endsAt: getEndTime(Math.max(...proposedTimes), proposal.durationMinutes),
+      cancelledBy: null,
+      closureReason: null,
+      createdAt: nowMs,
+    };
+    saveMeetingChange(context, transaction, meeting, { id: recruiter.id, role: 'recruiter' });
+  });
+  return {};
+};
