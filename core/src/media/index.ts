@@ -1,2 +1,4 @@
 export * from './contracts';
 export * from './mediaItem';
+export * from './mediaLimits';
+export * from './storageKey';

@@ -1,1 +1,5 @@
-export const QR_CONTRACTS = {};
+import { emptySchema } from '../schemas';
+
+export const QR_CONTRACTS = {
+  regenerateQrToken: { request: emptySchema, response: emptySchema },
+};
