@@ -20,6 +20,7 @@ export const companyPageSchema = z.object({
   coverKey: storageKeySchema.nullable(),
   introVideoKey: storageKeySchema.nullable(),
 });
+export type CompanyPage = z.output<typeof companyPageSchema>;
 
 /** The fields that only an admin edits. */
 export const companyProfileSchema = z.object({

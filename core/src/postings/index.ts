@@ -1,2 +1,4 @@
 export * from './contracts';
 export * from './posting';
+export * from './postingForm';
+export * from './postingFormValues';

@@ -1,5 +1,7 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { EMPLOYMENT_TYPES, JOB_TYPES, PREFECTURES } from '../catalog';
+import { EMPLOYMENT_TYPES, type EmploymentType, JOB_TYPES, PREFECTURES } from '../catalog';
 import { getJapanDate } from '../dates';
 import { MAX_QUESTION_COUNT, questionSchema } from '../entrySheets';
 import {
@@ -33,11 +35,8 @@ export const POSTING_TERMS = [
 ] as const;
 export type PostingTerm = (typeof POSTING_TERMS)[number];
 
-/** `postings/{postingId}` */
-export const postingSchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
-  status: z.enum(POSTING_STATUSES),
+/** The fields that a recruiter edits. */
+export const postingContentSchema = z.object({
   title: createRequiredTextSchema(MAX_NAME_LENGTH),
   jobType: z.enum(JOB_TYPES),
   employmentType: z.enum(EMPLOYMENT_TYPES),
@@ -53,6 +52,14 @@ export const postingSchema = z.object({
   terms: z.record(z.enum(POSTING_TERMS), createTextSchema(MAX_POSTING_TERM_LENGTH)),
   /** The company's own entry-sheet questions. */
   questions: z.array(questionSchema).max(MAX_QUESTION_COUNT),
+});
+export type PostingContent = z.output<typeof postingContentSchema>;
+
+/** `postings/{postingId}` */
+export const postingSchema = postingContentSchema.extend({
+  id: idSchema,
+  companyId: idSchema,
+  status: z.enum(POSTING_STATUSES),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });
@@ -64,4 +71,13 @@ export function isPostingOpen(
   now: Date,
 ): boolean {
   return posting.status === 'open' && (posting.deadline === null || getJapanDate(now) <= posting.deadline);
+}
+
+/** Counts days in Japan: 0 on the day of `deadline`, negative after it. */
+export function countDaysUntilDeadline(deadline: string, now: Date): number {
+  return differenceInCalendarDays(parseISO(deadline), parseISO(getJapanDate(now)));
+}
+
+export function isInternship(employmentType: EmploymentType | null): boolean {
+  return employmentType === 'long_intern' || employmentType === 'short_intern';
 }

@@ -9,3 +9,8 @@ export const bookmarkSchema = z.object({
   createdAt: instantSchema,
 });
 export type Bookmark = z.output<typeof bookmarkSchema>;
+export type BookmarkTarget = Pick<Bookmark, 'kind' | 'targetId'>;
+
+export function buildBookmarkId({ kind, targetId }: BookmarkTarget): string {
+  return `${targetId}_${kind}`;
+}

@@ -1,3 +1,37 @@
 import type { search as english } from '../en/search';
 
-export const search: typeof english = {};
+export const search: typeof english = {
+  title: 'さがす',
+  placeholder: '企業名・職種・キーワード',
+  keywordTooLong: '{{limit}}文字以内で入力してください',
+  events: 'イベント',
+  industry: '業界',
+  jobType: '職種',
+  location: '勤務地',
+  employmentType: '雇用形態',
+  noMatches: '条件に合う企業がありません',
+  noMatchesHint: '条件を減らすか、短いキーワードで試してみてください。',
+  clearFilters: '条件をクリア',
+  noCompanies: '掲載中の企業はまだありません',
+  noCompaniesHint: '新しい企業が参加すると、ここに表示されます。',
+  refresh: 'もう一度確認する',
+  openPostingCount_one: '募集中 {{count}}件',
+  openPostingCount_other: '募集中 {{count}}件',
+  noOpenPostings: '現在募集なし',
+  moreMatches_one: '条件に合う募集がほかに{{count}}件',
+  moreMatches_other: '条件に合う募集がほかに{{count}}件',
+  bookmarks: {
+    title: 'ブックマーク',
+    companies: '企業',
+    postings: '募集',
+    add: '{{name}}をブックマーク',
+    remove: '{{name}}のブックマークを外す',
+    noCompanies: 'ブックマークした企業はありません',
+    noPostings: 'ブックマークした募集はありません',
+    noCompaniesHint: '気になる企業をブックマークすると、ここに並びます。企業には知られません。',
+    noPostingsHint: '募集をブックマークすると、締切がマイページに表示されます。企業には知られません。',
+    browse: '企業をさがす',
+    unavailableCompany: '掲載を終了した企業',
+    unavailablePosting: '削除された募集',
+  },
+};
