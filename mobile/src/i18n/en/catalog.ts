@@ -69,4 +69,6 @@ export const catalog = {
     no_relocation: 'No relocation',
   },
   gradYear: 'Class of {{year}}',
+  today: 'Today',
+  yesterday: 'Yesterday',
 };

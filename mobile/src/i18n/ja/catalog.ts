@@ -71,4 +71,6 @@ export const catalog: typeof english = {
     no_relocation: '転勤なし',
   },
   gradYear: '{{year}}年卒',
+  today: '今日',
+  yesterday: '昨日',
 };

@@ -1,0 +1,3 @@
+export const companyKeys = {
+  detail: (companyId: string) => ['companies', 'detail', companyId] as const,
+};

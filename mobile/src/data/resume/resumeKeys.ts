@@ -1,0 +1,3 @@
+export const resumeKeys = {
+  profile: (userId: string | null) => ['resume', 'profile', userId] as const,
+};

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../RouteTable';
+
+export type AccountRouteParams = {
+  PrivacyAndAccount: undefined;
+};
+
+export const ACCOUNT_ROUTES: RouteTable<AccountRouteParams> = {};

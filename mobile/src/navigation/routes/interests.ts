@@ -1,0 +1,5 @@
+import type { RouteTable } from '../RouteTable';
+
+export type InterestRouteParams = Record<never, never>;
+
+export const INTEREST_ROUTES: RouteTable<InterestRouteParams> = {};

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../RouteTable';
+
+export type ResumePdfRouteParams = {
+  ResumePreview: undefined;
+};
+
+export const RESUME_PDF_ROUTES: RouteTable<ResumePdfRouteParams> = {};

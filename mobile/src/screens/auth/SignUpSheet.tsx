@@ -1,0 +1,3 @@
+export function SignUpSheet(): null {
+  return null;
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+
+export function CompanyScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen variant="tab" title={t('navigation.company')}>
+      {null}
+    </Screen>
+  );
+}

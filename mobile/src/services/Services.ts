@@ -1,0 +1,24 @@
+import type { Backend } from '../data/backend';
+
+export interface CrashReporter {
+  record(error: Error): void;
+}
+
+export interface OperatorConfig {
+  operatorName: string;
+  /** An email address. */
+  operatorContact: string;
+  /** Where the public pages are served, without a trailing slash. */
+  webUrl: string;
+}
+
+/** What works the same in production and in a development build on a phone. */
+export interface PhoneServices {
+  backend: Backend;
+}
+
+/** Everything that the app gets from outside. An entry point builds it and passes it to `App`. */
+export interface Services extends PhoneServices {
+  config: OperatorConfig;
+  crashReporter: CrashReporter;
+}
