@@ -40,3 +40,7 @@ export const eventReservationSchema = z.object({
   createdAt: instantSchema,
 });
 export type EventReservation = z.output<typeof eventReservationSchema>;
+
+export function buildReservationId(eventId: string, studentId: string): string {
+  return `${eventId}_${studentId}`;
+}

@@ -1,5 +1,19 @@
+import { onSchedule } from 'firebase-functions/scheduler';
+import { createCallable } from '../runtime/createCallable';
 import type { FunctionTable, ServerContext } from '../runtime/ServerContext';
+import { createDownloadUrls } from './createDownloadUrls';
+import { createUploadUrl } from './createUploadUrl';
+import { deleteMedia } from './deleteMedia';
+import { deleteUnattachedUploads } from './deleteUnattachedUploads';
 
-export function createMediaFunctions(_context: ServerContext): FunctionTable {
-  return {};
+export function createMediaFunctions(context: ServerContext): FunctionTable {
+  return {
+    createDownloadUrls: createCallable(context, 'createDownloadUrls', createDownloadUrls),
+    createUploadUrl: createCallable(context, 'createUploadUrl', createUploadUrl),
+    deleteMedia: createCallable(context, 'deleteMedia', deleteMedia),
+    deleteUnattachedUploads: onSchedule(
+      { schedule: 'every day 04:00', timeZone: 'Asia/Tokyo', timeoutSeconds: 1_800, memory: '1GiB' },
+      () => deleteUnattachedUploads(context),
+    ),
+  };
 }
