@@ -1,5 +1,27 @@
+import { interestSchema } from '@engawa/core';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { createCallable } from '../runtime/createCallable';
+import { parseDocument } from '../runtime/documents';
 import type { FunctionTable, ServerContext } from '../runtime/ServerContext';
+import { expireInterests } from './expireInterests';
+import { respondToInterest } from './respondToInterest';
+import { sendOffer } from './sendOffer';
+import { sendWantToTalk } from './sendWantToTalk';
+import { refreshReplyTimes, updateReplyTime } from './updateReplyTime';
 
-export function createInterestFunctions(_context: ServerContext): FunctionTable {
-  return {};
+const DAILY_SCHEDULE = { schedule: 'every day 04:00', timeZone: 'Asia/Tokyo', timeoutSeconds: 1_800 };
+
+export function createInterestFunctions(context: ServerContext): FunctionTable {
+  return {
+    sendWantToTalk: createCallable(context, 'sendWantToTalk', sendWantToTalk),
+    sendOffer: createCallable(context, 'sendOffer', sendOffer),
+    respondToInterest: createCallable(context, 'respondToInterest', respondToInterest),
+    updateReplyTime: onDocumentUpdated('interests/{interestId}', async ({ data }) => {
+      const interest = data && parseDocument(data.after, interestSchema);
+      if (interest?.direction === 'want_to_talk') await updateReplyTime(context, interest.companyId);
+    }),
+    expireInterests: onSchedule(DAILY_SCHEDULE, () => expireInterests(context)),
+    refreshReplyTimes: onSchedule(DAILY_SCHEDULE, () => refreshReplyTimes(context)),
+  };
 }

@@ -2,34 +2,14 @@ import {
   buildInterestId,
   buildThreadId,
   getInterestStatus,
-  hasOfferBasics,
   interestSchema,
+  isProfileDiscoverable,
   type StudentProfile,
-  studentProfileSchema,
-  userSchema,
 } from '@engawa/core';
-import type { Transaction } from 'firebase-admin/firestore';
 import { isPairBlocked } from '../account/isPairBlocked';
 import { findDocument } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
-
-/** Null when the student is deleted or suspended. */
-export async function findActiveProfile(
-  { firestore }: ServerContext,
-  studentId: string,
-  transaction?: Transaction,
-): Promise<StudentProfile | null> {
-  const [user, profile] = await Promise.all([
-    findDocument(firestore.doc(`users/${studentId}`), userSchema, transaction),
-    findDocument(firestore.doc(`studentProfiles/${studentId}`), studentProfileSchema, transaction),
-  ]);
-  return user?.deletedAt === null && !user.isSuspended ? profile : null;
-}
-
-/** Whether any company may find the student and send an offer. */
-export function isProfileDiscoverable(profile: StudentProfile): boolean {
-  return profile.visible && hasOfferBasics(profile);
-}
+import { findActiveProfile } from './findActiveProfile';
 
 async function hasStudentContactedCompany(
   context: ServerContext,

@@ -1,0 +1,47 @@
+import { blockSchema, matchesKeyword, studentIndexEntrySchema, studentSummarySchema } from '@engawa/core';
+import type { CallableHandler } from '../runtime/createCallable';
+import { listDocuments } from '../runtime/documents';
+import { requireRecruiter } from '../runtime/requireCaller';
+import type { ServerContext } from '../runtime/ServerContext';
+import { buildStudentQuery } from './buildStudentQuery';
+
+/** With the caller's account and the blocks, a page stays within 25 document reads. */
+const PAGE_SIZE = 20;
+
+async function listBlockedStudentIds(
+  { firestore }: ServerContext,
+  companyId: string,
+  studentIds: string[],
+): Promise<string[]> {
+  if (studentIds.length === 0) return [];
+  const blocks = await listDocuments(
+    firestore.collection('blocks').where('companyId', '==', companyId).where('studentId', 'in', studentIds),
+    blockSchema,
+  );
+  return blocks.map(({ studentId }) => studentId);
+}
+
+export const searchStudents: CallableHandler<'searchStudents'> = async (
+  context,
+  caller,
+  { filters, cursor },
+) => {
+  const { companyId } = await requireRecruiter(context, caller);
+  const entries = await listDocuments(
+    buildStudentQuery(context.firestore, filters, cursor).limit(PAGE_SIZE),
+    studentIndexEntrySchema,
+  );
+  const matches = entries.filter(({ searchTexts }) => matchesKeyword(searchTexts, filters.keyword));
+  const blockedIds = await listBlockedStudentIds(
+    context,
+    companyId,
+    matches.map(({ id }) => id),
+  );
+  const lastEntry = entries[PAGE_SIZE - 1];
+  return {
+    students: matches
+      .filter(({ id }) => !blockedIds.includes(id))
+      .map((entry) => studentSummarySchema.parse(entry)),
+    nextCursor: lastEntry ? { id: lastEntry.id, updatedAtMs: lastEntry.updatedAtMs } : null,
+  };
+};
