@@ -1,0 +1,19 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      { extends: true, test: { name: 'unit', include: ['{core,functions,dev,scripts}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['test/{rules,server}/**/*.test.ts'],
+          globalSetup: 'test/support/loadRules.ts',
+        },
+      },
+    ],
+  },
+});
