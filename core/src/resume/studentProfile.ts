@@ -36,11 +36,16 @@ export const SUGGESTED_CRITERIA = [
 ] as const;
 export type SuggestedCriterion = (typeof SUGGESTED_CRITERIA)[number];
 
+/** 卒業, 修了 (a graduate course) and 中途退学. */
+export const EDUCATION_OUTCOMES = ['graduation', 'completion', 'withdrawal'] as const;
+export type EducationOutcome = (typeof EDUCATION_OUTCOMES)[number];
+
 export const MAX_RESUME_ROW_COUNT = 30;
 export const MAX_SELF_PR_LENGTH = 2_000;
 export const MAX_MOTIVATION_LENGTH = 2_000;
 export const MAX_REQUESTS_LENGTH = 500;
 export const MAX_ADDRESS_LENGTH = 200;
+export const MAX_EMAIL_LENGTH = 254;
 export const MAX_CRITERION_COUNT = 10;
 export const MAX_CRITERION_LENGTH = 30;
 
@@ -48,14 +53,21 @@ const shortTextSchema = createTextSchema(MAX_NAME_LENGTH);
 
 // A résumé prints only the year and month of a row's dates. `to` is null while the row is ongoing.
 const periodShape = { from: calendarDateSchema, to: calendarDateSchema.nullable() };
-export const educationSchema = z.object({ id: idSchema, school: shortTextSchema, ...periodShape });
-export const workHistorySchema = z.object({
+const educationSchema = z.object({
+  id: idSchema,
+  /** With the faculty or course. */
+  school: shortTextSchema,
+  ...periodShape,
+  /** How the row ends; `graduation` when absent. */
+  outcome: z.enum(EDUCATION_OUTCOMES).optional(),
+});
+const workHistorySchema = z.object({
   id: idSchema,
   employer: shortTextSchema,
   position: shortTextSchema,
   ...periodShape,
 });
-export const qualificationSchema = z.object({
+const qualificationSchema = z.object({
   id: idSchema,
   name: shortTextSchema,
   obtained: calendarDateSchema,
@@ -75,7 +87,7 @@ export const resumeSchema = z.object({
   postalCode: z.string().regex(/^(\d{7})?$/),
   /** The part after the prefecture. */
   address: createTextSchema(MAX_ADDRESS_LENGTH),
-  email: z.string().max(254),
+  email: z.string().max(MAX_EMAIL_LENGTH),
   gender: shortTextSchema,
   education: z.array(educationSchema).max(MAX_RESUME_ROW_COUNT),
   workHistory: z.array(workHistorySchema).max(MAX_RESUME_ROW_COUNT),
@@ -90,6 +102,9 @@ export const resumeSchema = z.object({
   media: z.array(mediaItemSchema).max(MAX_MEDIA_COUNTS.image + MAX_MEDIA_COUNTS.video),
 });
 export type Resume = z.output<typeof resumeSchema>;
+export type EducationRow = Resume['education'][number];
+export type WorkHistoryRow = Resume['workHistory'][number];
+export type QualificationRow = Resume['qualifications'][number];
 
 /** A résumé with the account's phone number, as a PDF prints it and an application holds it. */
 export const resumeSnapshotSchema = resumeSchema.extend({ phone: z.string() });

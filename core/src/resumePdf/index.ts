@@ -1,1 +1,4 @@
-export {};
+export * from './buildResumeFileName';
+export * from './buildResumeHtml';
+export * from './pageLayout';
+export * from './resumeDocument';
