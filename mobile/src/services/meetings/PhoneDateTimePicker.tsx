@@ -1,5 +1,5 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '../../components/Button';
@@ -40,28 +40,25 @@ function IosDateTimePicker({ title, initialValue, onConfirm, onCancel }: DateTim
 }
 
 /** Android has one dialog for the date and another for the time. */
-function AndroidDateTimePicker({ initialValue, onConfirm, onCancel }: DateTimePickerProps): ReactElement {
-  const [minimumDate] = useState(() => new Date());
-  const [selectedDate, setSelectedDate] = useState<Date>();
-  return selectedDate ? (
-    <NativeDateTimePicker
-      key="time"
-      mode="time"
-      is24Hour
-      value={selectedDate}
-      onValueChange={(_event, dateTime) => onConfirm(dateTime.getTime())}
-      onDismiss={onCancel}
-    />
-  ) : (
-    <NativeDateTimePicker
-      key="date"
-      mode="date"
-      value={new Date(initialValue)}
-      minimumDate={minimumDate}
-      onValueChange={(_event, date) => setSelectedDate(date)}
-      onDismiss={onCancel}
-    />
+function AndroidDateTimePicker(props: DateTimePickerProps): null {
+  const openDialogs = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: new Date(props.initialValue),
+      minimumDate: new Date(),
+      onDismiss: props.onCancel,
+      onValueChange: (_dateEvent, date) =>
+        DateTimePickerAndroid.open({
+          mode: 'time',
+          value: date,
+          is24Hour: true,
+          onDismiss: props.onCancel,
+          onValueChange: (_timeEvent, dateTime) => props.onConfirm(dateTime.getTime()),
+        }),
+    }),
   );
+  useEffect(() => openDialogs(), []);
+  return null;
 }
 
 export const PhoneDateTimePicker: DateTimePicker =
