@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../catalog';
 import { createNormalizedSchema, createRequiredTextSchema, emptySchema, MAX_NAME_LENGTH } from '../schemas';
 import { normalizePhoneNumber } from './normalizePhoneNumber';
 import { normalizeVerificationCode } from './verificationCode';
@@ -14,7 +15,10 @@ const codeRequestSchema = phoneFormSchema.extend({
 });
 
 export const AUTH_CONTRACTS = {
-  requestCode: { request: phoneFormSchema, response: emptySchema },
+  requestCode: {
+    request: phoneFormSchema.extend({ language: z.enum(LANGUAGES).default('ja') }),
+    response: emptySchema,
+  },
   verifyCode: {
     request: codeRequestSchema.extend({
       // After the reason `name_required`, the caller either names the account or starts a new one.

@@ -23,21 +23,23 @@ export interface ServerDependencies {
   secretNames?: string[];
 }
 
-/** The first argument of every handler. */
-export interface ServerContext extends ServerDependencies {
+/** All that an operator command has: no adapters and no secrets. */
+export interface DatabaseContext {
   firestore: Firestore;
   auth: Auth;
   getNow(): Date;
 }
 
+/** The first argument of every handler. */
+export type ServerContext = ServerDependencies & DatabaseContext;
+
 /** Cloud Functions by their deployed names. */
 export type FunctionTable = Record<string, unknown>;
 
+export function createDatabaseContext(firebaseApp: App): DatabaseContext {
+  return { firestore: getFirestore(firebaseApp), auth: getAuth(firebaseApp), getNow: () => new Date() };
+}
+
 export function createServerContext(dependencies: ServerDependencies): ServerContext {
-  return {
-    ...dependencies,
-    firestore: getFirestore(dependencies.firebaseApp),
-    auth: getAuth(dependencies.firebaseApp),
-    getNow: () => new Date(),
-  };
+  return { ...dependencies, ...createDatabaseContext(dependencies.firebaseApp) };
 }

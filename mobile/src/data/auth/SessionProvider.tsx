@@ -44,10 +44,10 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
       !!user && Date.now() - Math.max(user.lastActiveAt, state.dataUpdatedAt) > millisecondsInDay,
   });
 
-  const isAccountEnded = user === null || user?.phone === null;
+  const isAccountDeleted = user === null || Boolean(user?.deletedAt);
   useEffect(() => {
-    if (isAccountEnded) void signOut(backend.auth);
-  }, [backend, isAccountEnded]);
+    if (isAccountDeleted) void signOut(backend.auth);
+  }, [backend, isAccountDeleted]);
 
   const session = useMemo(
     () => deriveSession({ userId, claimedRole, user, isSetupComplete }),

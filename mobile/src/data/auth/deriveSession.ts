@@ -14,7 +14,7 @@ export interface RecruiterSession {
   isAdmin: boolean;
 }
 
-export type RestrictionCause = 'suspended' | NonNullable<User['removalReason']>;
+export type RestrictionCause = 'suspended' | 'phone_reassigned' | NonNullable<User['removalReason']>;
 
 export type Session =
   | { status: 'guest' }
@@ -34,9 +34,9 @@ interface SessionSources {
 export function deriveSession({ userId, claimedRole, user, isSetupComplete }: SessionSources): Session {
   if (userId === null) return { status: 'guest' };
   if (user === undefined) return { status: 'loading' };
-  // An account without a phone number has been deleted, or has passed its number on.
-  if (user === null || user.phone === null) return { status: 'guest' };
+  if (user === null || user.deletedAt !== null) return { status: 'guest' };
   if (user.isSuspended) return { status: 'restricted', userId, cause: 'suspended' };
+  if (user.phone === null) return { status: 'restricted', userId, cause: 'phone_reassigned' };
   if (user.role === null) return { status: 'onboarding', userId, step: 'role' };
   // The rules would refuse every listener until the token carries the role.
   if (claimedRole !== user.role) return { status: 'loading' };

@@ -1,0 +1,53 @@
+import { DomainError, userSchema } from '@engawa/core';
+import type { Caller } from '../runtime/createCallable';
+import { listDocuments } from '../runtime/documents';
+import { requireAdmin } from '../runtime/requireCaller';
+import type { ServerContext } from '../runtime/ServerContext';
+
+type Membership = 'admin' | 'recruiter' | 'removed';
+
+/** Changes a colleague's standing in the calling admin's company, which always keeps an admin. */
+export async function changeMembership(
+  context: ServerContext,
+  caller: Caller,
+  userId: string,
+  membership: Membership,
+): Promise<void> {
+  const { id: callerId, companyId } = await requireAdmin(context, caller);
+  const { firestore } = context;
+  await firestore.runTransaction(async (transaction) => {
+    const members = await listDocuments(
+      firestore.collection('users').where('companyId', '==', companyId),
+      userSchema,
+      transaction,
+    );
+    const adminIds = members
+      .filter((member) => member.isAdmin && !member.isSuspended)
+      .map((member) => member.id);
+    const member = members.find(({ id }) => id === userId);
+    // Two admins may be removing each other at this moment.
+    if (!adminIds.includes(callerId)) throw new DomainError('forbidden', `user ${callerId} is not an admin`);
+    if (member === undefined)
+      throw new DomainError('not_found', `user ${userId} is not in company ${companyId}`);
+
+    const isAdmin = membership === 'admin';
+    if (member.isAdmin && !isAdmin) {
+      if (adminIds.every((adminId) => adminId === userId)) {
+        throw new DomainError('last_admin', `user ${userId} is the last admin of company ${companyId}`);
+      }
+      // An admin has seen every open invite, and could use one to return.
+      const invites = await transaction.get(
+        firestore.collection('invites').where('companyId', '==', companyId),
+      );
+      invites.forEach((invite) => transaction.delete(invite.ref));
+    }
+
+    const isRemoved = membership === 'removed';
+    const fields = { isAdmin, companyId: isRemoved ? null : companyId };
+    transaction.update(firestore.doc(`users/${userId}`), {
+      ...fields,
+      removalReason: isRemoved ? 'removed' : null,
+    });
+    transaction.update(firestore.doc(`recruiters/${userId}`), fields);
+  });
+}
