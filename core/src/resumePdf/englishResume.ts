@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { compact, orderBy } from 'es-toolkit/array';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { getPrefectureName } from '../catalog';

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useSaveState } from '../../data/drafts/useSaveState';
+import { requeueDraft, useDraftStore } from '../../stores/draftStore';
+import { ConflictCard } from './ConflictCard';
+
+/** Says why a draft is not saved. Invalid values get no notice here, because their fields are marked. */
+export function DraftNotice({ draftKey }: { draftKey: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const saveState = useSaveState(draftKey);
+  const failureReason = useDraftStore(({ drafts }) => drafts[draftKey]?.failureReason ?? 'unknown');
+
+  if (saveState === 'conflict') return <ConflictCard draftKey={draftKey} />;
+  if (saveState === 'offline') {
+    return <Notice tone="neutral" icon="phone-portrait-outline" message={t('resume.drafts.offline')} />;
+  }
+  if (saveState !== 'failed') return null;
+  return (
+    <Notice
+      tone="danger"
+      icon="alert-circle-outline"
+      message={`${t(`errors.${failureReason}`)}\n${t('resume.drafts.keptOnDevice')}`}
+      action={{ label: t('common.retry'), onPress: () => requeueDraft(draftKey) }}
+    />
+  );
+}

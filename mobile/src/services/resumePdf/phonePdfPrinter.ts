@@ -1,0 +1,32 @@
+import { PDF_PAGE } from '@engawa/core';
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import type { PdfPrinter } from './PdfPrinter';
+
+const { width, height, margin } = PDF_PAGE;
+
+export const phonePdfPrinter: PdfPrinter = {
+  async loadJpegDataUrl(url) {
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, `${randomUUID()}.jpg`));
+    const base64 = await file.base64();
+    file.delete();
+    return `data:image/jpeg;base64,${base64}`;
+  },
+
+  async printToFile(html, fileName) {
+    const { uri } = await printToFileAsync({
+      html,
+      width,
+      height,
+      // iOS reads only `margins`, and Android only the HTML's `@page` rule.
+      margins: { top: margin, right: margin, bottom: margin, left: margin },
+      // Android would otherwise apply the system's font size to the page.
+      textZoom: 100,
+    });
+    // expo-print names its file at random, and the share sheet passes that name on.
+    const namedFile = new File(Paths.cache, fileName);
+    await new File(uri).move(namedFile, { overwrite: true });
+    return namedFile.uri;
+  },
+};
