@@ -1,0 +1,35 @@
+import { buildReservationId, companyEventSchema, eventReservationSchema } from '@engawa/core';
+import { EVENTS } from './content/events';
+import type { Seeder } from './Seeder';
+import type { ResumesByStudent } from './seedStudents';
+
+export function seedEvents(seeder: Seeder, resumes: ResumesByStudent): void {
+  for (const { id: eventId, companyId, address, attendeeIds, ...event } of EVENTS) {
+    seeder.addDocument(`events/${eventId}`, companyEventSchema, {
+      companyId,
+      title: seeder.getText(event.title),
+      description: seeder.getText(event.description),
+      startsAt: seeder.getTime(event.startsAt),
+      durationMinutes: event.durationMinutes,
+      isOnline: address === null,
+      location: address ? seeder.getText(address) : `https://meet.${companyId}.example/${eventId}`,
+      capacity: event.capacity,
+      reservationCount: attendeeIds.length,
+      isCancelled: false,
+    });
+    for (const [index, studentId] of attendeeIds.entries()) {
+      seeder.addDocument(
+        `eventReservations/${buildReservationId(eventId, studentId)}`,
+        eventReservationSchema,
+        {
+          eventId,
+          companyId,
+          studentId,
+          studentName: resumes[studentId].fullName,
+          studentSchool: resumes[studentId].school,
+          createdAt: seeder.getTime({ day: -1 - index, time: '20:00' }),
+        },
+      );
+    }
+  }
+}
