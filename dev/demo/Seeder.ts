@@ -1,5 +1,6 @@
 import type { Language } from '@engawa/core';
 import { cloneDeepWith } from 'es-toolkit/object';
+import type { DocumentData } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import type { StoredFields } from '../../functions/src/runtime/documents';
 import type { ServerContext } from '../../functions/src/runtime/ServerContext';
@@ -12,7 +13,11 @@ export interface Seeder {
   getText: (text: LocalizedText) => string;
   getTime: (demoTime: DemoTime) => Date;
   /** Queues a write. Throws unless `fields` satisfies `schema`. */
-  addDocument: <Schema extends z.ZodType>(path: string, schema: Schema, fields: StoredFields<Schema>) => void;
+  addDocument: <Schema extends z.ZodType>(
+    path: string,
+    schema: Schema,
+    fields: StoredFields<Schema> & object,
+  ) => void;
   /** Writes every queued document in one batch, so that triggers see them all. */
   commitDocuments: () => Promise<void>;
 }
@@ -31,7 +36,7 @@ export function createSeeder(context: ServerContext, language: Language): Seeder
         cloneDeepWith({ ...fields, id }, (value) => (value instanceof Date ? value.getTime() : undefined)),
       );
       if (!result.success) throw new Error(`demo document ${path} is invalid: ${result.error.message}`);
-      batch.set(context.firestore.doc(path), fields);
+      batch.set<DocumentData, DocumentData>(context.firestore.doc(path), fields);
     },
     commitDocuments: async () => {
       await batch.commit();

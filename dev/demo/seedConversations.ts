@@ -2,6 +2,7 @@ import { buildThreadId, meetingSchema, messageSchema, readStateSchema, type Role
 import { addMinutes } from 'date-fns/addMinutes';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
+import { Timestamp } from 'firebase-admin/firestore';
 import { buildPair } from './buildPair';
 import { CONVERSATIONS, type DemoConversation } from './content/conversations';
 import { getAdminId } from './content/staff';
@@ -31,7 +32,7 @@ function seedMeeting(seeder: Seeder, conversation: DemoConversation): void {
     isOnline: true,
     location: `https://meet.${companyId}.example/${studentId}`,
     durationMinutes: meeting.durationMinutes,
-    proposedTimes,
+    proposedTimes: proposedTimes.map((time) => Timestamp.fromDate(time)),
     status: isConfirmed ? 'confirmed' : 'proposed',
     startsAt,
     endsAt: addMinutes(startsAt ?? max(proposedTimes), meeting.durationMinutes),
