@@ -1,0 +1,3 @@
+import type { CrashReporter } from '../../mobile/src/services/Services';
+
+export const noOpCrashReporter: CrashReporter = { record: () => undefined };

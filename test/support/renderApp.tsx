@@ -1,0 +1,69 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, render } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { Linking } from 'react-native';
+import { createEmulatorBackend } from '../../dev/app/createEmulatorBackend';
+import { DEV_OPERATOR_CONFIG } from '../../dev/app/devOperatorConfig';
+import { restoreLogin } from '../../dev/app/restoreLogin';
+import { App } from '../../mobile/src/App';
+import { createDevicePersistence } from '../../mobile/src/data/auth/createDevicePersistence';
+import { createPhoneServices } from '../../mobile/src/services/createPhoneServices';
+import type { Services } from '../../mobile/src/services/Services';
+import { resetAccountStores } from '../../mobile/src/stores/createPersistedStore';
+import { noOpCrashReporter } from './noOpCrashReporter';
+import { devServer, TEST_BACKEND } from './testBackend';
+
+interface LaunchOptions {
+  /** Launches as a device on which this user is logged in. */
+  userId?: string;
+  /** Replaces single services. The others are the phone's, on jest-expo's native module mocks. */
+  services?: Partial<Services>;
+  /** The deep link that launches the app, such as `engawa://offers`. */
+  url?: string;
+}
+
+let runningApp: { services: Services; unmount: () => void } | undefined;
+
+async function closeApp() {
+  if (!runningApp) return;
+  const { services, unmount } = runningApp;
+  runningApp = undefined;
+  unmount();
+  await deleteApp(services.backend.auth.app);
+}
+
+afterEach(closeApp);
+
+/** Closes the running app and launches it again with what the device has stored, the login included. */
+export async function restartApp({ userId, services: serviceOverrides, url }: LaunchOptions = {}) {
+  await closeApp();
+  const backend = createEmulatorBackend(TEST_BACKEND, createDevicePersistence(AsyncStorage));
+  const services: Services = {
+    ...createPhoneServices(backend),
+    config: DEV_OPERATOR_CONFIG,
+    crashReporter: noOpCrashReporter,
+    ...serviceOverrides,
+  };
+  if (userId) await restoreLogin(backend, devServer, userId);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url ?? null);
+  jest.mocked(Linking.addEventListener).mockClear();
+
+  // Listeners update the app whenever the emulators answer, which cannot be wrapped in act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  runningApp = { services, unmount: render(<App services={services} />).unmount };
+  return services;
+}
+
+/** Launches the real app on an empty device, against the test backend, and returns its services. */
+export async function renderApp(options: LaunchOptions = {}) {
+  await closeApp();
+  resetAccountStores();
+  await AsyncStorage.clear();
+  return restartApp(options);
+}
+
+/** Delivers a deep link to the running app. */
+export function openUrl(url: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  act(() => listener({ url }));
+}
