@@ -4,12 +4,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { renderComponent } from '../../../test/components/renderComponent';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { setIsOnline } from '../../../test/support/mocks/netInfo';
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
 import { Text } from './Text';
-
-jest.mock('../hooks/useIsOnline');
 
 const Stack = createNativeStackNavigator();
 
@@ -26,7 +24,7 @@ function renderPushedScreen(element: ReactElement) {
 
 describe('Screen', () => {
   beforeEach(() => {
-    jest.mocked(useIsOnline).mockReturnValue(true);
+    setIsOnline(true);
   });
 
   it('returns to the previous screen on Back', () => {
@@ -63,7 +61,7 @@ describe('Screen', () => {
   });
 
   it('shows the offline banner and keeps the content while offline', () => {
-    jest.mocked(useIsOnline).mockReturnValue(false);
+    setIsOnline(false);
 
     renderPushedScreen(
       <Screen>
