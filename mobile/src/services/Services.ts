@@ -1,4 +1,8 @@
 import type { Backend } from '../data/backend';
+import type { FileSharer } from './media/FileSharer';
+import type { MediaPicker } from './media/MediaPicker';
+import type { MediaStore } from './media/MediaStore';
+import type { QrScanner } from './qr/QrScanner';
 
 export interface CrashReporter {
   record(error: Error): void;
@@ -15,6 +19,10 @@ export interface OperatorConfig {
 /** What works the same in production and in a development build on a phone. */
 export interface PhoneServices {
   backend: Backend;
+  mediaStore: MediaStore;
+  mediaPicker: MediaPicker;
+  fileSharer: FileSharer;
+  qrScanner: QrScanner;
 }
 
 /** Everything that the app gets from outside. An entry point builds it and passes it to `App`. */

@@ -1,8 +1,17 @@
 import type { Backend } from '../data/backend';
+import { createMediaStore } from '../data/media/createMediaStore';
+import { phoneFileSharer } from './media/phoneFileSharer';
+import { phoneMediaPicker } from './media/phoneMediaPicker';
+import { sendPhoneFile } from './media/sendPhoneFile';
+import { phoneQrScanner } from './qr/phoneQrScanner';
 import type { PhoneServices } from './Services';
 
 export function createPhoneServices(backend: Backend): PhoneServices {
   return {
     backend,
+    mediaStore: createMediaStore(backend, sendPhoneFile),
+    mediaPicker: phoneMediaPicker,
+    fileSharer: phoneFileSharer,
+    qrScanner: phoneQrScanner,
   };
 }
