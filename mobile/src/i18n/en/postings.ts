@@ -4,7 +4,6 @@ export const postings = {
   daysLeft_one: '{{count}} day left',
   daysLeft_other: '{{count}} days left',
   lastDay: 'Closes today',
-  closesOn: 'closes {{date}}',
   field: {
     title: 'Title',
     jobType: 'Job type',
@@ -46,7 +45,6 @@ export const postings = {
   detail: {
     remoteLocation: '{{prefecture}} · Remote possible',
     noDeadline: 'Open until filled',
-    deadlineInJapan: 'Deadline (23:59 in Japan)',
     anyGradYear: 'Any graduation year',
     dateRange: '{{startDate}} – {{endDate}}',
     fromDate: 'From {{date}}',

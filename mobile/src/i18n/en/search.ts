@@ -29,7 +29,6 @@ export const search = {
     noCompaniesHint: 'Tap the bookmark on a company to keep it here. Only you can see it.',
     noPostingsHint: 'Bookmark a posting and its deadline shows up on My page. Only you can see it.',
     browse: 'Browse companies',
-    unavailableCompany: 'A company that is no longer listed',
-    unavailablePosting: 'A posting that was removed',
+    unavailable: { company: 'A company that is no longer listed', posting: 'A posting that was removed' },
   },
 };

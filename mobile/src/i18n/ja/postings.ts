@@ -6,7 +6,6 @@ export const postings: typeof english = {
   daysLeft_one: 'あと{{count}}日',
   daysLeft_other: 'あと{{count}}日',
   lastDay: '本日締切',
-  closesOn: '{{date}}締切',
   field: {
     title: 'タイトル',
     jobType: '職種',
@@ -48,7 +47,6 @@ export const postings: typeof english = {
   detail: {
     remoteLocation: '{{prefecture}} · リモート可',
     noDeadline: '随時募集',
-    deadlineInJapan: '応募締切（日本時間23:59）',
     anyGradYear: '卒業年不問',
     dateRange: '{{startDate}}〜{{endDate}}',
     fromDate: '{{date}}から',

@@ -31,7 +31,6 @@ export const search: typeof english = {
     noCompaniesHint: '気になる企業をブックマークすると、ここに並びます。企業には知られません。',
     noPostingsHint: '募集をブックマークすると、締切がマイページに表示されます。企業には知られません。',
     browse: '企業をさがす',
-    unavailableCompany: '掲載を終了した企業',
-    unavailablePosting: '削除された募集',
+    unavailable: { company: '掲載を終了した企業', posting: '削除された募集' },
   },
 };
