@@ -37,6 +37,7 @@ export const companyProfileSchema = z.object({
     .max(300)
     .regex(/^(https?:\/\/\S+)?$/),
 });
+export type CompanyProfile = z.output<typeof companyProfileSchema>;
 
 /** `companies/{companyId}` */
 export const companySchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createNormalizedSchema, type ValidationCode } from '../schemas';
-import { type Company, companyProfileSchema } from './company';
+import { type Company, type CompanyProfile, companyProfileSchema } from './company';
 
 /** Japan's oldest company was founded in 578. */
 const MIN_FOUNDED_YEAR = 500;
@@ -32,16 +32,17 @@ function normalizeWebsite(input: string): string | null {
   return WEBSITE_PATTERN.test(url) ? url : null;
 }
 
-export type CompanyProfile = z.output<typeof companyProfileSchema>;
-export type CompanyProfileFormValues = Omit<CompanyProfile, 'foundedYear' | 'employees'> & {
+/** The logo is saved as soon as it is uploaded, so the form leaves it out. */
+type CompanyProfileFields = Omit<CompanyProfile, 'logoKey'>;
+type CompanyProfileFormValues = Omit<CompanyProfileFields, 'foundedYear' | 'employees'> & {
   foundedYear: string;
   employees: string;
 };
 
 export function createCompanyProfileFormSchema(
   currentYear: number,
-): z.ZodType<CompanyProfile, CompanyProfileFormValues> {
-  return companyProfileSchema.extend({
+): z.ZodType<CompanyProfileFields, CompanyProfileFormValues> {
+  return companyProfileSchema.omit({ logoKey: true }).extend({
     foundedYear: createOptionalIntegerSchema(MIN_FOUNDED_YEAR, currentYear, 'year'),
     employees: createOptionalIntegerSchema(1, MAX_EMPLOYEE_COUNT, 'number'),
     website: createNormalizedSchema(normalizeWebsite, 'url'),
@@ -49,10 +50,9 @@ export function createCompanyProfileFormSchema(
 }
 
 export function buildCompanyProfileFormValues(company: Company): CompanyProfileFormValues {
-  const { name, logoKey, industry, overview, prefecture, website } = company;
+  const { name, industry, overview, prefecture, website } = company;
   return {
     name,
-    logoKey,
     industry,
     overview,
     prefecture,

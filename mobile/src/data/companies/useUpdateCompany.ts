@@ -4,7 +4,7 @@ import { useServices } from '../../services/useServices';
 import { commitWrite } from '../documents';
 import { type Action, useAction } from '../useAction';
 
-type CompanyUpdate = Partial<CompanyPage & CompanyProfile>;
+export type CompanyUpdate = Partial<CompanyPage & CompanyProfile>;
 
 export function useUpdateCompany(companyId: string, onSuccess: () => void): Action<CompanyUpdate> {
   const { backend } = useServices();

@@ -33,7 +33,6 @@ export const companies = {
     editProfileHint: 'Name, logo, overview and website',
     adminOnly: 'Only an admin can edit this',
     hiring: 'Hiring',
-    postings: 'Postings',
     events: 'Events',
     meetings: 'Meetings',
     staff: 'Staff',
@@ -42,6 +41,12 @@ export const companies = {
     settings: 'Settings',
     settingsHint: 'Language, notifications and log out',
     firstPosting: 'Publish a posting so that students can apply.',
+  },
+  draft: {
+    restored: 'Your unsaved changes are back.',
+    discard: 'Discard',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'What you typed since the last save will be lost.',
   },
   form: {
     tagline: 'Tagline',

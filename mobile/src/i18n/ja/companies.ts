@@ -35,7 +35,6 @@ export const companies: typeof english = {
     editProfileHint: '社名・ロゴ・概要・Webサイト',
     adminOnly: '管理者のみ編集できます',
     hiring: '採用',
-    postings: '募集',
     events: 'イベント',
     meetings: '面談',
     staff: 'メンバー',
@@ -44,6 +43,12 @@ export const companies: typeof english = {
     settings: '設定',
     settingsHint: '言語・通知・ログアウト',
     firstPosting: '募集を公開すると、学生が応募できるようになります。',
+  },
+  draft: {
+    restored: '保存前の入力内容を復元しました。',
+    discard: '破棄する',
+    discardTitle: '入力内容を破棄しますか？',
+    discardMessage: '最後に保存してから入力した内容は失われます。',
   },
   form: {
     tagline: 'キャッチコピー',
