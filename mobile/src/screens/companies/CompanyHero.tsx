@@ -6,8 +6,8 @@ import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/tokens';
-import { StoredCompanyCover } from '../media/StoredCompanyCover';
-import { StoredCompanyLogo } from '../media/StoredCompanyLogo';
+import { CompanyCover } from '../../components/CompanyCover';
+import { CompanyLogo } from '../../components/CompanyLogo';
 import { WebsiteLink } from './WebsiteLink';
 
 interface CompanyHeroProps {
@@ -21,11 +21,11 @@ export function CompanyHero({ company, coverHeight }: CompanyHeroProps): ReactEl
   return (
     <>
       <View>
-        <StoredCompanyCover companyId={id} coverKey={company.coverKey} height={coverHeight} />
+        <CompanyCover companyId={id} height={coverHeight} />
       </View>
       <View style={styles.identity}>
         <Row gap="md" align="flex-end" justify="space-between" isWrapping style={styles.logoRow}>
-          <StoredCompanyLogo companyId={id} name={name} logoKey={company.logoKey} size={62} hasRing />
+          <CompanyLogo companyId={id} name={name} size={62} hasRing />
           {replyTimeDays !== null && (
             <Tag
               tone="success"
