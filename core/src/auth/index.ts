@@ -1,4 +1,5 @@
 export * from './contracts';
 export * from './normalizePhoneNumber';
+export * from './profileSetup';
 export * from './user';
 export * from './verificationCode';

@@ -1,8 +1,12 @@
 import type { ParamListBase } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 
-/** Who has a route. `visitor` is anyone who has not finished signing up; `member` is either role. */
-export type Audience = 'everyone' | 'visitor' | 'member' | 'student' | 'recruiter';
+/**
+ * Who has a route. A `visitor` has not finished signing up, a `member` has either role, and an
+ * `accountHolder` is a member or a restricted user.
+ */
+export type Audience =
+  'everyone' | 'visitor' | 'accountHolder' | 'restricted' | 'member' | 'student' | 'recruiter';
 
 export interface RouteDefinition {
   /** A screen that takes no props, or `ScreenProps<'Name'>`. */

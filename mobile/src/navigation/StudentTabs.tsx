@@ -2,12 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../data/auth/useSession';
-import { GuestTabScreen } from '../screens/auth/GuestTabScreen';
+import { GATED_TABS, GuestTabScreen } from '../screens/auth/GuestTabScreen';
 import { TalkScreen } from '../screens/chat/TalkScreen';
 import { OffersScreen } from '../screens/interests/OffersScreen';
 import { MyPageScreen } from '../screens/myPage/MyPageScreen';
 import { ResumeScreen } from '../screens/resume/ResumeScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { openSignUpSheet } from '../stores/signUpSheetStore';
 import { buildTabOptions, useTabBarOptions } from './tabOptions';
 import type { StudentTabParams } from './tabParams';
 
@@ -18,7 +19,14 @@ export function StudentTabs(): ReactElement {
   const { t } = useTranslation();
   const isStudent = useSession().status === 'student';
   return (
-    <Tab.Navigator screenOptions={useTabBarOptions()}>
+    <Tab.Navigator
+      screenOptions={useTabBarOptions()}
+      screenListeners={({ route }) => ({
+        tabPress: () => {
+          if (!isStudent && route.name !== 'Search') openSignUpSheet(GATED_TABS[route.name].gatedAction);
+        },
+      })}
+    >
       <Tab.Screen
         name="Search"
         component={SearchScreen}

@@ -1,33 +1,26 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import type { Session } from '../data/auth/deriveSession';
+import { HOME_ROUTE_NAMES } from './homeRoutes';
 import type { RootStackParams } from './rootParams';
 import { listRoutes } from './routes';
 
-const STUDENT_TAB_PATHS = {
-  Search: 'search',
-  Offers: 'offers',
-  Talk: 'talk',
-  Resume: 'resume',
-  MyPage: 'my-page',
-};
-const RECRUITER_TAB_PATHS = {
-  Students: 'students',
-  Applications: 'applicants',
-  Talk: 'talk',
-  Company: 'company',
+const TAB_PATHS = {
+  StudentTabs: { Search: 'search', Offers: 'offers', Talk: 'talk', Resume: 'resume', MyPage: 'my-page' },
+  RecruiterTabs: { Students: 'students', Applications: 'applicants', Talk: 'talk', Company: 'company' },
+  Restricted: {},
 };
 
 /** Links open only the routes that `status` has, above the tabs so that Back leads somewhere. */
 export function buildLinking(status: Session['status']): LinkingOptions<RootStackParams> {
-  const tabsName = status === 'recruiter' ? 'RecruiterTabs' : 'StudentTabs';
+  const homeRouteName = HOME_ROUTE_NAMES[status];
   const routePaths = listRoutes(status).flatMap(({ name, path }) => (path ? [[name, path] as const] : []));
   return {
     prefixes: ['engawa://', createURL('/')],
     config: {
-      initialRouteName: tabsName,
+      initialRouteName: homeRouteName,
       screens: {
-        [tabsName]: { screens: status === 'recruiter' ? RECRUITER_TAB_PATHS : STUDENT_TAB_PATHS },
+        [homeRouteName]: { screens: TAB_PATHS[homeRouteName] },
         ...Object.fromEntries(routePaths),
       },
     },

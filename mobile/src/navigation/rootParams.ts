@@ -24,6 +24,7 @@ import type { RecruiterTabParams, StudentTabParams } from './tabParams';
 export type RootStackParams = {
   StudentTabs: NavigatorScreenParams<StudentTabParams> | undefined;
   RecruiterTabs: NavigatorScreenParams<RecruiterTabParams> | undefined;
+  Restricted: undefined;
 } & AccountRouteParams &
   ApplicationRouteParams &
   AuthRouteParams &

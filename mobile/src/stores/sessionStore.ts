@@ -9,8 +9,8 @@ export const useSessionStore = createDeviceStore({
     userId: z.string().nullable(),
     /** The role claim of the current ID token. */
     claimedRole: z.enum(ROLES).nullable(),
-    /** Keys the navigation tree, so that no screen outlives its account. */
-    logoutCount: z.int(),
+    /** Counts from each launch. It keys the navigation tree, so that no screen outlives its account. */
+    logoutCount: z.int().transform(() => 0),
   }),
   initialState: { userId: null, claimedRole: null, logoutCount: 0 },
 });

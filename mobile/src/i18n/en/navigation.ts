@@ -7,4 +7,10 @@ export const navigation = {
   students: 'Students',
   applications: 'Applications',
   company: 'Company',
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you changed here hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
 };

@@ -1,1 +1,56 @@
-export const staff = {};
+export const staff = {
+  title: 'Staff',
+  admin: 'Admin',
+  ownName: '{{name}} (you)',
+  adminsOnly: 'Admins invite and remove staff.',
+  manage: 'Manage {{name}}',
+  displayName: 'Your name',
+  displayNameHint: "Students see this on your company's page and in chat",
+  jobTitle: 'Role',
+  jobTitleExample: 'Recruiting',
+  roleChanged: "{{name}}'s role was changed.",
+  removed: '{{name}} was removed.',
+  invitesRevoked: 'Unused invite codes stop working too.',
+  promote: {
+    action: 'Make admin',
+    title: 'Make {{name}} an admin?',
+    message: 'Admins edit the company profile, and invite and remove staff.',
+  },
+  demote: {
+    action: 'Remove admin rights',
+    title: "Remove {{name}}'s admin rights?",
+    message: 'They stay on as a recruiter.',
+  },
+  remove: {
+    action: 'Remove from company',
+    title: 'Remove {{name}}?',
+    message: 'They lose access to students, applications and chats at once. Their messages stay.',
+  },
+  join: {
+    title: 'Join your company',
+    message: "Enter the code from your company's admin.",
+    inviteCode: 'Invite code',
+    submit: 'Join',
+    noCode: 'No code? Is your company new to Engawa?',
+  },
+  profile: {
+    title: 'Your profile',
+    photo: 'Photo',
+    saved: 'Your profile was saved.',
+  },
+  invites: {
+    title: 'Invite codes',
+    explanation: 'Each code lets one colleague join, within {{dayCount}} days.',
+    create: 'Create an invite code',
+    created: 'The code is ready to share.',
+    expires: 'Until {{expiry}}',
+    shareCode: 'Share {{code}}',
+    shareText:
+      'Join {{companyName}} on Engawa. Sign up in the app, choose "I\'m a recruiter" and enter {{code}}. The code works once, until {{expiry}}.',
+    revoke: 'Revoke',
+    revokeCode: 'Revoke {{code}}',
+    revokeTitle: 'Revoke this code?',
+    revokeMessage: 'Nobody will be able to join with {{code}}.',
+    revoked: 'The code was revoked.',
+  },
+};

@@ -1,3 +1,118 @@
 import type { auth as english } from '../en/auth';
 
-export const auth: typeof english = {};
+export const auth: typeof english = {
+  signUp: '新規登録',
+  logIn: 'ログイン',
+  logOut: 'ログアウト',
+  operatorContact: '{{operatorName}}（{{operatorContact}}）までご連絡ください。',
+  writeEmail: 'メールを送る',
+  welcome: {
+    title: '就活は、\nおしゃべりから。',
+    subtitle: '履歴書ひとつで、採用担当と気軽に話せます。',
+    tryIt: 'のぞいてみる',
+    invitation: '学園祭の動画、見ました！20分ほどお話ししませんか？',
+    question: 'ぜひ！スーツは必要ですか？',
+    answer: 'いつもの服でどうぞ。',
+  },
+  phone: {
+    signUpTitle: '電話番号を入力',
+    signUpMessage: 'SMSで認証コードをお送りします。応募するまで、番号が企業に伝わることはありません。',
+    logInTitle: 'おかえりなさい',
+    logInMessage: '登録した電話番号に、SMSで認証コードをお送りします。',
+    label: '携帯電話番号',
+    hint: '海外の番号は「+国番号」から入力してください',
+    sendCode: 'コードを送信',
+  },
+  code: {
+    title: '認証コードを入力',
+    message: '{{phone}} に6桁のコードを送りました。',
+    label: '6桁の認証コード',
+    resend: 'コードを再送信',
+    resendIn: '再送信まで {{remainingTime}}',
+    resent: '新しいコードを送りました。',
+    changeNumber: '番号を変更',
+  },
+  accountName: {
+    title: 'ご本人の確認',
+    message:
+      'この番号のアカウントは{{dayCount}}日以上使われていません。番号の持ち主が変わることもあるため、登録した名前を入力してください。',
+    label: '登録した名前',
+    notMine: '自分のアカウントではない',
+    newAccount: '新しくはじめる',
+    newAccountTitle: '新しいアカウントを作りますか？',
+    newAccountMessage: 'この番号では、以前のアカウントの履歴書やトークを開けなくなります。',
+  },
+  role: {
+    title: 'どちらで使いますか？',
+    message: 'あとから変更することはできません。',
+    student: '学生',
+    studentDetail: '企業をさがす・オファーを受け取る',
+    recruiter: '採用担当者',
+    recruiterDetail: '招待コードで会社に参加する',
+  },
+  setup: {
+    title: 'あなたについて',
+    message: 'まずは3つだけ。残りはあとで大丈夫です。',
+    fullName: '氏名',
+    school: '学校名',
+    gradYear: '卒業予定年',
+    visible: '企業に公開する',
+    visibleDetail: 'オンにするとオファーが届きます',
+    shownFields:
+      '企業に見えるのは、氏名・学校名・卒業予定年と、これから追加する経歴や自己PR、写真・動画です。',
+    hiddenFields: '電話番号・メール・住所・生年月日・性別は、応募するまで公開されません。',
+    finish: 'はじめる',
+  },
+  changePhone: {
+    title: '新しい電話番号',
+    message: '新しい番号に認証コードをお送りします。次回からはその番号でログインします。',
+    done: '電話番号を変更しました。',
+  },
+  sheet: {
+    message: '登録は1分ほど。終わったらこの画面に戻ります。',
+    offersBenefit: '企業からオファーが届く',
+    chatBenefit: '採用担当と直接話せる',
+    resumeBenefit: 'スマホで履歴書PDFを作れる',
+  },
+  gate: {
+    apply: '登録して応募しよう',
+    wantToTalk: '登録して話してみよう',
+    bookmark: '登録して保存しよう',
+    staff: '登録して担当者を見よう',
+    events: '登録してイベントに参加しよう',
+    report: '通報・ブロックには登録が必要です',
+    offers: '登録してオファーを受け取ろう',
+    talk: '登録してトークをはじめよう',
+    resume: '登録して履歴書を作ろう',
+    myPage: '登録してマイページを作ろう',
+  },
+  guestTab: {
+    offers: '企業からのオファーがここに届きます',
+    talk: 'マッチしたら、ここで話せます',
+    resume: '項目を埋めるだけで履歴書ができます',
+    myPage: '応募も予定も、ここにまとまります',
+    start: 'アカウントを作る',
+  },
+  restricted: {
+    removed: {
+      title: '会社のメンバーから外されました',
+      message: '管理者の操作により、学生・応募・トークを見られなくなりました。',
+    },
+    company_closed: {
+      title: '会社の掲載が終了しました',
+      message: '募集とトークはすべて終了しています。',
+    },
+    suspended: {
+      title: 'このアカウントは停止中です',
+      message: '停止が解除されるまでご利用いただけません。',
+    },
+    phone_reassigned: {
+      title: '現在の電話番号を登録してください',
+      message:
+        '以前の番号は別のアカウントで使われています。保存した内容は残っています。ログアウトする前に新しい番号を登録してください。',
+    },
+    joinCompany: '招待コードを入力',
+    addPhone: '番号を登録',
+    contactTitle: 'お心当たりがない場合',
+  },
+};

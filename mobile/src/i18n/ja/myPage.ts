@@ -1,3 +1,37 @@
 import type { myPage as english } from '../en/myPage';
 
-export const myPage: typeof english = {};
+export const myPage: typeof english = {
+  settings: '設定',
+  previewProfile: '企業からの見え方を確認',
+  applications: '応募一覧',
+  bookmarks: '保存した企業・募集',
+  notifications: '通知',
+  language: '言語',
+  deviceLanguage: '端末の設定に合わせる',
+  privacyAndAccount: 'プライバシーとアカウント',
+  logOutTitle: 'ログアウトしますか？',
+  logOutMessage: 'まだ保存・送信されていない下書きやメッセージは、この端末から消えます。',
+  upNext: {
+    title: 'これからの予定',
+    empty: '予定はまだありません',
+    emptyDetail: '募集を保存すると、締切がここに表示されます',
+    showAll: 'すべて見る（{{count}}件）',
+    casual: '{{companyName}}とのカジュアル面談',
+    interview: '{{companyName}}との選考面接',
+    online: 'オンライン',
+    deadline: '「{{title}}」の締切',
+    deadlineDetail: '保存済み・未応募',
+    offer: '{{companyName}}のオファーの期限',
+    offerDetail: '未回答',
+  },
+  firstSteps: {
+    title: 'はじめの3ステップ',
+    done: '完了',
+    basicInfo: '基本情報を入力する',
+    basicInfoDetail: '2分で、どこにでも応募できるようになります',
+    selfPr: '自己PRの下書きを作る',
+    selfPrDetail: '4つの質問に答えるだけです',
+    findCompany: '話してみたい企業をさがす',
+    findCompanyDetail: '「話したい」は応募ではないので、気軽にどうぞ',
+  },
+};

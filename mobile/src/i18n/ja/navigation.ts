@@ -9,4 +9,10 @@ export const navigation: typeof english = {
   students: '学生',
   applications: '応募',
   company: '会社',
+  discard: {
+    title: '変更を破棄しますか？',
+    message: 'この画面での変更はまだ保存されていません。',
+    confirm: '破棄する',
+    cancel: '編集を続ける',
+  },
 };

@@ -47,9 +47,9 @@ const AUDIENCES_BY_STATUS: Record<Session['status'], Audience[]> = {
   guest: ['everyone', 'visitor'],
   loading: ['everyone', 'visitor'],
   onboarding: ['everyone', 'visitor'],
-  restricted: [],
-  student: ['everyone', 'member', 'student'],
-  recruiter: ['everyone', 'member', 'recruiter'],
+  restricted: ['accountHolder', 'restricted'],
+  student: ['everyone', 'accountHolder', 'member', 'student'],
+  recruiter: ['everyone', 'accountHolder', 'member', 'recruiter'],
 };
 
 /** The stack routes that a session with `status` has. */

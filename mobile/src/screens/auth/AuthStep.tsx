@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../components/Column';
+import { Screen } from '../../components/Screen';
+import { StepIndicator } from '../../components/StepIndicator';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../theme/tokens';
+
+const SIGN_UP_STEP_COUNT = 4;
+
+interface AuthStepProps {
+  title: string;
+  message: string;
+  /** One-based. Shown only while signing up. */
+  stepNumber?: number;
+  headerRight?: ReactNode;
+  onBack?: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function AuthStep({
+  title,
+  message,
+  stepNumber,
+  children,
+  ...screenProps
+}: AuthStepProps): ReactElement {
+  return (
+    <Screen {...screenProps} contentStyle={styles.content}>
+      {stepNumber !== undefined && <StepIndicator stepCount={SIGN_UP_STEP_COUNT} currentStep={stepNumber} />}
+      <Column gap="sm" style={styles.heading}>
+        <Text variant="display" role="heading">
+          {title}
+        </Text>
+        <Text color="muted">{message}</Text>
+      </Column>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl },
+  heading: { marginVertical: SPACING.sm },
+});

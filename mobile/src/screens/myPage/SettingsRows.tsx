@@ -1,0 +1,77 @@
+import { type Language, LANGUAGES } from '@engawa/core';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { OptionSheet } from '../../components/OptionSheet';
+import { Spinner } from '../../components/Spinner';
+import { useLogOut } from '../../data/auth/useLogOut';
+import { LANGUAGE_NAMES } from '../../i18n/languageNames';
+import { requestConfirmation } from '../../stores/feedbackStore';
+import { selectLanguage, useLanguageStore } from '../../stores/languageStore';
+
+/** The settings that both roles have. */
+export function SettingsRows(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const logOut = useLogOut();
+
+  async function confirmLogOut(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('myPage.logOutTitle'),
+      message: t('myPage.logOutMessage'),
+      confirmLabel: t('auth.logOut'),
+      isDestructive: true,
+    });
+    if (isConfirmed) logOut.run();
+  }
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="notifications-outline"
+        title={t('myPage.notifications')}
+        onPress={() => navigation.navigate('NotificationSettings')}
+      />
+      <LanguageRow />
+      <ListRow
+        icon="shield-checkmark-outline"
+        title={t('myPage.privacyAndAccount')}
+        onPress={() => navigation.navigate('PrivacyAndAccount')}
+      />
+      <ListRow
+        icon="log-out-outline"
+        title={t('auth.logOut')}
+        trailing={logOut.isPending ? <Spinner /> : null}
+        onPress={() => void confirmLogOut()}
+      />
+    </ListGroup>
+  );
+}
+
+function LanguageRow(): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedValue = useLanguageStore((state) => state.selectedLanguage) ?? 'device';
+  const labels = { device: t('myPage.deviceLanguage'), ...LANGUAGE_NAMES };
+  return (
+    <>
+      <ListRow
+        icon="globe-outline"
+        title={t('myPage.language')}
+        subtitle={labels[selectedValue]}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <OptionSheet<Language | 'device'>
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('myPage.language')}
+        options={(['device', ...LANGUAGES] as const).map((value) => ({ value, label: labels[value] }))}
+        selectedValues={[selectedValue]}
+        maxSelectionCount={1}
+        onChange={([value]) => selectLanguage(LANGUAGES.find((language) => language === value) ?? null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { type Recruiter, recruiterProfileSchema } from '@engawa/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useRecruiterSession } from '../../data/auth/useSession';
+import { useRecruiter } from '../../data/staff/useRecruiters';
+import { useSaveRecruiterProfile } from '../../data/staff/useSaveRecruiterProfile';
+import { requireData } from '../../data/useLiveQuery';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { showSuccess } from '../../stores/feedbackStore';
+
+export function RecruiterProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const recruiterQuery = requireData(useRecruiter(useRecruiterSession().userId));
+  if (recruiterQuery.data) return <RecruiterProfileForm recruiter={recruiterQuery.data} />;
+  return (
+    <Screen title={t('staff.profile.title')}>
+      <QueryView query={recruiterQuery} skeleton="detail">
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function RecruiterProfileForm({ recruiter }: { recruiter: Recruiter }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { displayName, title, photoKey } = recruiter;
+  const form = useForm({
+    resolver: zodResolver(recruiterProfileSchema),
+    mode: 'onTouched',
+    defaultValues: { displayName, title, photoKey },
+  });
+  const saveProfile = useSaveRecruiterProfile(() => {
+    showSuccess(t('staff.profile.saved'));
+    navigation.goBack();
+  });
+  useDiscardGuard(form.formState.isDirty && !saveProfile.isPending);
+
+  function handleSubmit(): void {
+    void form.handleSubmit((profile) => saveProfile.run(profile))();
+  }
+
+  return (
+    <Screen
+      title={t('staff.profile.title')}
+      footer={
+        <Button
+          label={t('common.save')}
+          onPress={handleSubmit}
+          isLoading={saveProfile.isPending}
+          isDisabled={!isOnline}
+        />
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('staff.displayName')}
+        hint={t('staff.displayNameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('staff.jobTitle')}
+        placeholder={t('staff.jobTitleExample')}
+        isOptional
+      />
+    </Screen>
+  );
+}
