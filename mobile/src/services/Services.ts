@@ -3,6 +3,8 @@ import type { FileSharer } from './media/FileSharer';
 import type { MediaPicker } from './media/MediaPicker';
 import type { MediaStore } from './media/MediaStore';
 import type { QrScanner } from './qr/QrScanner';
+import type { Notifier } from './notifications/Notifier';
+import type { PushRegistrar } from './notifications/PushRegistrar';
 
 export interface CrashReporter {
   record(error: Error): void;
@@ -23,10 +25,12 @@ export interface PhoneServices {
   mediaPicker: MediaPicker;
   fileSharer: FileSharer;
   qrScanner: QrScanner;
+  notifier: Notifier;
 }
 
 /** Everything that the app gets from outside. An entry point builds it and passes it to `App`. */
 export interface Services extends PhoneServices {
   config: OperatorConfig;
   crashReporter: CrashReporter;
+  pushRegistrar: PushRegistrar;
 }

@@ -4,6 +4,7 @@ import { phoneFileSharer } from './media/phoneFileSharer';
 import { phoneMediaPicker } from './media/phoneMediaPicker';
 import { sendPhoneFile } from './media/sendPhoneFile';
 import { phoneQrScanner } from './qr/phoneQrScanner';
+import { expoNotifier } from './notifications/expoNotifier';
 import type { PhoneServices } from './Services';
 
 export function createPhoneServices(backend: Backend): PhoneServices {
@@ -13,5 +14,6 @@ export function createPhoneServices(backend: Backend): PhoneServices {
     mediaPicker: phoneMediaPicker,
     fileSharer: phoneFileSharer,
     qrScanner: phoneQrScanner,
+    notifier: expoNotifier,
   };
 }
