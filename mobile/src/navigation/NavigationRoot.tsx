@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useSession } from '../data/auth/useSession';
 import { SessionLoadingScreen } from '../screens/auth/SessionLoadingScreen';
+import { useDraftAutosave } from '../data/drafts/useDraftAutosave';
 import { SignUpSheet } from '../screens/auth/SignUpSheet';
 import { useSessionStore } from '../stores/sessionStore';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
@@ -14,6 +15,7 @@ import { RootStack } from './RootStack';
 export function NavigationRoot(): ReactElement {
   const { status } = useSession();
   const theme = useNavigationTheme();
+  useDraftAutosave();
   const linking = useMemo(() => buildLinking(status), [status]);
   // After a logout, the link that launched the app must not open again.
   const hasLoggedOut = useSessionStore((state) => state.logoutCount > 0);

@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import type { Backend } from '../data/backend';
 import type { FileSharer } from './media/FileSharer';
 import type { MediaPicker } from './media/MediaPicker';
@@ -5,6 +6,7 @@ import type { MediaStore } from './media/MediaStore';
 import type { QrScanner } from './qr/QrScanner';
 import type { Notifier } from './notifications/Notifier';
 import type { PushRegistrar } from './notifications/PushRegistrar';
+import type { HtmlPreviewProps, PdfPrinter } from './resumePdf/PdfPrinter';
 
 export interface CrashReporter {
   record(error: Error): void;
@@ -26,6 +28,8 @@ export interface PhoneServices {
   fileSharer: FileSharer;
   qrScanner: QrScanner;
   notifier: Notifier;
+  pdfPrinter: PdfPrinter;
+  HtmlPreview: ComponentType<HtmlPreviewProps>;
 }
 
 /** Everything that the app gets from outside. An entry point builds it and passes it to `App`. */

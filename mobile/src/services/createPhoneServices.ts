@@ -5,6 +5,8 @@ import { phoneMediaPicker } from './media/phoneMediaPicker';
 import { sendPhoneFile } from './media/sendPhoneFile';
 import { phoneQrScanner } from './qr/phoneQrScanner';
 import { expoNotifier } from './notifications/expoNotifier';
+import { PhoneHtmlPreview } from './resumePdf/PhoneHtmlPreview';
+import { phonePdfPrinter } from './resumePdf/phonePdfPrinter';
 import type { PhoneServices } from './Services';
 
 export function createPhoneServices(backend: Backend): PhoneServices {
@@ -15,5 +17,7 @@ export function createPhoneServices(backend: Backend): PhoneServices {
     fileSharer: phoneFileSharer,
     qrScanner: phoneQrScanner,
     notifier: expoNotifier,
+    pdfPrinter: phonePdfPrinter,
+    HtmlPreview: PhoneHtmlPreview,
   };
 }
