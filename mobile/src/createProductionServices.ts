@@ -3,6 +3,7 @@ import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics'
 import { createBackend } from './data/backend';
 import { createDevicePersistence } from './data/auth/createDevicePersistence';
 import { createPhoneServices } from './services/createPhoneServices';
+import { expoPushRegistrar } from './services/notifications/expoPushRegistrar';
 import type { Services } from './services/Services';
 
 function requireSetting(name: string, value: unknown): string {
@@ -32,6 +33,7 @@ export function createProductionServices(): Services {
       ),
       webUrl: requireSetting('EXPO_PUBLIC_WEB_URL', process.env.EXPO_PUBLIC_WEB_URL),
     },
+    pushRegistrar: expoPushRegistrar,
     crashReporter: { record: (error) => void recordError(getCrashlytics(), error) },
   };
 }

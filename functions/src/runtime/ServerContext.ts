@@ -20,7 +20,7 @@ export interface ServerDependencies {
   objectStorage: ObjectStorage;
   config: ServerConfig;
   /** The Secret Manager secrets that every function is given. */
-  secretNames?: string[];
+  secretNames: string[];
 }
 
 /** All that an operator command has: no adapters and no secrets. */
