@@ -5,7 +5,11 @@ import { useSessionStore } from '../../mobile/src/stores/sessionStore';
 import type { DevServerClient } from '../server/devServerClient';
 
 /** Before a launch, leaves the device as an earlier login by `userId` would have. */
-export async function restoreLogin(backend: Backend, devServer: DevServerClient, userId: string): Promise<void> {
+export async function restoreLogin(
+  backend: Backend,
+  devServer: DevServerClient,
+  userId: string,
+): Promise<void> {
   await signInWithToken(backend, await devServer.createCustomToken(userId));
   await hydrateStores();
   useSessionStore.setState({ userId });

@@ -1,5 +1,6 @@
 import type { App } from 'firebase-admin/app';
 import type { ServerConfig, ServerDependencies } from '../../functions/src/runtime/ServerContext';
+import { DEV_OPERATOR_CONFIG } from '../app/devOperatorConfig';
 import { createFakeObjectStorage } from '../FakeObjectStorage';
 import { createFakePushSender } from '../FakePushSender';
 import { createFakeSmsSender } from '../FakeSmsSender';
@@ -7,8 +8,8 @@ import { createDevServerClient } from '../server/devServerClient';
 
 export const DEV_SERVER_CONFIG: ServerConfig = {
   hashSecret: 'development-hash-secret',
-  operatorName: 'Engawa',
-  operatorContact: 'support@engawa.example',
+  operatorName: DEV_OPERATOR_CONFIG.operatorName,
+  operatorContact: DEV_OPERATOR_CONFIG.operatorContact,
 };
 
 export function createDevDependencies(firebaseApp: App, devServerUrl: string): ServerDependencies {

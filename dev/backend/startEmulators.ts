@@ -6,7 +6,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { PassThrough } from 'node:stream';
 import { type BackendConfig, getListenHost, LOOPBACK_HOST } from './backendConfig';
-import { getDataDirectory, getEmulatorDirectory, RULES_PATH } from './paths';
+import { getEmulatorDirectory, getExportDirectory, RULES_PATH } from './paths';
 
 const READY_MESSAGE = 'All emulators ready';
 /** The CLI reports that it is ready even when the functions did not load. */
@@ -40,7 +40,7 @@ function buildFirebaseConfig(config: BackendConfig): object {
 }
 
 function buildArguments({ name, projectId, ports }: BackendConfig): string[] {
-  const exportDirectory = path.join(getDataDirectory(name), 'emulators');
+  const exportDirectory = getExportDirectory(name);
   return [
     'emulators:start',
     '--only=auth,firestore,functions',

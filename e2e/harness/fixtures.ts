@@ -1,0 +1,58 @@
+import {
+  test as baseTest,
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  type Page,
+} from '@playwright/test';
+import { createInstance, type TFunction } from 'i18next';
+import type { LaunchSettings } from '../../dev/app/launchSettings';
+import { en } from '../../mobile/src/i18n/en';
+import { ja } from '../../mobile/src/i18n/ja';
+import { TEST_BACKEND } from '../../test/support/testBackend';
+
+interface OpenAppOptions extends Pick<BrowserContextOptions, 'colorScheme' | 'locale' | 'viewport'> {
+  /** Omit it for a new install. */
+  userId?: string;
+  /** A deep link's path, such as `/offers`. */
+  path?: string;
+  hasDevBar?: boolean;
+}
+
+interface Fixtures {
+  /** Opens the app on a device of its own. An uncaught error in the page fails the test. */
+  openApp: (options?: OpenAppOptions) => Promise<Page>;
+  /** The app's translations, in the project's language. */
+  t: TFunction;
+}
+
+/** Runs in the page before each load. A reload keeps the device's own login state. */
+function setLaunchSettings(settings: LaunchSettings) {
+  const isFirstLoad = sessionStorage.getItem('hasLoaded') === null;
+  sessionStorage.setItem('hasLoaded', 'true');
+  globalThis.engawaLaunchSettings = isFirstLoad ? settings : { ...settings, userId: undefined };
+}
+
+export const test = baseTest.extend<Fixtures>({
+  openApp: async ({ browser }, use) => {
+    const contexts: BrowserContext[] = [];
+    const pageErrors: string[] = [];
+    await use(async ({ userId, path = '/', hasDevBar = false, ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+      await page.addInitScript(setLaunchSettings, { backendConfig: TEST_BACKEND, userId, hasDevBar });
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+  t: async ({ locale }, use) => {
+    const resources = { en: { translation: en }, ja: { translation: ja } };
+    await use(await createInstance().init({ resources, lng: locale, interpolation: { escapeValue: false } }));
+  },
+});
+
+export { expect };
