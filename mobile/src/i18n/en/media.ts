@@ -1,1 +1,36 @@
-export const media = {};
+export const media = {
+  title: 'Photos and videos',
+  counts: '{{imageCount}} of {{maxImageCount}} photos · {{videoCount}} of {{maxVideoCount}} videos',
+  galleryHint:
+    "Show what words can't: a club, a project, a hello. Your QR code opens them. Videos can be up to {{seconds}} seconds and {{megabytes}} MB.",
+  videoHint: 'Up to {{seconds}} seconds and {{megabytes}} MB',
+  offlineHint: 'Connect to add photos or videos.',
+  video: 'Video',
+  itemLabel: { image: 'Photo {{position}}', video: 'Video {{position}}' },
+  addTitle: { any: 'Add a photo or video', image: 'Add a photo', video: 'Add a video' },
+  addField: 'Add: {{label}}',
+  chooseFromLibrary: 'Choose from library',
+  capture: { image: 'Take a photo', video: 'Record a video' },
+  cameraDenied: {
+    title: 'Camera access is off',
+    message: 'Allow Engawa to use the camera in Settings, or choose from your library instead.',
+  },
+  openSettings: 'Open Settings',
+  upload: {
+    progress: 'Uploading, {{percentage}}%',
+    failed: 'Failed',
+    failedLabel: 'Upload failed',
+    cancel: 'Cancel upload',
+  },
+  replace: 'Replace',
+  remove: 'Remove',
+  view: 'View full screen',
+  previous: 'Previous',
+  moveFirst: 'Show first',
+  moveEarlier: 'Move earlier',
+  moveLater: 'Move later',
+  deleteTitle: { image: 'Delete this photo?', video: 'Delete this video?' },
+  deleteMessage: "It leaves your profile and your QR page. Applications you've already sent keep their copy.",
+  deleted: 'Deleted',
+  loadFailed: "We couldn't load this file.",
+};

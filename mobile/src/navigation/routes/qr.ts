@@ -1,3 +1,5 @@
+import { ScanQrScreen } from '../../screens/qr/ScanQrScreen';
+import { ShowQrScreen } from '../../screens/qr/ShowQrScreen';
 import type { RouteTable } from '../RouteTable';
 
 export type QrRouteParams = {
@@ -5,4 +7,7 @@ export type QrRouteParams = {
   ScanQr: undefined;
 };
 
-export const QR_ROUTES: RouteTable<QrRouteParams> = {};
+export const QR_ROUTES: RouteTable<QrRouteParams> = {
+  ShowQr: { component: ShowQrScreen, audience: 'student' },
+  ScanQr: { component: ScanQrScreen, audience: 'member' },
+};

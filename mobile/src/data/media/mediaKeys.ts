@@ -1,0 +1,3 @@
+export const mediaKeys = {
+  url: (storageKey: string | null) => ['media', 'url', storageKey] as const,
+};
