@@ -8,16 +8,16 @@ import { DevBarLayout } from './app/DevBarLayout';
 import { getLaunchSettings } from './app/launchSettings';
 import { restoreLogin } from './app/restoreLogin';
 import { getDevServerUrl } from './backend/backendConfig';
+import { NotificationBanner } from './notifications/NotificationBanner';
 import { createDevServerClient } from './server/devServerClient';
 
 const { backendConfig, userId, hasDevBar } = getLaunchSettings();
-const devServerUrl = getDevServerUrl(backendConfig);
-const devServer = createDevServerClient(devServerUrl);
+const devServer = createDevServerClient(getDevServerUrl(backendConfig));
 const services = createDevServices(backendConfig, devServer);
 const loginPromise = userId ? restoreLogin(services.backend, devServer, userId) : Promise.resolve();
 
 if (Platform.OS === 'web') {
-  const fontAttributes = { rel: 'stylesheet', href: `${devServerUrl}/fonts/index.css` };
+  const fontAttributes = { rel: 'stylesheet', href: `${devServer.baseUrl}/fonts/index.css` };
   document.head.append(Object.assign(document.createElement('link'), fontAttributes));
 }
 
@@ -30,6 +30,7 @@ function DevApp(): ReactElement {
   const app = (
     <Suspense>
       <LaunchedApp />
+      <NotificationBanner />
     </Suspense>
   );
   if (!hasDevBar) return app;

@@ -21,6 +21,11 @@
         scrollbar-width: none;
       }
 
+      /* React Navigation's browser font, in place of which a phone uses its system font. */
+      [style*='system-ui'] {
+        font-family: Roboto, sans-serif !important;
+      }
+
       /* The app's fields draw their own focus border. */
       input,
       textarea {

@@ -20,6 +20,7 @@ export const FAULT_MODES = ['normal', 'slow', 'failing'] as const;
 export type Faults = Record<'sms' | 'push' | 'storage', (typeof FAULT_MODES)[number]>;
 
 export interface DevServerClient {
+  baseUrl: string;
   recordSms: (record: SmsRecord) => Promise<void>;
   /** Oldest first. */
   listSms: () => Promise<SmsRecord[]>;
@@ -49,6 +50,7 @@ export function createDevServerClient(baseUrl: string): DevServerClient {
   }
 
   return {
+    baseUrl,
     recordSms: (record) => requestJson('POST', '/sms', record),
     listSms: () => requestJson('GET', '/sms'),
     recordPush: (record) => requestJson('POST', '/pushes', record),

@@ -42,6 +42,12 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+      // Shows the cause when the app's error boundary catches an error.
+      page.on('console', (message) => {
+        if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+          console.error(`Browser console: ${message.text()}`);
+        }
+      });
       await page.addInitScript(setLaunchSettings, { backendConfig: TEST_BACKEND, userId, hasDevBar });
       await page.goto(path);
       return page;

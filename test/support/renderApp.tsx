@@ -11,6 +11,7 @@ import { createPhoneServices } from '../../mobile/src/services/createPhoneServic
 import type { Services } from '../../mobile/src/services/Services';
 import { resetAccountStores } from '../../mobile/src/stores/createPersistedStore';
 import { noOpCrashReporter } from './noOpCrashReporter';
+import { createFakeNotifier, createTestPushRegistrar } from './notifications';
 import { devServer, TEST_BACKEND } from './testBackend';
 
 interface LaunchOptions {
@@ -42,6 +43,8 @@ export async function restartApp({ userId, services: serviceOverrides, url }: La
     ...createPhoneServices(backend),
     config: DEV_OPERATOR_CONFIG,
     crashReporter: noOpCrashReporter,
+    notifier: createFakeNotifier(),
+    pushRegistrar: createTestPushRegistrar(),
     ...serviceOverrides,
   };
   if (userId) await restoreLogin(backend, devServer, userId);
