@@ -1,10 +1,23 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
 import { seedDemoData } from '../../dev/demo/seedDemoData';
 import { backendContext } from '../../test/support/backendContext';
 
-test('seed the demo data', async () => {
-  const demoUser = await backendContext.firestore.doc(`users/${DEMO_LOGINS.student}`).get();
-  if (!demoUser.exists)
+const { firestore } = backendContext;
+
+async function countUnindexedCompanies() {
+  const companies = await firestore.collection('companies').where('status', '==', 'active').get();
+  const entries = await firestore.getAll(
+    ...companies.docs.map(({ id }) => firestore.doc(`companySearchIndex/${id}`)),
+  );
+  return entries.filter((entry) => !entry.exists).length;
+}
+
+test('seeds the demo data and its search index', async () => {
+  const demoUser = await firestore.doc(`users/${DEMO_LOGINS.student}`).get();
+  if (!demoUser.exists) {
     await seedDemoData(backendContext, process.env.ENGAWA_DEMO_LANGUAGE === 'ja' ? 'ja' : 'en');
+  }
+
+  await expect.poll(countUnindexedCompanies, { timeout: 60_000 }).toBe(0);
 });
