@@ -2,6 +2,8 @@ export * from './basicInfoForm';
 export * from './buildResumeSnapshot';
 export * from './companyProfileView';
 export * from './contracts';
+export * from './criteriaForm';
+export * from './formatJapaneseAddress';
 export * from './historyForms';
 export * from './kana';
 export * from './postalCode';

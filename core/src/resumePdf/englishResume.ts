@@ -2,8 +2,9 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { compact, orderBy } from 'es-toolkit/array';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { isJapanese } from 'wanakana';
 import { getPrefectureName } from '../catalog';
-import { type EducationOutcome, formatPostalCode, type ResumeSnapshot } from '../resume';
+import { type EducationOutcome, formatJapaneseAddress, formatPostalCode, type ResumeSnapshot } from '../resume';
 import { type Markup, markup } from './markup';
 import { getPrintedEducation, hasMonthEnded, type PrintedEducation } from './printedEducation';
 import { renderQrCode } from './renderQrCode';
@@ -36,7 +37,10 @@ function formatPeriod(from: string | null, to: string | null): string {
   return compact([from && formatMonth(from), to === null ? 'Present' : formatMonth(to)]).join(' – ');
 }
 
-function formatAddress({ address, prefecture, postalCode }: ResumeSnapshot): string {
+/** An address in Japanese keeps the Japanese order. */
+function formatAddress(resume: ResumeSnapshot): string {
+  const { address, prefecture, postalCode } = resume;
+  if (isJapanese(address.charAt(0))) return `${formatPostalCode(postalCode)} ${formatJapaneseAddress(resume)}`.trim();
   const prefectureName = prefecture && getPrefectureName(prefecture, 'en');
   return compact([address, prefectureName, formatPostalCode(postalCode)]).join(', ');
 }

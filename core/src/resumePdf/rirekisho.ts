@@ -1,15 +1,18 @@
 import { formatPhoneNumber } from '../auth';
-import { getPrefectureName } from '../catalog';
 import { calculateAge, splitCalendarDate } from '../dates';
-import { formatFurigana, formatPostalCode, type Resume } from '../resume';
+import { formatFurigana, formatJapaneseAddress, formatPostalCode, type Resume } from '../resume';
 import { type Markup, markup } from './markup';
 import { renderQrCode } from './renderQrCode';
 import type { ResumeDocument, YearStyle } from './resumeDocument';
-import { buildHistoryLines, buildQualificationLines } from './rirekishoLines';
-import { formatYear, renderTable, splitLines } from './rirekishoTable';
+import { buildHistoryLines, buildQualificationLines, type TableLine } from './rirekishoLines';
+import { countRows, FIRST_PAGE_ROW_COUNT, formatYear, paginateLines, renderTable } from './rirekishoTable';
 
-const FIRST_PAGE_ROW_COUNT = 16;
 const QUALIFICATION_ROW_COUNT = 6;
+/** The height of the last page that its tables and the appeal box share, in ruled rows. */
+const LAST_PAGE_ROW_COUNT = 21;
+const MIN_APPEAL_ROW_COUNT = 4;
+/** A table's header and margin, in ruled rows. */
+const TABLE_OVERHEAD_ROW_COUNT = 1.3;
 const HISTORY_TITLE = '学歴・職歴（各別にまとめて書く）';
 
 /** Employers expect this sentence in place of a blank 本人希望記入欄. */
@@ -23,11 +26,6 @@ function formatDate(date: string, yearStyle: YearStyle): string {
 function formatBirthDate({ resume: { birthDate }, yearStyle, issueDate }: ResumeDocument): string {
   if (birthDate === null) return '';
   return `${formatDate(birthDate, yearStyle)}生　（満${calculateAge(birthDate, issueDate)}歳）`;
-}
-
-function formatAddress({ prefecture, address }: Resume): string {
-  const prefectureName = prefecture === null ? '' : getPrefectureName(prefecture, 'ja');
-  return address.startsWith(prefectureName) ? address : prefectureName + address;
 }
 
 function renderField(className: string, label: string, value: string): Markup {
@@ -46,7 +44,7 @@ function renderPersonalDetails(document: ResumeDocument): Markup {
           ${renderField('', '生年月日', formatBirthDate(document))}
           ${renderField('gender', '※性別', resume.gender)}
         </div>
-        ${renderField('address', '現住所', `〒${formatPostalCode(resume.postalCode)}\n${formatAddress(resume)}`)}
+        ${renderField('address', '現住所', `〒${formatPostalCode(resume.postalCode)}\n${formatJapaneseAddress(resume)}`)}
         ${renderField('', '電話', formatPhoneNumber(resume.phone))}
         ${renderField('', 'メール', resume.email)}
       </div>
@@ -62,34 +60,46 @@ function renderPersonalDetails(document: ResumeDocument): Markup {
   </div>`;
 }
 
-function renderAppeal({ motivation, selfPr }: Resume): Markup {
+function renderAppeal({ motivation, selfPr }: Resume, minRowCount: number): Markup {
   const parts = [
     { title: '志望の動機', text: motivation.trimEnd() },
     { title: '自己PR', text: selfPr.trimEnd() },
   ].filter(({ text }) => text !== '');
-  return markup`<section class="box appeal">
+  return markup`<section class="box" style="min-height: calc(${minRowCount} * var(--row-height))">
     <h2>志望の動機、特技、好きな学科、アピールポイントなど</h2>
     ${parts.map(({ title, text }) => markup`<h3>【${title}】</h3><p class="text">${text}</p>`)}
   </section>`;
 }
 
-/** After the Ministry of Health, Labour and Welfare's form of 2021. Long content adds pages. */
-export function renderRirekisho(document: ResumeDocument): Markup {
-  const { resume, issueDate, yearStyle } = document;
-  const [firstLines, continuedLines] = splitLines(buildHistoryLines(resume, issueDate), FIRST_PAGE_ROW_COUNT);
-  const qualificationLines = buildQualificationLines(resume, issueDate);
+function renderHistory(lines: TableLine[], minRowCount: number, yearStyle: YearStyle): Markup {
+  return renderTable({ title: HISTORY_TITLE, lines, minRowCount, yearStyle });
+}
+
+/** The appeal box takes the height that the tables leave, so that short content needs no further page. */
+function renderLastPage({ resume, issueDate, yearStyle }: ResumeDocument, historyLines?: TableLine[]): Markup {
+  const lines = buildQualificationLines(resume, issueDate);
+  const historyRowCount = historyLines ? countRows(historyLines) + TABLE_OVERHEAD_ROW_COUNT : 0;
+  const tableRowCount = historyRowCount + Math.max(countRows(lines), QUALIFICATION_ROW_COUNT);
   return markup`<div class="page">
-    ${renderPersonalDetails(document)}
-    ${renderTable({ title: HISTORY_TITLE, lines: firstLines, minRowCount: FIRST_PAGE_ROW_COUNT, yearStyle })}
-    <p class="note">※「性別」欄：記載は任意です。未記載とすることも可能です。</p>
-  </div>
-  <div class="page">
-    ${continuedLines.length > 0 && renderTable({ title: HISTORY_TITLE, lines: continuedLines, minRowCount: 0, yearStyle })}
-    ${renderTable({ title: '免許・資格', lines: qualificationLines, minRowCount: QUALIFICATION_ROW_COUNT, yearStyle })}
-    ${renderAppeal(resume)}
+    ${historyLines ? renderHistory(historyLines, 0, yearStyle) : null}
+    ${renderTable({ title: '免許・資格', lines, minRowCount: QUALIFICATION_ROW_COUNT, yearStyle })}
+    ${renderAppeal(resume, Math.max(LAST_PAGE_ROW_COUNT - tableRowCount, MIN_APPEAL_ROW_COUNT))}
     <section class="box requests">
       <h2>本人希望記入欄（特に給料・職種・勤務時間・勤務地・その他についての希望などがあれば記入）</h2>
       <p class="text">${resume.requests.trim() || DEFAULT_REQUESTS}</p>
     </section>
   </div>`;
+}
+
+/** After the Ministry of Health, Labour and Welfare's form of 2021. Long content adds pages. */
+export function renderRirekisho(document: ResumeDocument): Markup {
+  const { resume, issueDate, yearStyle } = document;
+  const [firstLines = [], ...laterPages] = paginateLines(buildHistoryLines(resume, issueDate));
+  return markup`<div class="page">
+    ${renderPersonalDetails(document)}
+    ${renderHistory(firstLines, FIRST_PAGE_ROW_COUNT, yearStyle)}
+    <p class="note">※「性別」欄：記載は任意です。未記載とすることも可能です。</p>
+  </div>
+  ${laterPages.slice(0, -1).map((lines) => markup`<div class="page">${renderHistory(lines, 0, yearStyle)}</div>`)}
+  ${renderLastPage(document, laterPages.at(-1))}`;
 }

@@ -1,6 +1,6 @@
 // iOS has Hiragino Mincho; on Android, `serif` resolves to Noto Serif CJK.
 export const RIREKISHO_CSS = `
-body { color: #000; font: 10pt/1.25 'Hiragino Mincho ProN', 'Noto Serif CJK JP', 'Noto Sans JP', serif; }
+body { --row-height: 9.4mm; color: #000; font: 10pt/1.25 'Hiragino Mincho ProN', 'Noto Serif CJK JP', 'Noto Sans JP', serif; }
 h1, h2, h3 { font-weight: normal; }
 
 .personal { display: flex; margin-bottom: 4mm; }
@@ -29,7 +29,7 @@ figcaption { font-size: 7pt; text-align: center; }
 .address .value { line-height: 1.5; }
 
 .table + .table, .box { margin-top: 4mm; }
-.row { display: flex; min-height: 9.2mm; border: solid #000; border-width: 0.5pt 1.2pt; break-inside: avoid; page-break-inside: avoid; }
+.row { display: flex; min-height: var(--row-height); border: solid #000; border-width: 0.5pt 1.2pt; break-inside: avoid; page-break-inside: avoid; }
 .row + .row { margin-top: -0.75pt; }
 .row:last-child { border-bottom-width: 1.2pt; }
 .row > div { display: flex; align-items: center; justify-content: center; }
@@ -45,7 +45,5 @@ figcaption { font-size: 7pt; text-align: center; }
 .box { padding: 0 3mm 3mm; border: 1.2pt solid #000; -webkit-box-decoration-break: clone; box-decoration-break: clone; }
 h2 { margin: 0 -3mm 2mm; padding: 1.8mm 3mm; border-bottom: 0.5pt solid #000; font-size: 8.5pt; break-after: avoid; }
 h3 { margin: 2mm 0 0.5mm -0.5em; font-size: 10pt; break-after: avoid; }
-.box p { line-height: 1.65; }
-.appeal { min-height: 140mm; }
-.table + .table + .appeal { min-height: 60mm; }
+.box p { line-height: 1.65; text-align: justify; }
 .requests { min-height: 40mm; break-inside: avoid; page-break-inside: avoid; }`;

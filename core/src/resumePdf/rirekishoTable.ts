@@ -7,22 +7,24 @@ import { BLANK_LINE, type TableLine } from './rirekishoLines';
 
 /** A ruled row holds two text lines of 38 full-width characters; longer text makes it taller. */
 const CHARACTERS_PER_ROW = 72;
+export const FIRST_PAGE_ROW_COUNT = 16;
+const FULL_PAGE_ROW_COUNT = 27;
 
 /** Without the suffix 年, which a table prints in its header. */
 export function formatYear(date: string, yearStyle: YearStyle): string {
   return yearStyle === 'era' ? formatEraYear(date).replace('年', '') : String(splitCalendarDate(date).year);
 }
 
-function countRows(lines: TableLine[]): number {
+export function countRows(lines: TableLine[]): number {
   return sumBy(lines, ({ text }) => Math.max(1, Math.ceil(countCharacters(text) / CHARACTERS_PER_ROW)));
 }
 
-/** The lines that fit in `rowCount` rows, and the rest. A heading stays with the line after it. */
-export function splitLines(lines: TableLine[], rowCount: number): [TableLine[], TableLine[]] {
+/** Splits `lines` into pages. A heading stays with the line after it. */
+export function paginateLines(lines: TableLine[], rowCount = FIRST_PAGE_ROW_COUNT): TableLine[][] {
   const overflowIndex = lines.findIndex((_line, index) => countRows(lines.slice(0, index + 1)) > rowCount);
-  if (overflowIndex === -1) return [lines, []];
+  if (overflowIndex === -1) return [lines];
   const splitIndex = lines[overflowIndex - 1]?.role === 'heading' ? overflowIndex - 1 : overflowIndex;
-  return [lines.slice(0, splitIndex), lines.slice(splitIndex)];
+  return [lines.slice(0, splitIndex), ...paginateLines(lines.slice(splitIndex), FULL_PAGE_ROW_COUNT)];
 }
 
 function renderLine({ date, text, role }: TableLine, yearStyle: YearStyle): Markup {

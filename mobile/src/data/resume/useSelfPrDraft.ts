@@ -1,7 +1,7 @@
 import { resumeSchema, type StudentProfile } from '@engawa/core';
 import { type DraftSource, readDraftValues, writeDraftValues } from '../drafts/draftSource';
 import { buildResumeDraftTarget } from './resumeDrafts';
-import { useStudentProfile } from './useStudentProfile';
+import { useLoadedProfile } from './useLoadedProfile';
 
 const selfPrSchema = resumeSchema.pick({ selfPr: true });
 type SelfPrValues = { selfPr: string };
@@ -16,9 +16,6 @@ export function buildSelfPrSource(profile: StudentProfile): DraftSource<SelfPrVa
 
 /** For a screen that writes the self-PR from outside its form. An open form follows. */
 export function useSelfPrDraft(): SelfPrValues & { setSelfPr: (selfPr: string) => void } {
-  const profile = useStudentProfile().data;
-  // A student session exists only once the profile has loaded.
-  if (!profile) throw new Error('useSelfPrDraft was called before the profile loaded');
-  const source = buildSelfPrSource(profile);
+  const source = buildSelfPrSource(useLoadedProfile());
   return { ...readDraftValues(source), setSelfPr: (selfPr) => writeDraftValues(source, { selfPr }) };
 }

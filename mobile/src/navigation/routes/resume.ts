@@ -1,7 +1,11 @@
+import type { ResumeSection } from '@engawa/core';
+import { ResumeSectionScreen } from '../../screens/resume/ResumeSectionScreen';
 import type { RouteTable } from '../RouteTable';
 
 export type ResumeRouteParams = {
-  ResumeSection: { section: 'basicInfo' };
+  ResumeSection: { section: ResumeSection };
 };
 
-export const RESUME_ROUTES: RouteTable<ResumeRouteParams> = {};
+export const RESUME_ROUTES: RouteTable<ResumeRouteParams> = {
+  ResumeSection: { component: ResumeSectionScreen, audience: 'student' },
+};

@@ -2,7 +2,7 @@ export interface PdfPrinter {
   /** Downloads an image and returns it as a data URL, which is how printed HTML embeds it. */
   loadJpegDataUrl: (url: string) => Promise<string>;
   /** Prints `html` on A4 pages and returns the URI of the file. */
-  printToFile: (html: string, fileName: string) => Promise<string>;
+  printToFile: (html: string) => Promise<string>;
 }
 
 /** Shows self-contained HTML that is `PREVIEW_WIDTH` wide, scaled to fit its parent. */

@@ -14,7 +14,7 @@ export const phonePdfPrinter: PdfPrinter = {
     return `data:image/jpeg;base64,${base64}`;
   },
 
-  async printToFile(html, fileName) {
+  async printToFile(html) {
     const { uri } = await printToFileAsync({
       html,
       width,
@@ -24,9 +24,6 @@ export const phonePdfPrinter: PdfPrinter = {
       // Android would otherwise apply the system's font size to the page.
       textZoom: 100,
     });
-    // expo-print names its file at random, and the share sheet passes that name on.
-    const namedFile = new File(Paths.cache, fileName);
-    await new File(uri).move(namedFile, { overwrite: true });
-    return namedFile.uri;
+    return uri;
   },
 };

@@ -1,0 +1,3 @@
+export const resumePdfKeys = {
+  photo: (photoKey: string | null) => ['resumePdf', 'photo', photoKey] as const,
+};

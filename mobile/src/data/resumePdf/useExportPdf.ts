@@ -1,0 +1,12 @@
+import { buildResumeFileName, buildResumeHtml, type ResumeDocument } from '@engawa/core';
+import { useServices } from '../../services/useServices';
+import { type Action, useAction } from '../useAction';
+
+/** Prints a résumé on the device and opens the share sheet with it. */
+export function useExportPdf(): Action<ResumeDocument> {
+  const { pdfPrinter, fileSharer } = useServices();
+  return useAction(async (document: ResumeDocument) => {
+    const uri = await pdfPrinter.printToFile(buildResumeHtml(document));
+    await fileSharer.shareFile({ uri, fileName: buildResumeFileName(document), mimeType: 'application/pdf' });
+  });
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormTextField } from '../../../components/FormTextField';
+
+interface MonthFieldProps<Values extends FieldValues, Fields> {
+  control: Control<Values, unknown, Fields>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+}
+
+/** A year and month. Put it in a wrapping `Row`, where two share a line if there is room. */
+export function MonthField<Values extends FieldValues, Fields>(props: MonthFieldProps<Values, Fields>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.field}>
+      <FormTextField
+        {...props}
+        placeholder={t('resume.rows.monthPlaceholder')}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 120 } });
