@@ -4,7 +4,12 @@ import { compact, orderBy } from 'es-toolkit/array';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { isJapanese } from 'wanakana';
 import { getPrefectureName } from '../catalog';
-import { type EducationOutcome, formatJapaneseAddress, formatPostalCode, type ResumeSnapshot } from '../resume';
+import {
+  type EducationOutcome,
+  formatJapaneseAddress,
+  formatPostalCode,
+  type ResumeSnapshot,
+} from '../resume';
 import { type Markup, markup } from './markup';
 import { getPrintedEducation, hasMonthEnded, type PrintedEducation } from './printedEducation';
 import { renderQrCode } from './renderQrCode';
@@ -40,7 +45,8 @@ function formatPeriod(from: string | null, to: string | null): string {
 /** An address in Japanese keeps the Japanese order. */
 function formatAddress(resume: ResumeSnapshot): string {
   const { address, prefecture, postalCode } = resume;
-  if (isJapanese(address.charAt(0))) return `${formatPostalCode(postalCode)} ${formatJapaneseAddress(resume)}`.trim();
+  if (isJapanese(address.charAt(0)))
+    return `${formatPostalCode(postalCode)} ${formatJapaneseAddress(resume)}`.trim();
   const prefectureName = prefecture && getPrefectureName(prefecture, 'en');
   return compact([address, prefectureName, formatPostalCode(postalCode)]).join(', ');
 }

@@ -76,7 +76,10 @@ function renderHistory(lines: TableLine[], minRowCount: number, yearStyle: YearS
 }
 
 /** The appeal box takes the height that the tables leave, so that short content needs no further page. */
-function renderLastPage({ resume, issueDate, yearStyle }: ResumeDocument, historyLines?: TableLine[]): Markup {
+function renderLastPage(
+  { resume, issueDate, yearStyle }: ResumeDocument,
+  historyLines?: TableLine[],
+): Markup {
   const lines = buildQualificationLines(resume, issueDate);
   const historyRowCount = historyLines ? countRows(historyLines) + TABLE_OVERHEAD_ROW_COUNT : 0;
   const tableRowCount = historyRowCount + Math.max(countRows(lines), QUALIFICATION_ROW_COUNT);

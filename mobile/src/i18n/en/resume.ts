@@ -28,7 +28,8 @@ export const resume = {
       title: 'Education',
       empty: 'Not added yet',
       nextStep: "Next: your education. We'll fill in the dates for you.",
-      intro: 'Most students start from high school. We suggest the dates, so check them and add the full name.',
+      intro:
+        'Most students start from high school. We suggest the dates, so check them and add the full name.',
     },
     workHistory: {
       title: 'Work history',
@@ -63,7 +64,8 @@ export const resume = {
     motivation: {
       title: 'Motivation and requests',
       empty: 'Optional',
-      intro: 'These go only on your PDF and applications. You can rewrite the motivation each time you apply.',
+      intro:
+        'These go only on your PDF and applications. You can rewrite the motivation each time you apply.',
     },
   },
   fields: {

@@ -121,7 +121,13 @@ export const resume: typeof english = {
     outcome: '区分',
     add: '学歴を追加',
     outcomes: { graduation: '卒業', completion: '修了', withdrawal: '中途退学' },
-    stages: { juniorHigh: '中学校', highSchool: '高校', university: '大学', graduateSchool: '大学院', other: 'その他' },
+    stages: {
+      juniorHigh: '中学校',
+      highSchool: '高校',
+      university: '大学',
+      graduateSchool: '大学院',
+      other: 'その他',
+    },
   },
   work: {
     row: '職歴{{number}}',
@@ -148,7 +154,12 @@ export const resume: typeof english = {
     offer_received: '内定はありますが、ほかの企業も見ています',
     done: '進路を決めました',
   },
-  criteria: { choose: '大切にしたいこと', own: '自分の言葉で追加', ownPlaceholder: '例：海の近くで働ける', add: '追加' },
+  criteria: {
+    choose: '大切にしたいこと',
+    own: '自分の言葉で追加',
+    ownPlaceholder: '例：海の近くで働ける',
+    add: '追加',
+  },
   drafts: {
     saved: '保存済み',
     saving: '保存中',

@@ -57,7 +57,10 @@ export function HistoryDetails({ resume }: { resume: History }): ReactElement {
           id: row.id,
           date: row.from,
           title: row.school,
-          details: [formatPeriod(row), row.outcome === 'withdrawal' && t('resume.education.outcomes.withdrawal')],
+          details: [
+            formatPeriod(row),
+            row.outcome === 'withdrawal' && t('resume.education.outcomes.withdrawal'),
+          ],
         }))}
       />
       <RowsSection

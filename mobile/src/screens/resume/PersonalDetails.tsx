@@ -29,7 +29,10 @@ export function PersonalDetails({ resume }: { resume: ResumeSnapshot }): ReactEl
     { field: 'gender', value: resume.gender },
     { field: 'school', value: formatSchoolName(resume) },
     { field: 'gradYear', value: gradYear && t('catalog.gradYear', { year: gradYear }) },
-    { field: 'address', value: compact([postalCode && `〒${formatPostalCode(postalCode)}`, place]).join(' ') },
+    {
+      field: 'address',
+      value: compact([postalCode && `〒${formatPostalCode(postalCode)}`, place]).join(' '),
+    },
     { field: 'phone', value: formatPhoneNumber(resume.phone) },
     { field: 'email', value: resume.email },
   ] as const;

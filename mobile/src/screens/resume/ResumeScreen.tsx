@@ -20,7 +20,11 @@ export function ResumeScreen(): ReactElement {
       variant="tab"
       title={t('navigation.resume')}
       headerRight={
-        <IconButton icon="scan-outline" label={t('resume.scanQr')} onPress={() => navigation.navigate('ScanQr')} />
+        <IconButton
+          icon="scan-outline"
+          label={t('resume.scanQr')}
+          onPress={() => navigation.navigate('ScanQr')}
+        />
       }
     >
       <ProgressCard resume={resume} />

@@ -10,7 +10,9 @@ export function useSectionSummary(resume: Resume, section: ResumeSection): strin
 
   function summarizeList([label = '', ...otherLabels]: string[], isNone = false): string {
     if (isNone) return t('resume.none');
-    return otherLabels.length === 0 ? label : t('resume.listSummary', { label, otherCount: otherLabels.length });
+    return otherLabels.length === 0
+      ? label
+      : t('resume.listSummary', { label, otherCount: otherLabels.length });
   }
 
   function summarizeText(text: string): string {
@@ -19,7 +21,9 @@ export function useSectionSummary(resume: Resume, section: ResumeSection): strin
 
   const summarizers: Record<ResumeSection, () => string> = {
     basicInfo: () =>
-      compact([resume.fullName, resume.gradYear && t('catalog.gradYear', { year: resume.gradYear })]).join(' · '),
+      compact([resume.fullName, resume.gradYear && t('catalog.gradYear', { year: resume.gradYear })]).join(
+        ' · ',
+      ),
     education: () => sortBy(resume.education, ['from']).at(-1)?.school ?? '',
     workHistory: () =>
       summarizeList(

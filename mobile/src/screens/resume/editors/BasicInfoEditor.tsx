@@ -57,7 +57,12 @@ export function BasicInfoEditor({ profile }: EditorProps): ReactElement {
         returnKeyType="next"
         onSubmitEditing={() => setFocus('faculty')}
       />
-      <FormTextField control={control} name="faculty" label={t('resume.fields.faculty')} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="faculty"
+        label={t('resume.fields.faculty')}
+        autoCapitalize="words"
+      />
       <GradYearField form={form} />
       <Section title={t('resume.contact.title')}>
         <Text variant="caption" color="muted">

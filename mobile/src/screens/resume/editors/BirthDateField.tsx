@@ -14,7 +14,10 @@ export function BirthDateField({ form, today }: { form: BasicInfoForm; today: st
   const hint =
     birthDate === null || birthDate > today
       ? t('resume.hints.birthDate')
-      : t('resume.dateWithAge', { date: formatAs(birthDate, 'dateWithYear'), age: calculateAge(birthDate, today) });
+      : t('resume.dateWithAge', {
+          date: formatAs(birthDate, 'dateWithYear'),
+          age: calculateAge(birthDate, today),
+        });
   return (
     <FormTextField
       control={form.control}

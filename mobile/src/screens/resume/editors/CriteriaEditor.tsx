@@ -1,4 +1,9 @@
-import { criteriaFormSchema, MAX_CRITERION_COUNT, MAX_CRITERION_LENGTH, SUGGESTED_CRITERIA } from '@engawa/core';
+import {
+  criteriaFormSchema,
+  MAX_CRITERION_COUNT,
+  MAX_CRITERION_LENGTH,
+  SUGGESTED_CRITERIA,
+} from '@engawa/core';
 import { union, xor } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';

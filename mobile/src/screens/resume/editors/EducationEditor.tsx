@@ -35,7 +35,12 @@ function StageChips({ profile, onAdd }: StageChipsProps): ReactElement {
   return (
     <ChipGroup>
       {SCHOOL_STAGES.map((stage) => (
-        <Chip key={stage} label={t(`resume.education.stages.${stage}`)} trailingIcon="add" onPress={() => addStage(stage)} />
+        <Chip
+          key={stage}
+          label={t(`resume.education.stages.${stage}`)}
+          trailingIcon="add"
+          onPress={() => addStage(stage)}
+        />
       ))}
     </ChipGroup>
   );
@@ -50,7 +55,10 @@ export function EducationEditor({ profile }: EditorProps): ReactElement {
   });
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'education' });
-  const outcomeOptions = EDUCATION_OUTCOMES.map((value) => ({ value, label: t(`resume.education.outcomes.${value}`) }));
+  const outcomeOptions = EDUCATION_OUTCOMES.map((value) => ({
+    value,
+    label: t(`resume.education.outcomes.${value}`),
+  }));
 
   return (
     <EditorScreen section="education" form={form}>
@@ -68,7 +76,11 @@ export function EducationEditor({ profile }: EditorProps): ReactElement {
             autoCapitalize="words"
           />
           <Row gap="md" align="flex-start" isWrapping>
-            <MonthField control={control} name={`education.${index}.from`} label={t('resume.education.from')} />
+            <MonthField
+              control={control}
+              name={`education.${index}.from`}
+              label={t('resume.education.from')}
+            />
             <MonthField control={control} name={`education.${index}.to`} label={t('resume.education.to')} />
           </Row>
           <FormSelectField

@@ -18,7 +18,8 @@ export function GradYearField({ form }: { form: BasicInfoForm }): ReactElement {
   const usualYear = birthDate && calculateGraduationYear(birthDate);
   const suggestion = gradYearOptions.find(({ value }) => value === usualYear && value !== gradYear);
   // A stored year stays selectable after it has left the catalog's range.
-  const storedOptions = gradYear === null ? [] : [{ value: gradYear, label: t('catalog.gradYear', { year: gradYear }) }];
+  const storedOptions =
+    gradYear === null ? [] : [{ value: gradYear, label: t('catalog.gradYear', { year: gradYear }) }];
   const options = uniqBy([...gradYearOptions, ...storedOptions], ({ value }) => value);
 
   return (
@@ -34,7 +35,10 @@ export function GradYearField({ form }: { form: BasicInfoForm }): ReactElement {
           tone={gradYear === null ? 'accent' : 'neutral'}
           icon="bulb-outline"
           message={t('resume.gradYearSuggestion', { year: suggestion.value })}
-          action={{ label: t('resume.useSuggestion'), onPress: () => form.setValue('gradYear', suggestion.value) }}
+          action={{
+            label: t('resume.useSuggestion'),
+            onPress: () => form.setValue('gradYear', suggestion.value),
+          }}
         />
       )}
     </Column>

@@ -19,7 +19,10 @@ export function JobHuntStatusEditor({ profile }: EditorProps): ReactElement {
     schema,
     savedValues: { jobHuntStatus: profile.jobHuntStatus },
   });
-  const { value: selectedStatus, onChange } = useController({ control: form.control, name: 'jobHuntStatus' }).field;
+  const { value: selectedStatus, onChange } = useController({
+    control: form.control,
+    name: 'jobHuntStatus',
+  }).field;
   return (
     <EditorScreen section="jobHuntStatus" form={form}>
       <Column gap="sm" role="radiogroup" aria-label={t('resume.sections.jobHuntStatus.title')}>

@@ -12,7 +12,9 @@ interface MonthFieldProps<Values extends FieldValues, Fields> {
 }
 
 /** A year and month. Put it in a wrapping `Row`, where two share a line if there is room. */
-export function MonthField<Values extends FieldValues, Fields>(props: MonthFieldProps<Values, Fields>): ReactElement {
+export function MonthField<Values extends FieldValues, Fields>(
+  props: MonthFieldProps<Values, Fields>,
+): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.field}>

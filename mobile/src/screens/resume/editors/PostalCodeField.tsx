@@ -23,7 +23,8 @@ export function PostalCodeField({ form }: { form: BasicInfoForm }): ReactElement
   function fillAddress({ prefecture, address }: PostalAddress): void {
     form.setValue('prefecture', prefecture);
     // An address that is already in this town keeps its street number.
-    if (!form.getValues('address').includes(address)) form.setValue('address', address, { shouldValidate: true });
+    if (!form.getValues('address').includes(address))
+      form.setValue('address', address, { shouldValidate: true });
   }
 
   function handleAddresses([firstAddress, ...otherAddresses]: PostalAddress[]): void {
@@ -62,7 +63,9 @@ export function PostalCodeField({ form }: { form: BasicInfoForm }): ReactElement
         title={t('resume.postalLookup.pick')}
         options={addresses.map((address, index) => ({ value: index, label: formatJapaneseAddress(address) }))}
         selectedValues={[]}
-        onChange={(indexes) => addresses.filter((_address, index) => indexes.includes(index)).forEach(fillAddress)}
+        onChange={(indexes) =>
+          addresses.filter((_address, index) => indexes.includes(index)).forEach(fillAddress)
+        }
         maxSelectionCount={1}
       />
     </>

@@ -33,7 +33,11 @@ function NameSuggestions({ form, index }: NameSuggestionsProps): ReactElement | 
   return (
     <ChipGroup>
       {suggestions.map((name) => (
-        <Chip key={name} label={name} onPress={() => form.setValue(fieldName, name, { shouldValidate: true })} />
+        <Chip
+          key={name}
+          label={name}
+          onPress={() => form.setValue(fieldName, name, { shouldValidate: true })}
+        />
       ))}
     </ChipGroup>
   );
@@ -57,7 +61,11 @@ export function QualificationsEditor({ profile }: EditorProps): ReactElement {
   return (
     <EditorScreen section="qualifications" form={form}>
       {fields.length === 0 && (
-        <NoneCheckbox control={control} name="hasNoQualifications" subtitle={t('resume.qualifications.none')} />
+        <NoneCheckbox
+          control={control}
+          name="hasNoQualifications"
+          subtitle={t('resume.qualifications.none')}
+        />
       )}
       {fields.map((field, index) => (
         <RowCard
