@@ -87,6 +87,7 @@ export const resume = {
     requests: 'Requests',
   },
   hints: {
+    photo: 'Face the camera, against a plain wall. Printed at 30 × 40 mm',
     kana: 'Hiragana or katakana, like あおき そら',
     birthDate: 'Year first, like 2005/4/1 or H17.4.1',
     address: 'City, street number, building and room',

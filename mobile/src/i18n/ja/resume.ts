@@ -87,6 +87,7 @@ export const resume: typeof english = {
     requests: '本人希望',
   },
   hints: {
+    photo: '無地の背景で正面から。縦40mm×横30mmで印刷されます',
     kana: 'ひらがな・カタカナのどちらでも入力できます',
     birthDate: '例：2005/4/1、平成17年4月1日',
     address: '市区町村・番地・建物名・部屋番号',

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useDraftedResume } from '../../data/resume/useDraftedResume';
 import { useLoadedProfile } from '../../data/resume/useLoadedProfile';
+import { MediaGalleryEditor } from '../media/MediaGalleryEditor';
 import { ProgressCard } from './ProgressCard';
 import { SectionRow } from './SectionRow';
 
@@ -41,6 +42,7 @@ export function ResumeScreen(): ReactElement {
           onPress={() => navigation.navigate('EntrySheets')}
         />
       </ListGroup>
+      <MediaGalleryEditor media={resume.media} />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import { AddressFields } from './AddressFields';
 import { BirthDateField } from './BirthDateField';
 import { type EditorProps, EditorScreen } from './EditorScreen';
 import { GradYearField } from './GradYearField';
+import { PhotoField } from './PhotoField';
 
 export function BasicInfoEditor({ profile }: EditorProps): ReactElement {
   const { t } = useTranslation();
@@ -64,6 +65,7 @@ export function BasicInfoEditor({ profile }: EditorProps): ReactElement {
         autoCapitalize="words"
       />
       <GradYearField form={form} />
+      <PhotoField profile={profile} />
       <Section title={t('resume.contact.title')}>
         <Text variant="caption" color="muted">
           {t('resume.contact.privacy')}
