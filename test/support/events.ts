@@ -1,0 +1,51 @@
+import { buildReservationId, type CompanyEvent, type StudentProfile } from '@engawa/core';
+import { addDays } from 'date-fns';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { ServerContext } from '../../functions/src/runtime/ServerContext';
+import { generateId, toStoredFields } from './builders';
+
+/** An event in a week, with 10 free seats. */
+export async function createEvent(
+  context: ServerContext,
+  overrides: Partial<CompanyEvent> & { companyId: string },
+) {
+  const event: CompanyEvent = {
+    id: generateId('event'),
+    title: 'Open office evening',
+    description: 'Meet the team over tea.',
+    startsAt: addDays(context.getNow(), 7).getTime(),
+    durationMinutes: 60,
+    isOnline: false,
+    location: '1-2-3 Shibuya, Tokyo',
+    capacity: 10,
+    reservationCount: 0,
+    isCancelled: false,
+    ...overrides,
+  };
+  await context.firestore.doc(`events/${event.id}`).set(toStoredFields(event));
+  return event;
+}
+
+/** Takes a seat whatever the event's status. */
+export async function createReservation(
+  context: ServerContext,
+  event: CompanyEvent,
+  student: StudentProfile,
+) {
+  await context.firestore.doc(`eventReservations/${buildReservationId(event.id, student.id)}`).set({
+    eventId: event.id,
+    companyId: event.companyId,
+    studentId: student.id,
+    studentName: student.fullName,
+    studentSchool: student.school,
+    createdAt: context.getNow(),
+  });
+  await context.firestore.doc(`events/${event.id}`).update({ reservationCount: FieldValue.increment(1) });
+}
+
+/** The event's own count, beside the number of its reservation documents. */
+export async function readSeatCounts({ firestore }: ServerContext, eventId: string) {
+  const event = await firestore.doc(`events/${eventId}`).get();
+  const reservations = await firestore.collection('eventReservations').where('eventId', '==', eventId).get();
+  return { reservationCount: event.get('reservationCount'), documentCount: reservations.size };
+}
