@@ -9,6 +9,8 @@ export type ValidationCode =
   | 'month'
   | 'date_order'
   | 'past_date'
+  | 'duplicate_time'
+  | 'booked_time'
   | 'birth_date'
   | 'year'
   | 'number'

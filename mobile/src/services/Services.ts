@@ -3,6 +3,8 @@ import type { Backend } from '../data/backend';
 import type { FileSharer } from './media/FileSharer';
 import type { MediaPicker } from './media/MediaPicker';
 import type { MediaStore } from './media/MediaStore';
+import type { Calendar } from './meetings/Calendar';
+import type { DateTimePicker } from './meetings/DateTimePicker';
 import type { QrScanner } from './qr/QrScanner';
 import type { Notifier } from './notifications/Notifier';
 import type { PushRegistrar } from './notifications/PushRegistrar';
@@ -26,6 +28,8 @@ export interface PhoneServices {
   mediaStore: MediaStore;
   mediaPicker: MediaPicker;
   fileSharer: FileSharer;
+  calendar: Calendar;
+  DateTimePicker: DateTimePicker;
   qrScanner: QrScanner;
   notifier: Notifier;
   pdfPrinter: PdfPrinter;

@@ -3,6 +3,8 @@ import { createMediaStore } from '../data/media/createMediaStore';
 import { phoneFileSharer } from './media/phoneFileSharer';
 import { phoneMediaPicker } from './media/phoneMediaPicker';
 import { sendPhoneFile } from './media/sendPhoneFile';
+import { phoneCalendar } from './meetings/phoneCalendar';
+import { PhoneDateTimePicker } from './meetings/PhoneDateTimePicker';
 import { phoneQrScanner } from './qr/phoneQrScanner';
 import { expoNotifier } from './notifications/expoNotifier';
 import { PhoneHtmlPreview } from './resumePdf/PhoneHtmlPreview';
@@ -15,6 +17,8 @@ export function createPhoneServices(backend: Backend): PhoneServices {
     mediaStore: createMediaStore(backend, sendPhoneFile),
     mediaPicker: phoneMediaPicker,
     fileSharer: phoneFileSharer,
+    calendar: phoneCalendar,
+    DateTimePicker: PhoneDateTimePicker,
     qrScanner: phoneQrScanner,
     notifier: expoNotifier,
     pdfPrinter: phonePdfPrinter,

@@ -10,6 +10,8 @@ export const validation = {
   month: 'Enter a year and month like 2024/4',
   date_order: 'The end comes before the start',
   past_date: 'This has already passed',
+  duplicate_time: 'This time is already in the list',
+  booked_time: 'You have another meeting then',
   birth_date: 'Check the year you were born',
   year: 'Enter a year like 2017',
   number: 'Enter a whole number',

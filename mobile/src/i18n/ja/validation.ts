@@ -10,6 +10,8 @@ export const validation: typeof english = {
   month: '「2024/4」のように年と月を入力してください',
   date_order: '終了が開始より前になっています',
   past_date: '過去の日時は指定できません',
+  duplicate_time: 'この日時はすでに候補にあります',
+  booked_time: 'この時間には別の面談があります',
   birth_date: '生まれた年を確認してください',
   year: '「2017」のように西暦で入力してください',
   number: '整数で入力してください',
