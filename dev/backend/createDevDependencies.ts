@@ -1,15 +1,14 @@
 import type { App } from 'firebase-admin/app';
 import type { ServerConfig, ServerDependencies } from '../../functions/src/runtime/ServerContext';
-import { DEV_OPERATOR_CONFIG } from '../app/devOperatorConfig';
 import { createFakeObjectStorage } from '../FakeObjectStorage';
 import { createFakePushSender } from '../FakePushSender';
 import { createFakeSmsSender } from '../FakeSmsSender';
 import { createDevServerClient } from '../server/devServerClient';
+import { DEV_OPERATOR } from './operatorConfig';
 
 export const DEV_SERVER_CONFIG: ServerConfig = {
   hashSecret: 'development-hash-secret',
-  operatorName: DEV_OPERATOR_CONFIG.operatorName,
-  operatorContact: DEV_OPERATOR_CONFIG.operatorContact,
+  ...DEV_OPERATOR,
 };
 
 export function createDevDependencies(firebaseApp: App, devServerUrl: string): ServerDependencies {

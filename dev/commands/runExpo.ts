@@ -10,7 +10,7 @@ export function runExpo(
 ): Promise<void> {
   return runProgram(path.join(ROOT_DIRECTORY, 'node_modules/.bin/expo'), args, {
     cwd: path.join(ROOT_DIRECTORY, 'dev'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', ...env },
     signal,
   });
 }

@@ -32,6 +32,11 @@
         outline: none;
       }
 
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+
       /* react-native-safe-area-context reads the insets from this element's padding. */
       body > [style*='safe-area-inset'] {
         padding: 47px 0 34px !important;

@@ -3,8 +3,8 @@ import { act, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { Linking } from 'react-native';
 import { createEmulatorBackend } from '../../dev/app/createEmulatorBackend';
-import { DEV_OPERATOR_CONFIG } from '../../dev/app/devOperatorConfig';
 import { restoreLogin } from '../../dev/app/restoreLogin';
+import { buildOperatorConfig } from '../../dev/backend/operatorConfig';
 import { App } from '../../mobile/src/App';
 import { createDevicePersistence } from '../../mobile/src/data/auth/createDevicePersistence';
 import { createPhoneServices } from '../../mobile/src/services/createPhoneServices';
@@ -41,7 +41,7 @@ export async function restartApp({ userId, services: serviceOverrides, url }: La
   const backend = createEmulatorBackend(TEST_BACKEND, createDevicePersistence(AsyncStorage));
   const services: Services = {
     ...createPhoneServices(backend),
-    config: DEV_OPERATOR_CONFIG,
+    config: buildOperatorConfig(TEST_BACKEND),
     crashReporter: noOpCrashReporter,
     notifier: createFakeNotifier(),
     pushRegistrar: createTestPushRegistrar(),
