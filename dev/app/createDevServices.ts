@@ -12,6 +12,8 @@ import { createFakeMediaStore } from '../FakeMediaStore';
 import { browserFileSharer } from '../media/browserFileSharer';
 import { browserMediaPicker } from '../media/browserMediaPicker';
 import { sendBrowserFile } from '../media/sendBrowserFile';
+import { browserCalendar } from '../meetings/browserCalendar';
+import { BrowserDateTimePicker } from '../meetings/BrowserDateTimePicker';
 import { browserNotifier, presentBrowserNotification } from '../notifications/browserNotifier';
 import { createFakePushRegistrar } from '../notifications/createFakePushRegistrar';
 import { presentLocalNotification } from '../notifications/presentLocalNotification';
@@ -24,6 +26,8 @@ import { createEmulatorBackend } from './createEmulatorBackend';
 /** Replaces the services whose phone implementation does not work in a browser. */
 function createBrowserStandIns(backend: Backend, devServer: DevServerClient): Partial<Services> {
   return {
+    calendar: browserCalendar,
+    DateTimePicker: BrowserDateTimePicker,
     fileSharer: browserFileSharer,
     HtmlPreview: createBrowserHtmlPreview(devServer.baseUrl),
     mediaPicker: browserMediaPicker,
