@@ -1,3 +1,4 @@
 export * from './contracts';
+export * from './createProposalFormSchema';
 export * from './meeting';
 export * from './meetingTimes';

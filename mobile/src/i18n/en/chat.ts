@@ -1,5 +1,4 @@
 export const chat = {
-  talkTitle: 'Talk',
   empty: {
     title: 'No chats yet',
     student: {
@@ -51,7 +50,6 @@ export const chat = {
   messageLabel: 'Message',
   offlinePlaceholder: 'Offline. Send when you reconnect',
   send: 'Send',
-  attach: 'Add',
   sendPhoto: 'Send a photo',
   suggestedQuestions: {
     normalDay: 'What is a normal day like?',

@@ -30,6 +30,9 @@ export const meetings = {
     cancelled: 'Cancelled the meeting',
   },
   clashes: 'Clashes',
+  interviewNotice: 'This counts towards selection',
+  host: 'Hosted by {{name}}',
+  openChat: 'Opens the chat',
   clashConfirmation: {
     title: 'You have another meeting then',
     message: 'This time overlaps a meeting that you already confirmed.',
@@ -67,13 +70,6 @@ export const meetings = {
     timeLabel: 'Time {{number}}',
     addTime: 'Add a time',
     removeTime: 'Remove time {{number}}',
-    duplicateTime: 'This time is already in the list',
-    bookedTime: 'You have another meeting then',
     submit: 'Send times',
-    discard: {
-      title: 'Discard these times?',
-      message: "They haven't been sent, and what you entered will be lost.",
-      confirm: 'Discard',
-    },
   },
 };

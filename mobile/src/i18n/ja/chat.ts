@@ -1,7 +1,6 @@
 import type { chat as english } from '../en/chat';
 
 export const chat: typeof english = {
-  talkTitle: 'トーク',
   empty: {
     title: 'トークはまだありません',
     student: {
@@ -53,7 +52,6 @@ export const chat: typeof english = {
   messageLabel: 'メッセージ',
   offlinePlaceholder: '接続が戻ると送信できます',
   send: '送信',
-  attach: '追加',
   sendPhoto: '写真を送る',
   suggestedQuestions: {
     normalDay: '1日の仕事の流れを教えてください',

@@ -32,6 +32,9 @@ export const meetings: typeof english = {
     cancelled: '面談がキャンセルされました',
   },
   clashes: '予定あり',
+  interviewNotice: '選考に関わる面接です',
+  host: '担当: {{name}}',
+  openChat: 'トークを開きます',
   clashConfirmation: {
     title: 'この時間には別の予定があります',
     message: 'すでに決まっている面談と時間が重なっています。',
@@ -69,13 +72,6 @@ export const meetings: typeof english = {
     timeLabel: '候補{{number}}',
     addTime: '候補を追加',
     removeTime: '候補{{number}}を削除',
-    duplicateTime: 'この日時はすでに候補にあります',
-    bookedTime: 'この時間には別の面談があります',
     submit: '候補を送る',
-    discard: {
-      title: '入力した内容を破棄しますか？',
-      message: 'まだ送信されていません。入力した内容は失われます。',
-      confirm: '破棄する',
-    },
   },
 };

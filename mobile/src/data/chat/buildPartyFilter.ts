@@ -1,0 +1,9 @@
+import { type QueryFieldFilterConstraint, where } from 'firebase/firestore';
+import type { RecruiterSession, StudentSession } from '../auth/deriveSession';
+
+/** Security rules do not filter, so a query of threads or meetings names the user's side. */
+export function buildPartyFilter(session: StudentSession | RecruiterSession): QueryFieldFilterConstraint {
+  return session.status === 'student'
+    ? where('studentId', '==', session.userId)
+    : where('companyId', '==', session.companyId);
+}

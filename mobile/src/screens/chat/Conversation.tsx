@@ -1,0 +1,71 @@
+import { getSideReadAt, type ReadState, type Thread } from '@engawa/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { useMemberSession } from '../../data/auth/useSession';
+import type { MessagePage } from '../../data/chat/messagePage';
+import { useMessageWindow } from '../../data/chat/useMessageWindow';
+import { useOutbox } from '../../data/chat/useOutbox';
+import { SPACING } from '../../theme/tokens';
+import { buildChatRows } from './buildChatRows';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { useBottomAnchor } from './useBottomAnchor';
+import { useMarkAsRead } from './useMarkAsRead';
+
+interface ConversationProps {
+  thread: Thread;
+  recentPage: MessagePage;
+  /** Undefined until they are loaded. */
+  readStates: ReadState[] | undefined;
+}
+
+export function Conversation({ thread, recentPage, readStates }: ConversationProps): ReactElement {
+  const { t } = useTranslation();
+  const { userId, status: role } = useMemberSession();
+  const messageWindow = useMessageWindow(thread.id, recentPage);
+  const { messages, hasOlder, hasNewer } = messageWindow;
+  const outboxEntries = useOutbox(thread.id, messages);
+  const anchor = useBottomAnchor(messageWindow);
+  const hasUnread = useMarkAsRead({
+    threadId: thread.id,
+    recentMessages: recentPage.messages,
+    readStates,
+    isAtBottom: anchor.isAtBottom,
+  });
+
+  const rows = buildChatRows({
+    thread,
+    viewer: { id: userId, role },
+    messages,
+    hasOlder,
+    outboxEntries: hasNewer ? [] : outboxEntries,
+    counterpartReadAt: getSideReadAt(
+      readStates ?? [],
+      thread.studentId,
+      role === 'student' ? 'recruiter' : 'student',
+    ),
+  });
+
+  return (
+    <>
+      <MessageList
+        thread={thread}
+        rows={rows}
+        messageWindow={messageWindow}
+        anchor={anchor}
+        hasUnread={hasUnread}
+      />
+      {thread.isOpen ? (
+        <Composer thread={thread} recentPage={recentPage} onSend={anchor.scrollToLatest} />
+      ) : (
+        <View style={styles.closure}>
+          <Notice tone="neutral" icon="lock-closed-outline" message={t('errors.thread_closed')} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ closure: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md } });

@@ -1,0 +1,122 @@
+import type { MeetingEvent, Message, Role, Thread } from '@engawa/core';
+import { startOfDay } from 'date-fns/startOfDay';
+import type { LoadedMessage } from '../../data/chat/messagePage';
+import type { OutboxEntry } from '../../stores/outboxStore';
+
+export interface ChatMessage extends Message {
+  /** `read` is only for the viewer's side. */
+  delivery: 'sending' | 'failed' | 'sent' | 'read';
+  /** The image on the device, until it is uploaded. */
+  localImageUri?: string;
+  /** Set on the offer or Want to talk that started the thread. */
+  originKind?: 'offer' | 'want_to_talk';
+}
+
+export interface MessageRow {
+  type: 'message';
+  key: string;
+  message: ChatMessage;
+  /** A group is one sender's consecutive messages. */
+  isGroupStart: boolean;
+  isGroupEnd: boolean;
+}
+
+export type ChatRow =
+  | { type: 'origin'; key: string; origin: Thread['origin']; createdAt: number }
+  | { type: 'day'; key: string; day: number }
+  | { type: 'meetingNotice'; key: string; event: MeetingEvent }
+  | MessageRow;
+
+export interface ChatRowSources {
+  thread: Pick<Thread, 'origin' | 'createdAt'>;
+  viewer: { id: string; role: Role };
+  messages: LoadedMessage[];
+  hasOlder: boolean;
+  outboxEntries: OutboxEntry[];
+  counterpartReadAt: number;
+}
+
+const EMPTY_CONTENT = { body: '', imageKey: null, isDeleted: false, meetingEvent: null };
+
+function buildMessageRow(message: ChatMessage): MessageRow {
+  return { type: 'message', key: message.id, message, isGroupStart: true, isGroupEnd: true };
+}
+
+function buildOriginRows({ origin, createdAt }: ChatRowSources['thread']): ChatRow[] {
+  const captionRow: ChatRow = { type: 'origin', key: 'origin_caption', origin, createdAt };
+  if (origin.kind === 'interview' || origin.text === '') return [captionRow];
+  const message: ChatMessage = {
+    ...EMPTY_CONTENT,
+    id: 'origin_message',
+    senderId: origin.senderId,
+    senderRole: origin.kind === 'offer' ? 'recruiter' : 'student',
+    body: origin.text,
+    sentAt: createdAt,
+    delivery: 'sent',
+    originKind: origin.kind,
+  };
+  return [captionRow, buildMessageRow(message)];
+}
+
+/** The server's messages in the server's order, then the outbox. */
+function listChatMessages({
+  viewer,
+  messages,
+  outboxEntries,
+  counterpartReadAt,
+}: ChatRowSources): ChatMessage[] {
+  const outboxIds = new Set(outboxEntries.map(({ id }) => id));
+  const serverMessages = messages
+    .filter(({ id }) => !outboxIds.has(id))
+    .map(({ isPending, ...message }): ChatMessage => {
+      if (isPending) return { ...message, delivery: 'sending' };
+      const isRead = message.senderRole === viewer.role && message.sentAt <= counterpartReadAt;
+      return { ...message, delivery: isRead ? 'read' : 'sent' };
+    });
+  const outboxMessages = outboxEntries.map(({ id, body, imageFile, createdAt, status }): ChatMessage => ({
+    ...EMPTY_CONTENT,
+    id,
+    senderId: viewer.id,
+    senderRole: viewer.role,
+    body,
+    sentAt: createdAt,
+    delivery: status,
+    localImageUri: imageFile?.uri,
+  }));
+  return [...serverMessages, ...outboxMessages];
+}
+
+function isSentBy(row: ChatRow | undefined, senderId: string): boolean {
+  return row?.type === 'message' && row.message.senderId === senderId;
+}
+
+function markGroupEdges(row: ChatRow, index: number, rows: ChatRow[]): ChatRow {
+  if (row.type !== 'message') return row;
+  const { senderId } = row.message;
+  return {
+    ...row,
+    isGroupStart: !isSentBy(rows[index - 1], senderId),
+    isGroupEnd: !isSentBy(rows[index + 1], senderId),
+  };
+}
+
+/** The rows of a chat, top to bottom. Days follow the device's time zone. */
+export function buildChatRows(sources: ChatRowSources): ChatRow[] {
+  const { thread, hasOlder } = sources;
+  const messages = listChatMessages(sources);
+  const rows = hasOlder ? [] : buildOriginRows(thread);
+  // While older messages remain, the first day gets no separator, because it may not start here.
+  let currentDay = startOfDay(hasOlder ? (messages[0]?.sentAt ?? 0) : thread.createdAt).getTime();
+
+  for (const message of messages) {
+    const day = startOfDay(message.sentAt).getTime();
+    if (day > currentDay) {
+      rows.push({ type: 'day', key: `day_${day}`, day });
+      currentDay = day;
+    }
+    const event = message.meetingEvent;
+    const isNotice = event !== null && event.status !== 'proposed';
+    rows.push(isNotice ? { type: 'meetingNotice', key: message.id, event } : buildMessageRow(message));
+  }
+  return rows.map(markGroupEdges);
+}

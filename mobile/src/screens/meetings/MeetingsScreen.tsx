@@ -1,0 +1,100 @@
+import { buildThreadId, type ConfirmedMeeting } from '@engawa/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { DateTile } from '../../components/DateTile';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { PagedList } from '../../components/PagedList';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useMemberSession } from '../../data/auth/useSession';
+import { useMeetingList } from '../../data/meetings/useUpcomingMeetings';
+import { useRecruiter } from '../../data/staff/useRecruiters';
+import { useDateFormat } from '../../i18n/useDateFormat';
+import type { ScreenProps } from '../../navigation/rootParams';
+import { LinkedText } from '../chat/LinkedText';
+import { useCounterpartName } from '../chat/useCounterpartName';
+import { AddToCalendarButton } from './AddToCalendarButton';
+import { CancelMeetingButton } from './CancelMeetingButton';
+import { useCalendarEntry } from './useCalendarEntry';
+import { useMeetingText } from './useMeetingText';
+
+function UpcomingMeetingCard({ meeting }: { meeting: ConfirmedMeeting }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAs, formatRelativeDay } = useDateFormat();
+  const { describeMeeting } = useMeetingText();
+  const name = useCounterpartName()(meeting);
+  const calendarEntry = useCalendarEntry()(meeting);
+  const recruiter = useRecruiter(meeting.recruiterId).data;
+  const { startsAt, endsAt, companyId, studentId } = meeting;
+
+  return (
+    <Card>
+      <Touchable
+        accessibilityHint={t('meetings.openChat')}
+        onPress={() => navigation.navigate('Chat', { threadId: buildThreadId(companyId, studentId) })}
+      >
+        <Row gap="md">
+          <DateTile weekday={formatAs(startsAt, 'weekday')} day={formatAs(startsAt, 'dayOfMonth')} />
+          <Column isFlexible>
+            <Text variant="heading">{name}</Text>
+            <Text variant="label">
+              {formatRelativeDay(startsAt)} · {formatAs(startsAt, 'time')}–{formatAs(endsAt, 'time')}
+            </Text>
+          </Column>
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </Row>
+      </Touchable>
+      <Column gap="xs">
+        <Text variant="caption" color="muted">
+          {describeMeeting(meeting)}
+        </Text>
+        {recruiter && (
+          <Text variant="caption" color="muted">
+            {t('meetings.host', { name: recruiter.displayName })}
+          </Text>
+        )}
+        <LinkedText variant="caption" color={meeting.isOnline ? 'accent' : 'muted'} text={meeting.location} />
+      </Column>
+      <Row gap="md" justify="space-between" isWrapping>
+        <AddToCalendarButton entry={calendarEntry} />
+        <CancelMeetingButton key={meeting.id} meeting={meeting} />
+      </Row>
+    </Card>
+  );
+}
+
+export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactElement {
+  const { t } = useTranslation();
+  const role = useMemberSession().status;
+  const meetings = useMeetingList();
+
+  function openTalk(): void {
+    navigation.popTo(role === 'student' ? 'StudentTabs' : 'RecruiterTabs', { screen: 'Talk' });
+  }
+
+  return (
+    <Screen title={t('meetings.title')} isScrollable={false}>
+      <PagedList
+        list={meetings}
+        keyExtractor={(meeting) => meeting.id}
+        renderItem={(meeting) => <UpcomingMeetingCard meeting={meeting} />}
+        skeleton="card"
+        empty={
+          <EmptyState
+            icon="calendar"
+            title={t('meetings.empty.title')}
+            message={t('meetings.empty.message')}
+            action={{ label: t('meetings.empty.action'), onPress: openTalk }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { omit } from 'es-toolkit';
+import { z } from 'zod';
+import { createAccountStore } from './createPersistedStore';
+
+/** The composer's unsent text, by thread ID. */
+export const useMessageDraftStore = createAccountStore({
+  name: 'messageDrafts',
+  schema: z.object({ drafts: z.record(z.string(), z.string()) }),
+  initialState: { drafts: {} },
+});
+
+export function getMessageDraft(threadId: string): string {
+  return useMessageDraftStore.getState().drafts[threadId] ?? '';
+}
+
+export function setMessageDraft(threadId: string, text: string): void {
+  useMessageDraftStore.setState(({ drafts }) => ({
+    drafts: text === '' ? omit(drafts, [threadId]) : { ...drafts, [threadId]: text },
+  }));
+}

@@ -1,0 +1,77 @@
+import { describe, expect, it } from 'vitest';
+import { ensureThread } from '../../../functions/src/chat/ensureThread';
+import { readPair } from '../../../functions/src/chat/readPair';
+import { refreshCompanyFields, refreshStudentFields } from '../../../functions/src/chat/refreshPairFields';
+import { createChat, createMeeting, readThread } from '../../support/chat';
+import { createTestContext } from '../../support/createTestContext';
+import { createCompany, createInterest, createStudent } from '../../support/creators';
+
+const context = createTestContext();
+
+async function createCopies() {
+  const chat = await createChat(context);
+  const interest = await createInterest(context, chat);
+  const meeting = await createMeeting(context, chat, { proposedTimes: [Date.now()] });
+  const paths = [`threads/${chat.thread.id}`, `interests/${interest.id}`, `meetings/${meeting.id}`];
+  const readCopies = (field: string) =>
+    Promise.all(paths.map(async (path) => (await context.firestore.doc(path).get()).get(field)));
+  return { ...chat, readCopies };
+}
+
+function openThread(companyId: string, studentId: string) {
+  return context.firestore.runTransaction(async (transaction) => {
+    const pair = await readPair(context, companyId, studentId, transaction);
+    return ensureThread(context, transaction, pair, { kind: 'offer', senderId: 'recruiter', text: 'Hello' });
+  });
+}
+
+describe('ensureThread', () => {
+  it('creates an open thread with both names', async () => {
+    const [company, student] = await Promise.all([createCompany(context), createStudent(context)]);
+
+    const { threadId } = await openThread(company.id, student.id);
+
+    expect(await readThread(context, threadId)).toMatchObject({
+      isOpen: true,
+      companyName: company.name,
+      studentName: student.fullName,
+    });
+  });
+
+  it('leaves an existing thread as it is', async () => {
+    const { thread, company, student } = await createChat(context, { studentUnreadCount: 2 });
+
+    await openThread(company.id, student.id);
+
+    expect(await readThread(context, thread.id)).toEqual(thread);
+  });
+});
+
+describe('copied names', () => {
+  it("follow the student's new name", async () => {
+    const { student, readCopies } = await createCopies();
+    await context.firestore.doc(`studentProfiles/${student.id}`).update({ fullName: '髙﨑　𠮷乃' });
+
+    await refreshStudentFields(context, student.id);
+
+    expect(await readCopies('studentName')).toEqual(['髙﨑　𠮷乃', '髙﨑　𠮷乃', '髙﨑　𠮷乃']);
+  });
+
+  it('are empty when a late trigger finds the profile deleted', async () => {
+    const { student, readCopies } = await createCopies();
+    await context.firestore.doc(`studentProfiles/${student.id}`).delete();
+
+    await refreshStudentFields(context, student.id);
+
+    expect(await readCopies('studentName')).toEqual(['', '', '']);
+  });
+
+  it("follow the company's new name", async () => {
+    const { company, readCopies } = await createCopies();
+    await context.firestore.doc(`companies/${company.id}`).update({ name: 'Aoba' });
+
+    await refreshCompanyFields(context, company.id);
+
+    expect(await readCopies('companyName')).toEqual(['Aoba', 'Aoba', 'Aoba']);
+  });
+});
