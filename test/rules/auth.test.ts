@@ -11,17 +11,23 @@ describe('users', () => {
     await assertSucceeds(getDoc(doc(clients.student, userPath)));
   });
 
-  it.each(['guest', 'otherStudent', 'recruiter', 'admin', 'otherRecruiter'] as const)('hides it from %s', async (clientName) => {
-    await assertFails(getDoc(doc(clients[clientName], userPath)));
-  });
+  it.each(['guest', 'otherStudent', 'recruiter', 'admin', 'otherRecruiter'] as const)(
+    'hides it from %s',
+    async (clientName) => {
+      await assertFails(getDoc(doc(clients[clientName], userPath)));
+    },
+  );
 
   it('cannot be listed', async () => {
     await assertFails(getDocs(collection(clients.admin, 'users')));
   });
 
-  it.each([{ role: 'recruiter' }, { companyId: company.id }, { isAdmin: true }, { phone: '+819000000000' }])('does not let a user write %j', async (fields) => {
-    await assertFails(updateDoc(doc(clients.student, userPath), fields));
-  });
+  it.each([{ role: 'recruiter' }, { companyId: company.id }, { isAdmin: true }, { phone: '+819000000000' }])(
+    'does not let a user write %j',
+    async (fields) => {
+      await assertFails(updateDoc(doc(clients.student, userPath), fields));
+    },
+  );
 
   it('does not let an admin promote a colleague directly', async () => {
     await assertFails(updateDoc(doc(clients.admin, 'users', recruiter.id), { isAdmin: true }));
@@ -33,15 +39,18 @@ describe('users', () => {
 });
 
 describe('a token that is still valid', () => {
-  it.each([{ isSuspended: true }, { deletedAt: new Date() }, { companyId: null }])('loses access once the user has %j', async (fields) => {
-    const harness = await createRulesHarness();
-    const quotaReference = doc(harness.clients.recruiter, 'offerQuotas', harness.company.id);
-    await assertSucceeds(getDoc(quotaReference));
+  it.each([{ isSuspended: true }, { deletedAt: new Date() }, { companyId: null }])(
+    'loses access once the user has %j',
+    async (fields) => {
+      const harness = await createRulesHarness();
+      const quotaReference = doc(harness.clients.recruiter, 'offerQuotas', harness.company.id);
+      await assertSucceeds(getDoc(quotaReference));
 
-    await harness.context.firestore.doc(`users/${harness.recruiter.id}`).update(fields);
+      await harness.context.firestore.doc(`users/${harness.recruiter.id}`).update(fields);
 
-    await assertFails(getDoc(quotaReference));
-  });
+      await assertFails(getDoc(quotaReference));
+    },
+  );
 });
 
 describe.each(['verificationCodes', 'rateLimits', 'abuseReports'])('%s', (collectionName) => {

@@ -7,7 +7,9 @@ const { clients, student, recruiter, company } = await createRulesHarness();
 const recruiterPath = `recruiters/${recruiter.id}`;
 
 function listByCompany(clientName: keyof typeof clients, collectionName: string) {
-  return getDocs(query(collection(clients[clientName], collectionName), where('companyId', '==', company.id)));
+  return getDocs(
+    query(collection(clients[clientName], collectionName), where('companyId', '==', company.id)),
+  );
 }
 
 describe('recruiters', () => {
@@ -20,12 +22,21 @@ describe('recruiters', () => {
   });
 
   it('lets a recruiter edit their name, title and photo', async () => {
-    await assertSucceeds(updateDoc(doc(clients.recruiter, recruiterPath), { displayName: 'Mio Tani', title: '', photoKey: `${recruiterPath}/photo.jpg` }));
+    await assertSucceeds(
+      updateDoc(doc(clients.recruiter, recruiterPath), {
+        displayName: 'Mio Tani',
+        title: '',
+        photoKey: `${recruiterPath}/photo.jpg`,
+      }),
+    );
   });
 
-  it.each(['guest', 'student', 'admin', 'otherRecruiter'] as const)('is not editable by %s', async (clientName) => {
-    await assertFails(updateDoc(doc(clients[clientName], recruiterPath), { title: 'Intern' }));
-  });
+  it.each(['guest', 'student', 'admin', 'otherRecruiter'] as const)(
+    'is not editable by %s',
+    async (clientName) => {
+      await assertFails(updateDoc(doc(clients[clientName], recruiterPath), { title: 'Intern' }));
+    },
+  );
 
   it.each([
     ['isAdmin', true],
@@ -38,7 +49,15 @@ describe('recruiters', () => {
   });
 
   it('does not let a student create their own', async () => {
-    await assertFails(setDoc(doc(clients.student, 'recruiters', student.id), { displayName: 'Sora', title: '', photoKey: null, companyId: company.id, isAdmin: false }));
+    await assertFails(
+      setDoc(doc(clients.student, 'recruiters', student.id), {
+        displayName: 'Sora',
+        title: '',
+        photoKey: null,
+        companyId: company.id,
+        isAdmin: false,
+      }),
+    );
   });
 });
 
@@ -47,15 +66,20 @@ describe('invites', () => {
     await assertSucceeds(listByCompany('admin', 'invites'));
   });
 
-  it.each(['guest', 'student', 'recruiter', 'otherRecruiter'] as const)('is not listed by %s', async (clientName) => {
-    await assertFails(listByCompany(clientName, 'invites'));
-  });
+  it.each(['guest', 'student', 'recruiter', 'otherRecruiter'] as const)(
+    'is not listed by %s',
+    async (clientName) => {
+      await assertFails(listByCompany(clientName, 'invites'));
+    },
+  );
 
   it('cannot be read by its code, which would allow guessing', async () => {
     await assertFails(getDoc(doc(clients.student, 'invites/AB01CD23EF45')));
   });
 
   it('is not created by an admin directly', async () => {
-    await assertFails(setDoc(doc(clients.admin, 'invites/AB01CD23EF45'), { companyId: company.id, isAdmin: true }));
+    await assertFails(
+      setDoc(doc(clients.admin, 'invites/AB01CD23EF45'), { companyId: company.id, isAdmin: true }),
+    );
   });
 });

@@ -30,4 +30,3 @@ export async function confirmAction(title: string, confirmLabel: string) {
   await screen.findByText(title);
   fireEvent.press(screen.getAllByRole('button', { name: confirmLabel }).at(-1)!);
 }
-

@@ -3,7 +3,17 @@ import { describe, expect, it } from 'vitest';
 import { formatPhoneNumber, normalizePhoneNumber } from './normalizePhoneNumber';
 
 describe('normalizePhoneNumber', () => {
-  it.each(['090-1234-5678', '09012345678', '０９０－１２３４－５６７８', '090ー1234ー5678', '090 1234 5678', '(090) 1234-5678', '+81 090-1234-5678', '＋８１ ９０ １２３４ ５６７８', '\u202A090-1234-5678\u202C'])('converts %s to E.164', (input) => {
+  it.each([
+    '090-1234-5678',
+    '09012345678',
+    '０９０－１２３４－５６７８',
+    '090ー1234ー5678',
+    '090 1234 5678',
+    '(090) 1234-5678',
+    '+81 090-1234-5678',
+    '＋８１ ９０ １２３４ ５６７８',
+    '\u202A090-1234-5678\u202C',
+  ])('converts %s to E.164', (input) => {
     expect(normalizePhoneNumber(input)).toBe('+819012345678');
   });
 
@@ -11,7 +21,18 @@ describe('normalizePhoneNumber', () => {
     expect(normalizePhoneNumber('+82 10-2000-0000')).toBe('+821020000000');
   });
 
-  it.each(['', '03-1234-5678', '050-1234-5678', '0120-123-456', '090-1234-567', '090-1234-56789', 'call 090-1234-5678', '9'.repeat(10_000)].map((input) => [input.slice(0, 20), input]))('rejects "%s"', (_title, input) => {
+  it.each(
+    [
+      '',
+      '03-1234-5678',
+      '050-1234-5678',
+      '0120-123-456',
+      '090-1234-567',
+      '090-1234-56789',
+      'call 090-1234-5678',
+      '9'.repeat(10_000),
+    ].map((input) => [input.slice(0, 20), input]),
+  )('rejects "%s"', (_title, input) => {
     expect(normalizePhoneNumber(input)).toBeNull();
   });
 

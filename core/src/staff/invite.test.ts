@@ -2,9 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { formatInviteCode, normalizeInviteCode } from './invite';
 
 describe('normalizeInviteCode', () => {
-  it.each(['AB01-CD23-EF45', 'ab01 cd23 ef45', 'ＡＢ０１ーＣＤ２３ーＥＦ４５', 'ABOl-CD23-EF45'])('normalizes %s', (input) => {
-    expect(normalizeInviteCode(input)).toBe('AB01CD23EF45');
-  });
+  it.each(['AB01-CD23-EF45', 'ab01 cd23 ef45', 'ＡＢ０１ーＣＤ２３ーＥＦ４５', 'ABOl-CD23-EF45'])(
+    'normalizes %s',
+    (input) => {
+      expect(normalizeInviteCode(input)).toBe('AB01CD23EF45');
+    },
+  );
 
   it.each(['', 'AB01-CD23', 'AB01/CD23/EF'])('rejects %j', (input) => {
     expect(normalizeInviteCode(input)).toBeNull();

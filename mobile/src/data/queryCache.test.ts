@@ -19,10 +19,16 @@ it('saves only the first page of a paged query', () => {
 
 it('keeps the newest queries that fit in 1 MB', () => {
   const queryClient = new QueryClient();
-  range(10).forEach((index) => queryClient.setQueryData([index], 'あ'.repeat(100_000), { updatedAt: index + 1 }));
+  range(10).forEach((index) =>
+    queryClient.setQueryData([index], 'あ'.repeat(100_000), { updatedAt: index + 1 }),
+  );
 
   const serializedCache = serializeClient(queryClient);
 
   expect(Buffer.byteLength(serializedCache)).toBeLessThan(1_000_000);
-  expect(JSON.parse(serializedCache).clientState.queries).toMatchObject([{ queryKey: [9] }, { queryKey: [8] }, { queryKey: [7] }]);
+  expect(JSON.parse(serializedCache).clientState.queries).toMatchObject([
+    { queryKey: [9] },
+    { queryKey: [8] },
+    { queryKey: [7] },
+  ]);
 });

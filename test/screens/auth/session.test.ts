@@ -27,15 +27,21 @@ it('leaves nothing of the account on the device after logging out', async () => 
   await confirmAction('Log out?', 'Log out');
 
   await screen.findByRole('button', { name: 'Try it' });
-  await waitFor(async () => expect(await readDeviceStorage()).not.toMatch(new RegExp(`${student.id}|${student.fullName}`)));
+  await waitFor(async () =>
+    expect(await readDeviceStorage()).not.toMatch(new RegExp(`${student.id}|${student.fullName}`)),
+  );
 });
 
 it('tells a recruiter at once that they were removed', async () => {
-  const recruiter = await createRecruiter(backendContext, { companyId: (await createCompany(backendContext)).id });
+  const recruiter = await createRecruiter(backendContext, {
+    companyId: (await createCompany(backendContext)).id,
+  });
   await renderApp({ userId: recruiter.id });
   await findSelectedTab(/^Students/);
 
-  await backendContext.firestore.doc(`users/${recruiter.id}`).update({ companyId: null, removalReason: 'removed' });
+  await backendContext.firestore
+    .doc(`users/${recruiter.id}`)
+    .update({ companyId: null, removalReason: 'removed' });
 
   expect(await screen.findByText('You were removed from your company')).toBeOnTheScreen();
 });

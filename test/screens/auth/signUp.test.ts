@@ -6,7 +6,13 @@ import { backendContext } from '../../support/backendContext';
 import { generatePhoneNumber } from '../../support/builders';
 import { createCompany, createStudent, createUser } from '../../support/creators';
 import { renderApp, restartApp } from '../../support/renderApp';
-import { fillField, findSelectedTab, pressButton, submitPhoneNumber, verifyPhoneNumber } from '../../support/appSteps';
+import {
+  fillField,
+  findSelectedTab,
+  pressButton,
+  submitPhoneNumber,
+  verifyPhoneNumber,
+} from '../../support/appSteps';
 
 async function completeProfileSetup() {
   await fillField('Full name', '髙﨑　𠮷乃');
@@ -108,7 +114,11 @@ describe('a student', () => {
 describe('a recruiter', () => {
   it('joins with an invite code', async () => {
     const company = await createCompany(backendContext);
-    const inviteCode = await issueInvite(backendContext, { companyId: company.id, isAdmin: false, entropy: randomBytes(12) });
+    const inviteCode = await issueInvite(backendContext, {
+      companyId: company.id,
+      isAdmin: false,
+      entropy: randomBytes(12),
+    });
     await openRecruiterStep();
 
     await fillField('Invite code', formatInviteCode(inviteCode).toLowerCase());

@@ -7,7 +7,11 @@ import { confirmAction, pressButton } from '../../support/appSteps';
 
 async function openStaff({ isAdmin }: { isAdmin: boolean }) {
   const company = await createCompany(backendContext);
-  const viewer = await createRecruiter(backendContext, { companyId: company.id, isAdmin, displayName: 'Ken Mori' });
+  const viewer = await createRecruiter(backendContext, {
+    companyId: company.id,
+    isAdmin,
+    displayName: 'Ken Mori',
+  });
   await createRecruiter(backendContext, { companyId: company.id, displayName: 'Mio Tani' });
   await renderApp({ userId: viewer.id, url: 'engawa://staff' });
   await screen.findByText('Mio Tani');
@@ -20,7 +24,9 @@ it('shares a new invite code', async () => {
   await pressButton('Create an invite code');
   await pressButton(/^Share /);
 
-  await waitFor(() => expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/enter \w{4}-\w{4}-\w{4}/) }));
+  await waitFor(() =>
+    expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/enter \w{4}-\w{4}-\w{4}/) }),
+  );
 });
 
 it('removes a colleague after a confirmation', async () => {

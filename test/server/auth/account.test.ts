@@ -43,19 +43,26 @@ describe('chooseStudentRole', () => {
 
     await chooseStudentRole(context, buildCaller(student.id), {});
 
-    expect(await readProfile(student.id)).toMatchObject({ fullName: student.fullName, qrToken: student.qrToken });
+    expect(await readProfile(student.id)).toMatchObject({
+      fullName: student.fullName,
+      qrToken: student.qrToken,
+    });
   });
 
   it('refuses a recruiter', async () => {
     const recruiter = await createRecruiter(context, { companyId: (await createCompany(context)).id });
 
-    await expect(chooseStudentRole(context, buildCaller(recruiter.id), {})).rejects.toMatchObject({ reason: 'role_already_set' });
+    await expect(chooseStudentRole(context, buildCaller(recruiter.id), {})).rejects.toMatchObject({
+      reason: 'role_already_set',
+    });
   });
 
   it('refuses a token whose account is deleted', async () => {
     const user = await createUser(context, { role: null, deletedAt: Date.now() });
 
-    await expect(chooseStudentRole(context, buildCaller(user.id), {})).rejects.toMatchObject({ reason: 'unauthenticated' });
+    await expect(chooseStudentRole(context, buildCaller(user.id), {})).rejects.toMatchObject({
+      reason: 'unauthenticated',
+    });
   });
 });
 
@@ -64,7 +71,10 @@ describe('changePhoneNumber', () => {
     const student = await createStudent(context);
     const phone = generatePhoneNumber();
 
-    await changePhoneNumber(context, buildCaller(student.id), { phone, code: await receiveCode(context, phone) });
+    await changePhoneNumber(context, buildCaller(student.id), {
+      phone,
+      code: await receiveCode(context, phone),
+    });
 
     expect(await readUserField(student.id, 'phone')).toBe(phone);
   });
@@ -74,7 +84,9 @@ describe('changePhoneNumber', () => {
     const phone = generatePhoneNumber();
     const code = buildWrongCode(await receiveCode(context, phone));
 
-    await expect(changePhoneNumber(context, buildCaller(student.id), { phone, code })).rejects.toMatchObject({ reason: 'code_mismatch' });
+    await expect(changePhoneNumber(context, buildCaller(student.id), { phone, code })).rejects.toMatchObject({
+      reason: 'code_mismatch',
+    });
   });
 
   it('refuses the number of another active account', async () => {
@@ -82,7 +94,9 @@ describe('changePhoneNumber', () => {
     const { phone } = await createStudent(context);
     const code = await receiveCode(context, phone);
 
-    await expect(changePhoneNumber(context, buildCaller(student.id), { phone, code })).rejects.toMatchObject({ reason: 'phone_in_use' });
+    await expect(changePhoneNumber(context, buildCaller(student.id), { phone, code })).rejects.toMatchObject({
+      reason: 'phone_in_use',
+    });
   });
 });
 

@@ -35,7 +35,9 @@ describe('requestCode', () => {
 
     const { docs } = await context.firestore.collection('verificationCodes').get();
     expect(docs).toHaveLength(1);
-    expect(JSON.stringify([docs[0]!.id, docs[0]!.data()])).not.toMatch(new RegExp(`\\b${code}\\b|9012345678`));
+    expect(JSON.stringify([docs[0]!.id, docs[0]!.data()])).not.toMatch(
+      new RegExp(`\\b${code}\\b|9012345678`),
+    );
   });
 
   it('replies alike for a number with an account and one without', async () => {
@@ -48,7 +50,10 @@ describe('requestCode', () => {
     await sendCode();
     advanceClock(context, 18_000);
 
-    await expect(sendCode()).rejects.toMatchObject({ reason: 'code_resend_too_soon', details: { seconds: 42 } });
+    await expect(sendCode()).rejects.toMatchObject({
+      reason: 'code_resend_too_soon',
+      details: { seconds: 42 },
+    });
   });
 
   it('sends one SMS for concurrent requests', async () => {

@@ -21,7 +21,9 @@ async function submitCode(code: string, proof = {}) {
 }
 
 function submitWrongCodes(code: string, attemptCount: number) {
-  return Promise.all(range(attemptCount).map(() => submitCode(buildWrongCode(code)).catch((error) => error.reason)));
+  return Promise.all(
+    range(attemptCount).map(() => submitCode(buildWrongCode(code)).catch((error) => error.reason)),
+  );
 }
 
 async function readUser(userId: string) {
@@ -59,7 +61,10 @@ describe('verifyCode', () => {
   it('reports the remaining attempts after a wrong code', async () => {
     const code = await receiveCode(context, PHONE);
 
-    await expect(submitCode(buildWrongCode(code))).rejects.toMatchObject({ reason: 'code_mismatch', details: { count: 4 } });
+    await expect(submitCode(buildWrongCode(code))).rejects.toMatchObject({
+      reason: 'code_mismatch',
+      details: { count: 4 },
+    });
   });
 
   it('checks 5 of 30 concurrent wrong codes', async () => {
@@ -107,7 +112,9 @@ describe('an account unused for 90 days', () => {
   let code: string;
 
   beforeEach(async () => {
-    studentId = (await createStudent(context, { fullName: '青木　空', kana: 'あおき そら' }, { phone: PHONE })).id;
+    studentId = (
+      await createStudent(context, { fullName: '青木　空', kana: 'あおき そら' }, { phone: PHONE })
+    ).id;
     advanceClock(context, 91 * millisecondsInDay);
     code = await receiveCode(context, PHONE);
   });
@@ -127,7 +134,9 @@ describe('an account unused for 90 days', () => {
   it('locks the number after 5 wrong names', async () => {
     await Promise.allSettled(range(4).map(() => submitCode(code, { accountName: '森田 海' })));
 
-    await expect(submitCode(code, { accountName: '森田 海' })).rejects.toMatchObject({ reason: 'code_locked' });
+    await expect(submitCode(code, { accountName: '森田 海' })).rejects.toMatchObject({
+      reason: 'code_locked',
+    });
   });
 
   it('gives its number to a new account on request', async () => {

@@ -17,7 +17,14 @@ async function joinWithPrintedCode(output: string) {
 
 describe('create-company', () => {
   it("prints an invite that makes its user the new company's admin", async () => {
-    const output = await COMPANY_COMMANDS['create-company'].run(context, ['--name', 'こもれび食品', '--industry', 'food', '--prefecture', 'nagano']);
+    const output = await COMPANY_COMMANDS['create-company'].run(context, [
+      '--name',
+      'こもれび食品',
+      '--industry',
+      'food',
+      '--prefecture',
+      'nagano',
+    ]);
 
     const { companyId } = await joinWithPrintedCode(output);
 
@@ -25,7 +32,16 @@ describe('create-company', () => {
   });
 
   it('names the option that is invalid', async () => {
-    await expect(COMPANY_COMMANDS['create-company'].run(context, ['--name', 'A', '--industry', 'soup', '--prefecture', 'nagano'])).rejects.toThrow(/industry/);
+    await expect(
+      COMPANY_COMMANDS['create-company'].run(context, [
+        '--name',
+        'A',
+        '--industry',
+        'soup',
+        '--prefecture',
+        'nagano',
+      ]),
+    ).rejects.toThrow(/industry/);
   });
 });
 
@@ -39,7 +55,9 @@ describe('invite-admin', () => {
   });
 
   it('refuses an unknown company', async () => {
-    await expect(COMPANY_COMMANDS['invite-admin'].run(context, ['--company', 'unknown'])).rejects.toThrow('companies/unknown is missing');
+    await expect(COMPANY_COMMANDS['invite-admin'].run(context, ['--company', 'unknown'])).rejects.toThrow(
+      'companies/unknown is missing',
+    );
   });
 });
 

@@ -43,7 +43,11 @@ describe('invites', () => {
   it('makes the user a recruiter of the company, without admin rights', async () => {
     const userId = await redeemInvite(await requestInvite());
 
-    expect(await readMembership(userId)).toMatchObject({ role: 'recruiter', companyId: company.id, isAdmin: false });
+    expect(await readMembership(userId)).toMatchObject({
+      role: 'recruiter',
+      companyId: company.id,
+      isAdmin: false,
+    });
   });
 
   it('admits one of two users who redeem a code at once', async () => {
@@ -64,7 +68,9 @@ describe('invites', () => {
   it('refuses a student', async () => {
     const student = await createStudent(context);
 
-    await expect(redeemInvite(await requestInvite(), student.id)).rejects.toMatchObject({ reason: 'role_already_set' });
+    await expect(redeemInvite(await requestInvite(), student.id)).rejects.toMatchObject({
+      reason: 'role_already_set',
+    });
   });
 
   it('returns the same code for a repeated requestId', async () => {
@@ -85,7 +91,10 @@ describe('invites', () => {
 
   it("is not revoked by another company's admin", async () => {
     const inviteCode = await requestInvite();
-    const otherAdminId = await createColleague({ companyId: (await createCompany(context)).id, isAdmin: true });
+    const otherAdminId = await createColleague({
+      companyId: (await createCompany(context)).id,
+      isAdmin: true,
+    });
 
     await revokeInvite(context, buildCaller(otherAdminId), { inviteCode });
 
@@ -105,7 +114,9 @@ describe('membership', () => {
   it('does not let a recruiter promote themselves', async () => {
     const userId = await createColleague();
 
-    await expect(setRecruiterAdmin(context, buildCaller(userId), { userId, isAdmin: true })).rejects.toMatchObject({ reason: 'forbidden' });
+    await expect(
+      setRecruiterAdmin(context, buildCaller(userId), { userId, isAdmin: true }),
+    ).rejects.toMatchObject({ reason: 'forbidden' });
   });
 
   it("ends a removed recruiter's access", async () => {
@@ -137,17 +148,24 @@ describe('membership', () => {
   it("cannot remove another company's recruiter", async () => {
     const userId = await createColleague({ companyId: (await createCompany(context)).id });
 
-    await expect(removeRecruiter(context, buildCaller(adminId), { userId })).rejects.toMatchObject({ reason: 'not_found' });
+    await expect(removeRecruiter(context, buildCaller(adminId), { userId })).rejects.toMatchObject({
+      reason: 'not_found',
+    });
   });
 
   it('refuses to demote the last admin', async () => {
-    await expect(setRecruiterAdmin(context, buildCaller(adminId), { userId: adminId, isAdmin: false })).rejects.toMatchObject({ reason: 'last_admin' });
+    await expect(
+      setRecruiterAdmin(context, buildCaller(adminId), { userId: adminId, isAdmin: false }),
+    ).rejects.toMatchObject({ reason: 'last_admin' });
   });
 
   it('keeps one admin when two remove each other at once', async () => {
     const otherAdminId = await createColleague({ isAdmin: true });
 
-    await Promise.allSettled([removeRecruiter(context, buildCaller(adminId), { userId: otherAdminId }), removeRecruiter(context, buildCaller(otherAdminId), { userId: adminId })]);
+    await Promise.allSettled([
+      removeRecruiter(context, buildCaller(adminId), { userId: otherAdminId }),
+      removeRecruiter(context, buildCaller(otherAdminId), { userId: adminId }),
+    ]);
 
     expect((await context.firestore.collection('users').where('isAdmin', '==', true).get()).size).toBe(1);
   });

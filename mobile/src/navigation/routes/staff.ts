@@ -11,6 +11,6 @@ export type StaffRouteParams = {
 
 export const STAFF_ROUTES: RouteTable<StaffRouteParams> = {
   Staff: { component: StaffScreen, audience: 'recruiter', path: 'staff' },
-  RecruiterProfile: { component: RecruiterProfileScreen, audience: 'recruiter' },
+  RecruiterProfile: { component: RecruiterProfileScreen, audience: 'recruiter', path: 'staff/me' },
   JoinCompany: { component: JoinCompanyStep, audience: 'restricted' },
 };

@@ -1,8 +1,8 @@
 import { type Recruiter, recruiterProfileSchema } from '@engawa/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
@@ -15,6 +15,7 @@ import { requireData } from '../../data/useLiveQuery';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { showSuccess } from '../../stores/feedbackStore';
+import { MediaField } from '../media/MediaField';
 
 export function RecruiterProfileScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ function RecruiterProfileForm({ recruiter }: { recruiter: Recruiter }): ReactEle
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const [isUploading, setIsUploading] = useState(false);
   const { displayName, title, photoKey } = recruiter;
   const form = useForm({
     resolver: zodResolver(recruiterProfileSchema),
@@ -57,10 +59,26 @@ function RecruiterProfileForm({ recruiter }: { recruiter: Recruiter }): ReactEle
           label={t('common.save')}
           onPress={handleSubmit}
           isLoading={saveProfile.isPending}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || isUploading}
         />
       }
     >
+      <Controller
+        control={form.control}
+        name="photoKey"
+        render={({ field }) => (
+          <MediaField
+            label={t('staff.profile.photo')}
+            kind="image"
+            shape="circle"
+            owner={{ type: 'recruiters', id: recruiter.id }}
+            storageKey={field.value}
+            onChange={field.onChange}
+            onUploadingChange={setIsUploading}
+            isOptional
+          />
+        )}
+      />
       <FormTextField
         control={form.control}
         name="displayName"
