@@ -1,2 +1,6 @@
+export * from './applicantCsv';
 export * from './application';
+export * from './applicationCounts';
+export * from './applicationForm';
+export * from './applicationStatus';
 export * from './contracts';
