@@ -1,1 +1,59 @@
-export const interests = {};
+export const interests = {
+  direction: { offer: 'Offer', want_to_talk: 'Want to talk' },
+  status: { pending: 'Waiting', accepted: 'Accepted', declined: 'Declined', expired: 'Expired' },
+  segments: { offer: 'Received offers', want_to_talk: 'Sent want-to-talk' },
+  expiresToday: 'expires today',
+  expiresIn_one: 'expires tomorrow',
+  expiresIn: 'expires in {{count}} days',
+  message: 'Message',
+  accept: 'Accept',
+  openChat: 'Open chat',
+  seeOffer: 'See offer',
+  sent: 'Sent',
+  notificationPrompt: 'Hear right away when a company gets in touch.',
+  decline: {
+    action: 'Decline',
+    title: { offer: 'Decline this offer?', want_to_talk: 'Decline this request?' },
+    message: "{{name}} will see that it was declined, and can't send it again. No reason is needed.",
+    confirm: 'Yes, decline',
+    done: 'Declined',
+  },
+  match: { title: "It's a match!", message: 'Say hello to {{name}}.' },
+  empty: {
+    received: {
+      title: 'No offers yet',
+      message: 'A few lines about yourself help companies find you.',
+      action: 'Add to my résumé',
+    },
+    hidden: {
+      title: 'Your profile is hidden',
+      message: 'Companies can send offers once they can see it.',
+      action: 'Go to My page',
+    },
+    sent: {
+      title: 'Nothing sent yet',
+      message: 'Tap Want to talk on a company that makes you curious.',
+      action: 'Find companies',
+    },
+  },
+  wantToTalk: {
+    explanation: "It isn't an application. If they accept within {{dayCount}} days, a chat opens.",
+    visibleNotice: "They'll see your profile, but no contact details.",
+    hiddenNotice:
+      'Your profile is hidden. If you send this, {{name}} will see it, without your contact details.',
+    preview: 'Preview',
+    placeholder: "For example: I'd like to hear what a normal day is like.",
+    send: 'Send',
+    done: "Sent. We'll let you know when they accept.",
+  },
+  offer: {
+    title: 'New offer',
+    placeholder: 'Say what caught your eye in their profile, and what you could talk about.',
+    explanation: 'The student has {{dayCount}} days to answer. A chat opens when they accept.',
+    left_one: '{{count}} offer left this month',
+    left: '{{count}} offers left this month',
+    noneLeft: 'No offers left this month. The count starts again on the 1st.',
+    send: 'Send offer',
+    done: 'Offer sent',
+  },
+};

@@ -1,0 +1,7 @@
+import type { StudentFilters } from '@engawa/core';
+
+export const studentKeys = {
+  all: ['students'] as const,
+  search: (filters: StudentFilters) => [...studentKeys.all, 'search', filters] as const,
+  view: (studentId: string) => [...studentKeys.all, 'view', studentId] as const,
+};

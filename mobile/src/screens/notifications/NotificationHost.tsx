@@ -1,0 +1,28 @@
+import { type ReactElement, useEffect } from 'react';
+import { useSession } from '../../data/auth/useSession';
+import { useUnreadCount } from '../../data/chat/useUnreadCount';
+import { usePendingInterestCount } from '../../data/interests/usePendingInterestCount';
+import { useDeviceRegistration } from '../../data/notifications/useDeviceRegistration';
+import { useNotificationLanguageSync } from '../../data/notifications/useUserSettings';
+import { useServices } from '../../services/useServices';
+import { useNotificationRouting } from './useNotificationRouting';
+
+function MemberNotifications(): null {
+  const { notifier } = useServices();
+  const badgeCount = useUnreadCount() + usePendingInterestCount();
+  useNotificationLanguageSync();
+  useNotificationRouting();
+
+  useEffect(() => {
+    void notifier.setBadgeCount(badgeCount);
+  }, [badgeCount, notifier]);
+
+  return null;
+}
+
+/** Render once inside the navigation container, after the navigator. It runs logged out too, to unregister. */
+export function NotificationHost(): ReactElement | null {
+  const { status } = useSession();
+  useDeviceRegistration();
+  return status === 'student' || status === 'recruiter' ? <MemberNotifications /> : null;
+}

@@ -1,0 +1,81 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  arrayUnion,
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  where,
+} from 'firebase/firestore';
+import { describe, it } from 'vitest';
+import { createRulesHarness } from '../support/createRulesHarness';
+
+const { clients, student, recruiter, seed } = await createRulesHarness();
+const token = `token-${student.id}`;
+await seed(`deviceTokens/${token}`, { token, userId: student.id });
+
+describe.each([
+  ['student', student.id],
+  ['recruiter', recruiter.id],
+] as const)("a %s's own settings", (clientName, userId) => {
+  const settings = doc(clients[clientName], 'userSettings', userId);
+
+  it('can be read', async () => {
+    await assertSucceeds(getDoc(settings));
+  });
+
+  it.each([{ language: 'en' }, { mutedKinds: ['offer'] }, { language: 'ja', mutedKinds: [] }])(
+    'can be set to %j',
+    async (fields) => {
+      await assertSucceeds(setDoc(settings, fields));
+    },
+  );
+
+  it('can be merged with another muted kind', async () => {
+    await assertSucceeds(setDoc(settings, { mutedKinds: arrayUnion('message') }, { merge: true }));
+  });
+
+  it.each([
+    ['an unknown language', { language: 'fr' }],
+    ['mutedKinds that is not a list', { mutedKinds: 'offer' }],
+    ['21 muted kinds', { mutedKinds: Array(21).fill('offer') }],
+    ['an unknown field', { isAdmin: true }],
+  ])('cannot hold %s', async (_description, fields) => {
+    await assertFails(setDoc(settings, fields));
+  });
+
+  it('cannot be deleted', async () => {
+    await assertFails(deleteDoc(settings));
+  });
+});
+
+describe.each(['guest', 'otherStudent', 'recruiter', 'otherRecruiter'] as const)('%s', (clientName) => {
+  const settings = doc(clients[clientName], 'userSettings', student.id);
+
+  it("cannot read a student's settings", async () => {
+    await assertFails(getDoc(settings));
+  });
+
+  it("cannot write a student's settings", async () => {
+    await assertFails(setDoc(settings, { language: 'en' }));
+  });
+});
+
+describe.each(Object.entries(clients))('device tokens, for %s', (_clientName, client) => {
+  const tokens = collection(client, 'deviceTokens');
+
+  it('cannot be read', async () => {
+    await assertFails(getDoc(doc(tokens, token)));
+  });
+
+  it('cannot be listed', async () => {
+    await assertFails(getDocs(query(tokens, where('userId', '==', student.id))));
+  });
+
+  it('cannot be written', async () => {
+    await assertFails(setDoc(doc(tokens, token), { token, userId: student.id }));
+  });
+});
