@@ -1,3 +1,4 @@
 export * from './contracts';
 export * from './event';
+export * from './eventForm';
 export * from './eventStatus';

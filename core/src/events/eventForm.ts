@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { createNormalizedSchema } from '../schemas';
+import { type CompanyEvent, companyEventSchema, MAX_EVENT_CAPACITY } from './event';
+
+export const EVENT_DURATIONS_MINUTES = [30, 45, 60, 90, 120, 150, 180, 240, 300, 360, 480];
+
+const editableFieldsSchema = companyEventSchema.omit({
+  id: true,
+  companyId: true,
+  reservationCount: true,
+  isCancelled: true,
+});
+export type EventFields = z.output<typeof editableFieldsSchema>;
+export type EventFormValues = Omit<EventFields, 'capacity'> & { capacity: string };
+
+/** Accepts full-width digits, a thousands separator and a unit, as in `２０名`. */
+function parseCapacity(input: string): number | null {
+  const digits = /^(\d+|\d,\d{3}) ?[名人席]?$/.exec(input.normalize('NFKC').trim())?.[1];
+  return digits === undefined ? null : Number(digits.replace(',', ''));
+}
+
+/** Seats that are already reserved cannot be taken away. */
+export function getMinCapacity(event: CompanyEvent | undefined): number {
+  return Math.max(1, event?.reservationCount ?? 0);
+}
+
+export function createEventFormSchema(
+  minCapacity: number,
+  nowMs: number,
+): z.ZodType<EventFields, EventFormValues> {
+  return editableFieldsSchema.extend({
+    startsAt: z.number().gt(nowMs, 'past_date'),
+    capacity: createNormalizedSchema(parseCapacity, 'number').pipe(
+      z.number().min(minCapacity).max(MAX_EVENT_CAPACITY),
+    ),
+  });
+}
+
+export function buildEventFormValues(event: CompanyEvent): EventFormValues {
+  return { ...editableFieldsSchema.parse(event), capacity: String(event.capacity) };
+}

@@ -1,0 +1,96 @@
+import type { CompanyEvent } from '@engawa/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../components/Column';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useDateFormat } from '../../i18n/useDateFormat';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { LinkedText } from '../chat/LinkedText';
+import { EventHost } from './EventHost';
+import { EventTags } from './EventTags';
+import { useEventTime } from './useEventTime';
+
+interface EventOverviewProps {
+  event: CompanyEvent;
+  isReserved?: boolean;
+  /** An online event's link is shown only to its company and to those who hold a seat. */
+  isLinkShown: boolean;
+}
+
+function LocationRow({ event, isLinkShown }: EventOverviewProps): ReactElement {
+  const { t } = useTranslation();
+  if (event.isOnline && !isLinkShown) {
+    return (
+      <ListRow icon="videocam-outline" title={t('events.online')} subtitle={t('events.linkAfterReserving')} />
+    );
+  }
+  return (
+    <Row gap="md" style={styles.location}>
+      <IconTile icon={event.isOnline ? 'videocam-outline' : 'location-outline'} />
+      <Column isFlexible>
+        <LinkedText selectable weight="medium" text={event.location} />
+        <Text variant="caption" color="muted">
+          {t(event.isOnline ? 'events.link' : 'events.address')}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+export function EventOverview({ event, isReserved, isLinkShown }: EventOverviewProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAs } = useDateFormat();
+  const timeRange = useEventTime(event);
+  const { companyId, reservationCount, capacity } = event;
+  return (
+    <>
+      {event.isCancelled && (
+        <Notice tone="danger" icon="close-circle" message={t('events.cancelledNotice')} />
+      )}
+      <EventTags event={event} isReserved={isReserved} />
+      <Text variant="title" role="heading">
+        {event.title}
+      </Text>
+      <Touchable onPress={() => navigation.navigate('CompanyDetail', { companyId })}>
+        <Row gap="sm" justify="space-between" style={styles.host}>
+          <EventHost companyId={companyId} logoSize={32} />
+          <Icon name="chevron-forward" size={16} color="muted" />
+        </Row>
+      </Touchable>
+      <ListGroup>
+        <ListRow
+          icon="time-outline"
+          title={formatAs(event.startsAt, 'dateWithWeekday')}
+          subtitle={timeRange}
+        />
+        <LocationRow event={event} isLinkShown={isLinkShown} />
+        <ListRow
+          icon="people-outline"
+          title={t('events.seatsTaken', { reservationCount, capacity })}
+          subtitle={t('events.exclusive')}
+        />
+      </ListGroup>
+      {!!event.description && (
+        <Section title={t('events.about')}>
+          <LinkedText text={event.description} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { minHeight: MIN_TOUCH_SIZE },
+  location: { paddingVertical: SPACING.md },
+});

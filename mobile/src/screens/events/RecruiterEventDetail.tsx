@@ -1,0 +1,93 @@
+import { type CompanyEvent, isEventUpcoming } from '@engawa/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useAttendees } from '../../data/events/useReservations';
+import { useCallable } from '../../data/useAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNow } from '../../hooks/useNow';
+import { requestConfirmation, showSuccess } from '../../stores/feedbackStore';
+import { EventOverview } from './EventOverview';
+
+function EventActions({ event }: { event: CompanyEvent }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const cancelEvent = useCallable('cancelEvent', { onSuccess: () => showSuccess(t('events.cancel.done')) });
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('events.cancel.title'),
+      message: t('events.cancel.message'),
+      confirmLabel: t('events.cancel.confirm'),
+      cancelLabel: t('events.cancel.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) cancelEvent.run({ eventId: event.id });
+  }
+
+  return (
+    <Row gap="sm" align="stretch">
+      <Button
+        variant="secondary"
+        label={t('events.cancel.action')}
+        isLoading={cancelEvent.isPending}
+        isDisabled={!isOnline}
+        onPress={() => void confirmCancellation()}
+        style={styles.action}
+      />
+      <Button
+        label={t('common.edit')}
+        isDisabled={!isOnline}
+        onPress={() => navigation.navigate('EditEvent', { eventId: event.id })}
+        style={styles.action}
+      />
+    </Row>
+  );
+}
+
+/** For a recruiter of the event's own company. */
+export function RecruiterEventDetail({ event }: { event: CompanyEvent }): ReactElement {
+  const { t } = useTranslation();
+  const attendees = useAttendees(event);
+  const isUpcoming = isEventUpcoming(event, useNow().getTime());
+  return (
+    <Screen
+      title={t('events.detailTitle')}
+      isScrollable={false}
+      footer={isUpcoming && <EventActions event={event} />}
+    >
+      <PagedList
+        list={attendees}
+        header={
+          <>
+            <EventOverview event={event} isLinkShown />
+            <Section title={t('events.attendees.title')}>{null}</Section>
+          </>
+        }
+        keyExtractor={(reservation) => reservation.id}
+        renderItem={({ studentName, studentSchool }) => (
+          <ListRow
+            leading={<Avatar name={studentName} size={40} />}
+            title={studentName}
+            subtitle={studentSchool}
+          />
+        )}
+        gap={0}
+        skeleton="row"
+        empty={<Text color="muted">{t('events.attendees.empty')}</Text>}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flex: 1 } });
