@@ -357,8 +357,8 @@ service cloud.firestore {
 
       function isValidSubmission(data) {
         return hasExactKeys(data, [
-            'postingId', 'postingTitle', 'companyId', 'companyName', 'studentId', 'status', 'offerResponse',
-            'resume', 'entrySheet', 'createdAt', 'updatedAt'
+            'postingId', 'postingTitle', 'companyId', 'companyName', 'companyLogoKey', 'studentId', 'status',
+            'offerResponse', 'resume', 'entrySheet', 'createdAt', 'updatedAt'
           ])
           && applicationId == data.postingId + '_' + data.studentId
           && data.status == 'submitted'
@@ -366,6 +366,7 @@ service cloud.firestore {
           && data.createdAt == request.time
           && data.updatedAt == request.time
           && isText(data.companyName, 100)
+          && isOptionalKey(data.companyLogoKey, 'companies/' + data.companyId)
           && isSubmittableResume(data.resume, data.studentId)
           && (data.entrySheet == null
             || (hasExactKeys(data.entrySheet, ['title', 'questions']) && isValidEntrySheetContent(data.entrySheet)))
@@ -395,6 +396,10 @@ service cloud.firestore {
         && (resource.data.status == 'withdrawn'
           ? isValidSubmission(request.resource.data)
           : isWithdrawal(request.resource.data) || isOfferResponse(request.resource.data));
+    }
+
+    match /applicationCounts/{companyId} {
+      allow get: if isRecruiterOf(companyId);
     }
 
     match /interests/{interestId} {
