@@ -6,6 +6,8 @@ import { useSession } from '../data/auth/useSession';
 import { SessionLoadingScreen } from '../screens/auth/SessionLoadingScreen';
 import { useDraftAutosave } from '../data/drafts/useDraftAutosave';
 import { SignUpSheet } from '../screens/auth/SignUpSheet';
+import { MatchCelebration } from '../screens/interests/MatchCelebration';
+import { NotificationHost } from '../screens/notifications/NotificationHost';
 import { useSessionStore } from '../stores/sessionStore';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
 import { buildLinking } from './buildLinking';
@@ -31,6 +33,8 @@ export function NavigationRoot(): ReactElement {
       <NavigationContainer theme={theme} linking={linking} initialState={initialState}>
         <RootStack />
         <SignUpSheet />
+        <MatchCelebration />
+        <NotificationHost />
       </NavigationContainer>
     </BottomSheetModalProvider>
   );

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnreadCount } from '../data/chat/useUnreadCount';
+import { usePendingInterestCount } from '../data/interests/usePendingInterestCount';
 import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
 import { TalkScreen } from '../screens/chat/TalkScreen';
 import { CompanyScreen } from '../screens/companies/CompanyScreen';
@@ -12,12 +14,14 @@ const Tab = createBottomTabNavigator<RecruiterTabParams>();
 
 export function RecruiterTabs(): ReactElement {
   const { t } = useTranslation();
+  const pendingInterestCount = usePendingInterestCount();
+  const unreadCount = useUnreadCount();
   return (
     <Tab.Navigator screenOptions={useTabBarOptions()}>
       <Tab.Screen
         name="Students"
         component={StudentsScreen}
-        options={buildTabOptions(t('navigation.students'), 'people')}
+        options={buildTabOptions(t('navigation.students'), 'people', pendingInterestCount)}
       />
       <Tab.Screen
         name="Applications"
@@ -27,7 +31,7 @@ export function RecruiterTabs(): ReactElement {
       <Tab.Screen
         name="Talk"
         component={TalkScreen}
-        options={buildTabOptions(t('navigation.talk'), 'chatbubbles')}
+        options={buildTabOptions(t('navigation.talk'), 'chatbubbles', unreadCount)}
       />
       <Tab.Screen
         name="Company"

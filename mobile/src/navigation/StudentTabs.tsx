@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../data/auth/useSession';
+import { useUnreadCount } from '../data/chat/useUnreadCount';
+import { usePendingInterestCount } from '../data/interests/usePendingInterestCount';
 import { GATED_TABS, GuestTabScreen } from '../screens/auth/GuestTabScreen';
 import { TalkScreen } from '../screens/chat/TalkScreen';
 import { OffersScreen } from '../screens/interests/OffersScreen';
@@ -17,6 +19,8 @@ const Tab = createBottomTabNavigator<StudentTabParams>();
 /** A guest has the same tabs, so that signing up leaves them where they were. */
 export function StudentTabs(): ReactElement {
   const { t } = useTranslation();
+  const pendingInterestCount = usePendingInterestCount();
+  const unreadCount = useUnreadCount();
   const isStudent = useSession().status === 'student';
   return (
     <Tab.Navigator
@@ -35,12 +39,12 @@ export function StudentTabs(): ReactElement {
       <Tab.Screen
         name="Offers"
         component={isStudent ? OffersScreen : GuestTabScreen}
-        options={buildTabOptions(t('navigation.offers'), 'mail')}
+        options={buildTabOptions(t('navigation.offers'), 'mail', pendingInterestCount)}
       />
       <Tab.Screen
         name="Talk"
         component={isStudent ? TalkScreen : GuestTabScreen}
-        options={buildTabOptions(t('navigation.talk'), 'chatbubbles')}
+        options={buildTabOptions(t('navigation.talk'), 'chatbubbles', unreadCount)}
       />
       <Tab.Screen
         name="Resume"
