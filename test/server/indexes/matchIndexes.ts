@@ -103,7 +103,10 @@ export function listUnindexedShapes(config: IndexConfig, query: SourceQuery) {
 
 export function listUnusedIndexes(config: IndexConfig, queries: SourceQuery[]) {
   const requirements = queries.flatMap(({ clauses }) => listShapes(clauses)).map(buildRequirement);
-  return config.indexes.filter(
-    (index) => !requirements.some((requirement) => matchesCompositeIndex(requirement, index)),
-  );
+  return config.indexes
+    .filter((index) => !requirements.some((requirement) => matchesCompositeIndex(requirement, index)))
+    .map(
+      ({ collectionGroup, fields }) =>
+        `${collectionGroup}: ${fields.map(({ fieldPath }) => fieldPath).join(', ')}`,
+    );
 }

@@ -32,18 +32,56 @@ function listReturnValues(node: ts.Node | undefined): ts.Expression[] {
     .flatMap((statement) => statement.expression ?? []);
 }
 
-/** The expressions that `node` may evaluate to, one step back through a constant, a branch or a call. */
+function isMapCall(node: ts.Node): node is ts.CallExpression & { expression: ts.PropertyAccessExpression } {
+  return (
+    ts.isCallExpression(node) &&
+    ts.isPropertyAccessExpression(node.expression) &&
+    ['map', 'flatMap'].includes(node.expression.name.text)
+  );
+}
+
+/** Only for a callback of `map` or a private function, whose callers are all in one file. */
+function listArguments(checker: ts.TypeChecker, parameter: ts.ParameterDeclaration): ts.Expression[] {
+  const owner = parameter.parent;
+  if (isMapCall(owner.parent)) return [owner.parent.expression.expression];
+  if (ts.getCombinedModifierFlags(owner) & ts.ModifierFlags.Export) return [];
+  return listDescendants(owner.getSourceFile())
+    .filter(ts.isCallExpression)
+    .filter((call) => findDeclaration(checker, call.expression) === owner)
+    .flatMap((call) => call.arguments[owner.parameters.indexOf(parameter)] ?? []);
+}
+
+function listPropertyValues(checker: ts.TypeChecker, node: ts.Expression, name: string): ts.Expression[] {
+  if (!ts.isObjectLiteralExpression(node)) {
+    return listSources(checker, node).flatMap((source) => listPropertyValues(checker, source, name));
+  }
+  return node.properties
+    .filter(ts.isPropertyAssignment)
+    .filter((property) => property.name.getText() === name)
+    .map((property) => property.initializer);
+}
+
+function listVariableSources(checker: ts.TypeChecker, declaration: ts.Declaration): ts.Expression[] {
+  if (ts.isParameter(declaration)) return listArguments(checker, declaration);
+  if (ts.isBindingElement(declaration)) {
+    const name = (declaration.propertyName ?? declaration.name).getText();
+    return listVariableSources(checker, declaration.parent.parent).flatMap((source) =>
+      listPropertyValues(checker, source, name),
+    );
+  }
+  const isConstant = ts.isVariableDeclaration(declaration) && declaration.parent.flags & ts.NodeFlags.Const;
+  return isConstant && declaration.initializer ? [declaration.initializer] : [];
+}
+
+/** The expressions that `node` may evaluate to, one step back through a variable, a branch or a call. */
 export function listSources(checker: ts.TypeChecker, node: ts.Expression): ts.Expression[] {
   if (ts.isParenthesizedExpression(node) || ts.isSpreadElement(node)) return [node.expression];
   if (ts.isConditionalExpression(node)) return [node.whenTrue, node.whenFalse];
   if (ts.isCallExpression(node)) {
-    const isMapCall = ts.isPropertyAccessExpression(node.expression) && node.expression.name.text === 'map';
-    return listReturnValues(isMapCall ? node.arguments[0] : findDeclaration(checker, node.expression));
+    return listReturnValues(isMapCall(node) ? node.arguments[0] : findDeclaration(checker, node.expression));
   }
   const declaration = ts.isIdentifier(node) ? findDeclaration(checker, node) : undefined;
-  const isConstant =
-    declaration && ts.isVariableDeclaration(declaration) && declaration.parent.flags & ts.NodeFlags.Const;
-  return isConstant && declaration.initializer ? [declaration.initializer] : [];
+  return declaration ? listVariableSources(checker, declaration) : [];
 }
 
 /** The values of a string or `FieldPath` expression, with `UNKNOWN` for each part that is not a literal. */
@@ -58,6 +96,6 @@ export function listStringValues(checker: ts.TypeChecker, node: ts.Expression): 
   if (ts.isTemplateExpression(node)) {
     return [node.head.text + node.templateSpans.map((span) => UNKNOWN + span.literal.text).join('')];
   }
-  const sources = listSources(checker, node);
+  const sources = ts.isArrayLiteralExpression(node) ? node.elements : listSources(checker, node);
   return sources.length > 0 ? sources.flatMap((source) => listStringValues(checker, source)) : [UNKNOWN];
 }

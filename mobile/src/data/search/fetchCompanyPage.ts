@@ -21,8 +21,9 @@ import {
   where,
 } from 'firebase/firestore';
 import { fetchSnapshots, parseDocuments } from '../documents';
-import { PAGE_SIZE } from '../useLiveList';
 import type { ItemPage } from '../usePagedQuery';
+
+const COMPANY_PAGE_SIZE = 20;
 
 export interface CompanyCursor {
   id: string;
@@ -63,11 +64,11 @@ export async function fetchCompanyPage(
     keyGroups.length > 0
       ? buildKeyQuery(firestore, keyGroups, cursor)
       : buildNewestFirstQuery(firestore, cursor);
-  const snapshots = await fetchSnapshots(query(companyQuery, limit(PAGE_SIZE)));
+  const snapshots = await fetchSnapshots(query(companyQuery, limit(COMPANY_PAGE_SIZE)));
   const items = parseDocuments(snapshots, companySearchEntrySchema).filter(
     (company) => matchCompany(company, filters, now) !== null,
   );
-  const lastSnapshot = snapshots[PAGE_SIZE - 1];
+  const lastSnapshot = snapshots[COMPANY_PAGE_SIZE - 1];
   if (!lastSnapshot) return { items, nextCursor: null };
   const nextCursor = { id: lastSnapshot.id, createdAt: instantSchema.parse(lastSnapshot.get('createdAt')) };
   return items.length > 0 ? { items, nextCursor } : fetchCompanyPage(firestore, filters, nextCursor, now);

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useCatalog } from '../../i18n/useCatalog';
 import { SPACING } from '../../theme/tokens';
-import { CompanyCover } from '../../components/CompanyCover';
-import { CompanyLogo } from '../../components/CompanyLogo';
+import { StoredCompanyCover } from '../media/StoredCompanyCover';
+import { StoredCompanyLogo } from '../media/StoredCompanyLogo';
 
 export const BANNER_COVER_HEIGHT = 76;
 
@@ -23,10 +23,10 @@ export function CompanyBanner({ company }: { company: Omit<CompanySearchEntry, '
   ]);
   return (
     <>
-      <CompanyCover companyId={id} height={BANNER_COVER_HEIGHT} />
+      <StoredCompanyCover companyId={id} coverKey={company.coverKey} height={BANNER_COVER_HEIGHT} />
       <View style={styles.content}>
         <View style={styles.logo}>
-          <CompanyLogo companyId={id} name={name} size={46} hasRing />
+          <StoredCompanyLogo companyId={id} name={name} logoKey={company.logoKey} size={46} hasRing />
         </View>
         <Text variant="heading">{name}</Text>
         <Text variant="caption" color="muted">

@@ -6,8 +6,9 @@ import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/tokens';
-import { CompanyCover } from '../../components/CompanyCover';
-import { CompanyLogo } from '../../components/CompanyLogo';
+import { StoredCompanyCover } from '../media/StoredCompanyCover';
+import { StoredCompanyLogo } from '../media/StoredCompanyLogo';
+import { IntroVideoButton } from './IntroVideoButton';
 import { WebsiteLink } from './WebsiteLink';
 
 interface CompanyHeroProps {
@@ -17,15 +18,19 @@ interface CompanyHeroProps {
 
 export function CompanyHero({ company, coverHeight }: CompanyHeroProps): ReactElement {
   const { t } = useTranslation();
-  const { id, name, replyTimeDays, website } = company;
+  const { id, name, introVideoKey, replyTimeDays, website } = company;
   return (
     <>
-      <View>
-        <CompanyCover companyId={id} height={coverHeight} />
-      </View>
+      <StoredCompanyCover companyId={id} coverKey={company.coverKey} height={coverHeight}>
+        {introVideoKey !== null && (
+          <View style={styles.video}>
+            <IntroVideoButton storageKey={introVideoKey} />
+          </View>
+        )}
+      </StoredCompanyCover>
       <View style={styles.identity}>
         <Row gap="md" align="flex-end" justify="space-between" isWrapping style={styles.logoRow}>
-          <CompanyLogo companyId={id} name={name} size={62} hasRing />
+          <StoredCompanyLogo companyId={id} name={name} logoKey={company.logoKey} size={62} hasRing />
           {replyTimeDays !== null && (
             <Tag
               tone="success"
@@ -55,6 +60,7 @@ export function CompanyHero({ company, coverHeight }: CompanyHeroProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  video: { position: 'absolute', bottom: 60, alignSelf: 'center' },
   identity: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   logoRow: { marginTop: -32, marginBottom: SPACING.sm },
   tagline: { marginTop: SPACING.sm },

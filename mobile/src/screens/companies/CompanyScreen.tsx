@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useRecruiterSession } from '../../data/auth/useSession';
 import { useRecruiter } from '../../data/staff/useRecruiters';
-import { Avatar } from '../../components/Avatar';
+import { StoredAvatar } from '../media/StoredAvatar';
 import { HiringSection } from './HiringSection';
 import { OwnCompanyCard } from './OwnCompanyCard';
 
@@ -47,9 +47,9 @@ export function CompanyScreen(): ReactElement {
         <ListGroup>
           <ListRow
             leading={
-              <Avatar
+              <StoredAvatar
                 name={recruiter?.displayName ?? ''}
-
+                photoKey={recruiter?.photoKey ?? null}
                 size={36}
               />
             }

@@ -11,7 +11,7 @@ import { useSession } from '../../data/auth/useSession';
 import { useCompanyRecruiters } from '../../data/staff/useRecruiters';
 import { openSignUpSheet } from '../../stores/signUpSheetStore';
 import { SPACING } from '../../theme/tokens';
-import { Avatar } from '../../components/Avatar';
+import { StoredAvatar } from '../media/StoredAvatar';
 import { SectionError } from './SectionError';
 
 /** Three cards fill a screen 390 wide. */
@@ -59,7 +59,7 @@ function StaffCard({ recruiter }: { recruiter: Recruiter }): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <Card isPadded={false} style={[styles.card, { width: CARD_WIDTH * Math.max(1, fontScale) }]}>
-      <Avatar name={recruiter.displayName} size={52} />
+      <StoredAvatar name={recruiter.displayName} photoKey={recruiter.photoKey} size={52} />
       <View accessible>
         <Text variant="label" align="center">
           {recruiter.displayName}

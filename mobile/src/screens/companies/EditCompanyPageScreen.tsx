@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/FormTextField';
 import { useDraftForm } from '../../data/drafts/useDraftForm';
 import { CompanyFormScreen } from './CompanyFormScreen';
+import { CompanyMediaField } from './CompanyMediaField';
 import { OwnCompanyLoader } from './OwnCompanyLoader';
 
 const DRAFT_KEY = 'companyPage';
@@ -41,6 +42,8 @@ function CompanyPageForm({ company }: { company: Company }): ReactElement {
         characterLimit={MAX_INTRO_LENGTH}
         isMultiline
       />
+      <CompanyMediaField company={company} name="coverKey" />
+      <CompanyMediaField company={company} name="introVideoKey" />
     </CompanyFormScreen>
   );
 }

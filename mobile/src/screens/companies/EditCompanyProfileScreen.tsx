@@ -13,6 +13,7 @@ import { useDraftForm } from '../../data/drafts/useDraftForm';
 import { useNow } from '../../hooks/useNow';
 import { useCatalog } from '../../i18n/useCatalog';
 import { CompanyFormScreen } from './CompanyFormScreen';
+import { CompanyMediaField } from './CompanyMediaField';
 import { OwnCompanyLoader } from './OwnCompanyLoader';
 
 const DRAFT_KEY = 'companyProfile';
@@ -37,6 +38,7 @@ function CompanyProfileForm({ company }: { company: Company }): ReactElement {
   const { control } = form;
   return (
     <CompanyFormScreen title={t('companies.tab.editProfile')} draftKey={DRAFT_KEY} form={form}>
+      <CompanyMediaField company={company} name="logoKey" />
       <FormTextField
         control={control}
         name="name"

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useCompany } from '../../data/companies/useCompany';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
-import { CompanyLogo } from '../../components/CompanyLogo';
+import { StoredCompanyLogo } from '../media/StoredCompanyLogo';
 
 export function PostingCompanyRow({ companyId }: { companyId: string }): ReactElement {
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ export function PostingCompanyRow({ companyId }: { companyId: string }): ReactEl
       onPress={() => navigation.navigate('CompanyDetail', { companyId }, { pop: true, merge: true })}
       style={styles.row}
     >
-      <CompanyLogo companyId={companyId} name={company.name} size={32} />
+      <StoredCompanyLogo companyId={companyId} name={company.name} logoKey={company.logoKey} size={32} />
       <Text weight="medium" style={styles.name}>
         {company.name}
       </Text>
