@@ -13,6 +13,7 @@ export * from './guidance';
 export * from './interests';
 export * from './media';
 export * from './meetings';
+export * from './myPage';
 export * from './notifications';
 export * from './postings';
 export * from './qr';

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNewApplicationCount } from '../data/applications/useNewApplicationCount';
 import { useUnreadCount } from '../data/chat/useUnreadCount';
 import { usePendingInterestCount } from '../data/interests/usePendingInterestCount';
 import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<RecruiterTabParams>();
 export function RecruiterTabs(): ReactElement {
   const { t } = useTranslation();
   const pendingInterestCount = usePendingInterestCount();
+  const newApplicationCount = useNewApplicationCount();
   const unreadCount = useUnreadCount();
   return (
     <Tab.Navigator screenOptions={useTabBarOptions()}>
@@ -26,7 +28,7 @@ export function RecruiterTabs(): ReactElement {
       <Tab.Screen
         name="Applications"
         component={ApplicationsScreen}
-        options={buildTabOptions(t('navigation.applications'), 'file-tray-full')}
+        options={buildTabOptions(t('navigation.applications'), 'file-tray-full', newApplicationCount)}
       />
       <Tab.Screen
         name="Talk"

@@ -16,7 +16,6 @@ export const myPage = {
     showAll: 'Show all {{count}}',
     casual: 'Chat with {{companyName}}',
     interview: 'Interview with {{companyName}}',
-    online: 'Online',
     deadline: '{{title}} closes',
     deadlineDetail: 'Saved, not applied yet',
     offer: 'Offer from {{companyName}} expires',

@@ -18,7 +18,6 @@ export const myPage: typeof english = {
     showAll: 'すべて見る（{{count}}件）',
     casual: '{{companyName}}とのカジュアル面談',
     interview: '{{companyName}}との選考面接',
-    online: 'オンライン',
     deadline: '「{{title}}」の締切',
     deadlineDetail: '保存済み・未応募',
     offer: '{{companyName}}のオファーの期限',

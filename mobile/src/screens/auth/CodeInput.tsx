@@ -33,8 +33,7 @@ export function CodeInput({ digits, onChange }: CodeInputProps): ReactElement {
         value={digits}
         onChangeText={(text) => onChange(extractDigits(text).slice(0, CODE_LENGTH))}
         inputMode="numeric"
-        autoComplete="sms-otp"
-        textContentType="oneTimeCode"
+        autoComplete="one-time-code"
         autoFocus
         caretHidden
         style={styles.input}

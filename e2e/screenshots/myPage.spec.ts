@@ -1,0 +1,18 @@
+import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
+import { backendContext } from '../../test/support/backendContext';
+import { createStudent } from '../../test/support/creators';
+import { captureScreen } from '../harness/captureScreen';
+import { expect, test } from '../harness/fixtures';
+
+test('up next', async ({ openApp, t }) => {
+  const page = await openApp({ userId: DEMO_LOGINS.student, path: '/my-page' });
+  await expect(page.getByText(t('myPage.upNext.deadlineDetail')).first()).toBeVisible();
+  await captureScreen(page, 'my-page');
+});
+
+test('first steps', async ({ openApp, t }) => {
+  const student = await createStudent(backendContext, { selfPr: '', visible: false });
+  const page = await openApp({ userId: student.id, path: '/my-page' });
+  await expect(page.getByText(t('myPage.firstSteps.title'))).toBeVisible();
+  await captureScreen(page, 'my-page-first-steps');
+});

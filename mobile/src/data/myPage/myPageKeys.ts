@@ -1,0 +1,3 @@
+export const myPageKeys = {
+  applications: (postingIds: string[]) => ['myPage', 'applications', postingIds] as const,
+};
