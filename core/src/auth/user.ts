@@ -21,3 +21,7 @@ export const userSchema = z.object({
   deletedAt: instantSchema.nullable(),
 });
 export type User = z.output<typeof userSchema>;
+
+export function isActiveUser(user: User | null): user is User {
+  return user !== null && user.deletedAt === null && !user.isSuspended;
+}
