@@ -1,6 +1,8 @@
 import { bookmarkSchema, buildBookmarkId, entrySheetSchema } from '@engawa/core';
 import { BOOKMARKS } from './content/bookmarks';
+import { COMPANIES } from './content/companies';
 import { ENTRY_SHEETS, STUDENT_ANSWERS } from './content/entrySheets';
+import { POSTINGS } from './content/postings';
 import { DEMO_LOGINS } from './demoLogins';
 import type { Seeder } from './Seeder';
 import { buildQuestion } from './seedPostings';
@@ -16,6 +18,7 @@ export function seedEntrySheets(seeder: Seeder): void {
         a: seeder.getText(STUDENT_ANSWERS[questionId] ?? ['', '']),
       })),
       postingId,
+      companyName: postingId ? seeder.getText(COMPANIES[POSTINGS[postingId].companyId].name) : '',
       revision: 1,
       updatedAt: seeder.getTime({ day: updatedDay, time: '18:00' }),
     });

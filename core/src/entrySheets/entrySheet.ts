@@ -11,19 +11,26 @@ export const questionSchema = z.object({
 });
 export type Question = z.output<typeof questionSchema>;
 
+const answeredQuestionSchema = questionSchema.extend({ a: createTextSchema(MAX_ANSWER_LENGTH) });
+export type AnsweredQuestion = z.output<typeof answeredQuestionSchema>;
+
 /** What the student writes, and what an application holds a copy of. Answers are plain text. */
 export const entrySheetContentSchema = z.object({
   title: createTextSchema(MAX_NAME_LENGTH),
-  questions: z
-    .array(questionSchema.extend({ a: createTextSchema(MAX_ANSWER_LENGTH) }))
-    .max(MAX_QUESTION_COUNT),
+  questions: z.array(answeredQuestionSchema).max(MAX_QUESTION_COUNT),
 });
 export type EntrySheetContent = z.output<typeof entrySheetContentSchema>;
+
+/** The fields that the student edits. `companyName` is empty on a sheet that is for no one company. */
+export const entrySheetFieldsSchema = entrySheetContentSchema.extend({
+  companyName: createTextSchema(MAX_NAME_LENGTH),
+});
+export type EntrySheetFields = z.output<typeof entrySheetFieldsSchema>;
 
 /** `studentProfiles/{userId}/entrySheets/{entrySheetId}` */
 export const entrySheetSchema = z.object({
   id: idSchema,
-  ...entrySheetContentSchema.shape,
+  ...entrySheetFieldsSchema.shape,
   /** The posting that the sheet was started for. */
   postingId: idSchema.nullable(),
   /** Counts saves, so that a stale draft is detected. */

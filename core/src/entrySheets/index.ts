@@ -1,1 +1,2 @@
 export * from './entrySheet';
+export * from './questionForm';

@@ -1,1 +1,5 @@
-export {};
+export * from './answerWarnings';
+export * from './composeDraft';
+export * from './findCompanyNames';
+export * from './listReusableAnswers';
+export * from './writingTopics';

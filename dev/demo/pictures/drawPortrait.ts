@@ -47,6 +47,6 @@ export function drawPortrait(userId: string, hairStyle: HairStyle): string {
     beardProbability: 0,
     bodyIconProbability: 0,
     gestureProbability: 0,
-    glassesProbability: 15,
+    glassesProbability: 0,
   }).toString();
 }

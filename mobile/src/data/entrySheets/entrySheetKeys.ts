@@ -1,0 +1,3 @@
+export const entrySheetKeys = {
+  list: (userId: string) => ['entrySheets', userId] as const,
+};

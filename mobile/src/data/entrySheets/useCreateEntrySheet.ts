@@ -1,0 +1,41 @@
+import { DomainError, type EntrySheet, entrySheetFieldsSchema, type Question } from '@engawa/core';
+import { useQueryClient } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit/array';
+import { collection, doc, serverTimestamp } from 'firebase/firestore';
+import { useServices } from '../../services/useServices';
+import { useStudentSession } from '../auth/useSession';
+import { commitWrite } from '../documents';
+import { type Action, type ActionOptions, useAction } from '../useAction';
+import { buildEntrySheetsPath } from './entrySheetDrafts';
+import { entrySheetKeys } from './entrySheetKeys';
+
+interface NewEntrySheet extends Pick<EntrySheet, 'title' | 'companyName' | 'postingId'> {
+  questions: (Question & { a?: string })[];
+}
+
+/** `onSuccess` gets the ID of the new sheet. */
+export function useCreateEntrySheet(options?: ActionOptions<NewEntrySheet, string>): Action<NewEntrySheet> {
+  const { backend } = useServices();
+  const { userId } = useStudentSession();
+  const queryClient = useQueryClient();
+
+  return useAction(async ({ postingId, questions, ...names }: NewEntrySheet) => {
+    const { data } = entrySheetFieldsSchema.safeParse({
+      ...names,
+      questions: questions.map((question) => ({ a: '', ...question })),
+    });
+    if (!data) throw new DomainError('invalid_request', 'new entry sheet has a field over its limit');
+    const fields = { ...data, postingId, revision: 0 };
+    const reference = doc(collection(backend.firestore, buildEntrySheetsPath(userId)));
+    await commitWrite(backend, (transaction) =>
+      transaction.set(reference, { ...fields, updatedAt: serverTimestamp() }),
+    );
+    // The listener lags behind the commit, and the editor opens at once.
+    queryClient.setQueryData<EntrySheet[]>(
+      entrySheetKeys.list(userId),
+      (sheets) =>
+        sheets && uniqBy([{ ...fields, id: reference.id, updatedAt: Date.now() }, ...sheets], ({ id }) => id),
+    );
+    return reference.id;
+  }, options);
+}

@@ -1,0 +1,13 @@
+import type { CompanyNames } from '@engawa/core';
+import { useStoredEntrySheets } from '../entrySheets/useEntrySheets';
+import { useStudentProfile } from '../resume/useStudentProfile';
+
+/** The names to check an answer against when `companyName` will read it. */
+export function useCompanyNames(companyName: string): CompanyNames {
+  const entrySheets = useStoredEntrySheets().data ?? [];
+  const workHistory = useStudentProfile().data?.workHistory ?? [];
+  return {
+    expectedNames: [companyName, ...workHistory.map(({ employer }) => employer)],
+    knownNames: entrySheets.map((source) => source.companyName),
+  };
+}
