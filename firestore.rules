@@ -174,8 +174,9 @@ service cloud.firestore {
       match /entrySheets/{entrySheetId} {
         function isValidEntrySheet(data) {
           return isId(entrySheetId)
-            && hasExactKeys(data, ['title', 'questions', 'postingId', 'revision', 'updatedAt'])
+            && hasExactKeys(data, ['title', 'companyName', 'questions', 'postingId', 'revision', 'updatedAt'])
             && isValidEntrySheetContent(data)
+            && isText(data.companyName, 100)
             && (data.postingId == null || isId(data.postingId))
             && data.revision is int
             && data.updatedAt == request.time;

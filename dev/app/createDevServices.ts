@@ -7,6 +7,7 @@ import { createMediaStore } from '../../mobile/src/data/media/createMediaStore';
 import { createPhoneServices } from '../../mobile/src/services/createPhoneServices';
 import type { Services } from '../../mobile/src/services/Services';
 import type { BackendConfig } from '../backend/backendConfig';
+import { BrowserAnswerEditor } from '../entrySheets/BrowserAnswerEditor';
 import { buildOperatorConfig } from '../backend/operatorConfig';
 import { createFakeMediaStore } from '../FakeMediaStore';
 import { browserFileSharer } from '../media/browserFileSharer';
@@ -29,6 +30,7 @@ function createBrowserStandIns(backend: Backend, devServer: DevServerClient): Pa
     calendar: browserCalendar,
     DateTimePicker: BrowserDateTimePicker,
     fileSharer: browserFileSharer,
+    AnswerEditor: BrowserAnswerEditor,
     HtmlPreview: createBrowserHtmlPreview(devServer.baseUrl),
     mediaPicker: browserMediaPicker,
     mediaStore: createMediaStore(backend, sendBrowserFile),

@@ -14,6 +14,7 @@ export type ValidationCode =
   | 'birth_date'
   | 'year'
   | 'number'
+  | 'character_limit'
   | 'kana'
   | 'email'
   | 'postal_code'

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Backend } from '../data/backend';
+import type { AnswerEditor } from './entrySheets/AnswerEditor';
 import type { FileSharer } from './media/FileSharer';
 import type { MediaPicker } from './media/MediaPicker';
 import type { MediaStore } from './media/MediaStore';
@@ -33,6 +34,7 @@ export interface PhoneServices {
   qrScanner: QrScanner;
   notifier: Notifier;
   pdfPrinter: PdfPrinter;
+  AnswerEditor: AnswerEditor;
   HtmlPreview: ComponentType<HtmlPreviewProps>;
 }
 

@@ -1,5 +1,6 @@
 import type { Backend } from '../data/backend';
 import { createMediaStore } from '../data/media/createMediaStore';
+import { PhoneAnswerEditor } from './entrySheets/PhoneAnswerEditor';
 import { phoneFileSharer } from './media/phoneFileSharer';
 import { phoneMediaPicker } from './media/phoneMediaPicker';
 import { sendPhoneFile } from './media/sendPhoneFile';
@@ -22,6 +23,7 @@ export function createPhoneServices(backend: Backend): PhoneServices {
     qrScanner: phoneQrScanner,
     notifier: expoNotifier,
     pdfPrinter: phonePdfPrinter,
+    AnswerEditor: PhoneAnswerEditor,
     HtmlPreview: PhoneHtmlPreview,
   };
 }

@@ -15,6 +15,7 @@ export const validation = {
   birth_date: 'Check the year you were born',
   year: 'Enter a year like 2017',
   number: 'Enter a whole number',
+  character_limit: 'Enter a number from 1 to 2,000',
   kana: 'Use hiragana or katakana',
   email: 'Enter an address like name@example.com',
   postal_code: 'Enter 7 digits, like 100-0001',

@@ -15,6 +15,7 @@ export const validation: typeof english = {
   birth_date: '生まれた年を確認してください',
   year: '「2017」のように西暦で入力してください',
   number: '整数で入力してください',
+  character_limit: '1〜2,000の数字を入力してください',
   kana: 'ひらがなかカタカナで入力してください',
   email: '「name@example.com」の形式で入力してください',
   postal_code: '「100-0001」のように7桁で入力してください',
