@@ -4,6 +4,7 @@ import { formatPhoneNumber, isJapanesePhoneNumber } from '../auth';
 import { getPrefectureName, type Language, PREFECTURES } from '../catalog';
 import { getJapanDate } from '../dates';
 import { entrySheetContentSchema } from '../entrySheets';
+import { formatPostalCode } from '../resume';
 import { applicationOverviewSchema } from './application';
 import { type ApplicationStage, getApplicationStage } from './applicationStatus';
 
@@ -84,7 +85,7 @@ function buildRow(
     ...resume,
     phone: formatPhoneCell(resume.phone),
     // Excel drops the leading zero of seven bare digits.
-    postalCode: resume.postalCode.replace(/^\d{3}/, '$&-'),
+    postalCode: resume.postalCode && formatPostalCode(resume.postalCode),
     prefecture: resume.prefecture === null ? '' : getPrefectureName(resume.prefecture, labels.language),
     entrySheet: entrySheet?.questions.map(({ q, a }) => `${q}\n${a}`).join('\n\n'),
   };

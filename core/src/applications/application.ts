@@ -45,7 +45,7 @@ export const applicantSchema = applicationOverviewSchema.extend({
     .object({
       fullName: z.string(),
       school: z.string(),
-      gradYear: z.number(),
+      gradYear: z.number().nullable(),
       photoKey: storageKeySchema.nullable(),
     })
     .nullable(),

@@ -4,3 +4,4 @@ export * from './applicationCounts';
 export * from './applicationForm';
 export * from './applicationStatus';
 export * from './contracts';
+export * from './buildFileName';
