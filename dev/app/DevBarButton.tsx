@@ -23,10 +23,9 @@ export function DevBarButton({ label, onPress, isHighlighted }: DevBarButtonProp
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 2,
     borderRadius: 16,
     backgroundColor: '#33363d',
   },

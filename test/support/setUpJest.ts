@@ -27,7 +27,8 @@ jest.mock('expo-localization', () => {
   const getLocales = () => [{ languageCode: 'en', languageTag: 'en-US' }];
   return { getLocales, useLocales: getLocales };
 });
-jest.mock('expo-notifications/src/DevicePushTokenAutoRegistration.fx', () => ({}));
+// jest-expo lacks its Android modules. renderApp hands in a fake notifier.
+jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-video', () => require('./mocks/expoVideo'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
