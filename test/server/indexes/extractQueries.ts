@@ -12,7 +12,7 @@ export interface Clause {
 export interface SourceQuery {
   /** `file:line` */
   location: string;
-  clauses: Clause[];
+  variants: Variants;
 }
 
 const KINDS_BY_OPERATOR: Record<string, Clause['kind']> = {
@@ -96,12 +96,10 @@ export function extractQueries(filePaths: string[]) {
 
   const queries: SourceQuery[] = calls
     .filter((call) => !isContinued(checker, call))
-    .flatMap((call) =>
-      resolveVariants(checker, call).map((clauses) => ({ location: getLocation(call), clauses })),
-    )
-    .filter(({ clauses }) => clauses.length > 1 && clauses[0]!.kind.startsWith('collection'));
+    .map((call) => ({ location: getLocation(call), variants: resolveVariants(checker, call) }))
+    .filter(({ variants }) => variants.every(([firstClause]) => firstClause?.kind.startsWith('collection')));
 
-  const tracedNodes = new Set(queries.flatMap(({ clauses }) => clauses.map(({ node }) => node)));
+  const tracedNodes = new Set(queries.flatMap(({ variants }) => variants.flat().map(({ node }) => node)));
   const untracedLocations = calls
     .filter((call) => call.arguments.length > 1 || getFirestoreCallName(checker, call) === 'orderBy')
     .filter((call) => ['where', 'orderBy'].includes(getFirestoreCallName(checker, call)!))

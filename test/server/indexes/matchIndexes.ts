@@ -86,23 +86,23 @@ function isIndexed(config: IndexConfig, shape: Shape) {
 }
 
 /**
- * Describes each shape of `query` that has no index. Two union-typed arguments usually vary together
+ * Describes each shape of `query` that has no index. Two fields that depend on the role vary together
  * (`studentId` with `studentUnreadCount`), so a shape passes when each of its names is in an indexed shape.
  */
 export function listUnindexedShapes(config: IndexConfig, query: SourceQuery) {
-  const shapes = listShapes(query.clauses);
+  const shapes = query.variants.flatMap(listShapes);
   const indexedShapes = shapes.filter((shape) => isIndexed(config, shape));
+  const isCovered = (shape: Shape) =>
+    shape.every((clause, index) =>
+      indexedShapes.some((other) => other.length === shape.length && isEqual(other[index], clause)),
+    );
   return shapes
-    .filter((shape) =>
-      shape.some(
-        ({ name }, index) => !indexedShapes.some((indexedShape) => indexedShape[index]!.name === name),
-      ),
-    )
+    .filter((shape) => !isCovered(shape))
     .map((shape) => `${query.location}: ${shape.map(({ kind, name }) => `${name} (${kind})`).join(', ')}`);
 }
 
 export function listUnusedIndexes(config: IndexConfig, queries: SourceQuery[]) {
-  const requirements = queries.flatMap(({ clauses }) => listShapes(clauses)).map(buildRequirement);
+  const requirements = queries.flatMap(({ variants }) => variants.flatMap(listShapes)).map(buildRequirement);
   return config.indexes
     .filter((index) => !requirements.some((requirement) => matchesCompositeIndex(requirement, index)))
     .map(

@@ -14,7 +14,7 @@ export type PostingRouteParams = {
 
 export const POSTING_ROUTES: RouteTable<PostingRouteParams> = {
   PostingDetail: { component: PostingDetailScreen, audience: 'everyone', path: 'postings/:postingId' },
-  ManagePostings: { component: ManagePostingsScreen, audience: 'recruiter' },
+  ManagePostings: { component: ManagePostingsScreen, audience: 'recruiter', path: 'company/postings' },
   NewPosting: { component: NewPostingScreen, audience: 'recruiter' },
   EditPosting: { component: EditPostingScreen, audience: 'recruiter' },
 };

@@ -11,6 +11,8 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useSession } from '../../data/auth/useSession';
 import { SPACING } from '../../theme/tokens';
+import { CompanyEventsSection } from '../events/CompanyEventsSection';
+import { CompanyActionButton } from '../interests/CompanyActionButton';
 import { CompanyHero } from './CompanyHero';
 import { CompanyPageHeader, HEADER_HEIGHT } from './CompanyPageHeader';
 import { CompanyPostingsSection } from './CompanyPostingsSection';
@@ -32,7 +34,7 @@ export function CompanyPageView({ company, appliesSearchFilters }: CompanyPageVi
   const [isCoverVisible, setIsCoverVisible] = useState(true);
 
   function renderFooter(): ReactElement | null {
-    if (session.status !== 'recruiter') return null;
+    if (session.status !== 'recruiter') return <CompanyActionButton company={company} />;
     if (session.companyId !== company.id) return null;
     return <Notice tone="accent" icon="eye-outline" message={t('companies.detail.previewNotice')} />;
   }
@@ -53,6 +55,7 @@ export function CompanyPageView({ company, appliesSearchFilters }: CompanyPageVi
           {company.overview !== '' && <ExpandableText text={company.overview} collapsedLineCount={3} />}
           <CompanyStaffSection companyId={company.id} />
           <CompanyPostingsSection companyId={company.id} appliesSearchFilters={appliesSearchFilters} />
+          <CompanyEventsSection companyId={company.id} />
           {company.intro !== '' && (
             <Section title={t('companies.detail.introduction')}>
               <ExpandableText text={company.intro} collapsedLineCount={8} />

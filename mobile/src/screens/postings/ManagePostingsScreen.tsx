@@ -21,7 +21,8 @@ const SEGMENTS = ['open', 'draft', 'closed'] as const;
 export function ManagePostingsScreen({ route, navigation }: ScreenProps<'ManagePostings'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const status = route.params?.status ?? 'open';
+  // A deep link can carry any text as `status`.
+  const status = SEGMENTS.find((segment) => segment === route.params?.status) ?? 'open';
   const list = usePostingsByStatus(useRecruiterSession().companyId, status);
   const hasUnsavedPosting = useDraftStore(({ drafts }) => NEW_POSTING_DRAFT_KEY in drafts);
   const [selectedId, setSelectedId] = useState<string | null>(null);
