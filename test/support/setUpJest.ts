@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { resetNetInfo } from './mocks/netInfo';
 
@@ -52,5 +52,7 @@ timeoutManager.setTimeoutProvider({
 
 beforeEach(async () => {
   resetNetInfo();
+  // The app of the previous test stopped listening before NetInfo was reset.
+  onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });
