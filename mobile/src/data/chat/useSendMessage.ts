@@ -1,5 +1,7 @@
+import { getErrorReason } from '@engawa/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import type { MediaFile } from '../../services/media/MediaStore';
 import { useServices } from '../../services/useServices';
@@ -23,6 +25,7 @@ interface MessageSender {
 
 /** A message is in the outbox, and so on screen, before either function returns. Delivery outlives the screen. */
 export function useSendMessage(): MessageSender {
+  const { t } = useTranslation();
   const services = useServices();
   const queryClient = useQueryClient();
   const { userId: senderId, status: senderRole } = useMemberSession();
@@ -41,11 +44,12 @@ export function useSendMessage(): MessageSender {
     const { id, threadId, body } = entry;
     try {
       const imageKey = await uploadImage(entry);
-      await writeMessage(services.backend, threadId, { id, senderId, senderRole, body, imageKey });
+      await writeMessage(services.backend.firestore, threadId, { id, senderId, senderRole, body, imageKey });
       removeOutboxEntry(id);
     } catch (error) {
       updateOutboxEntry(id, { status: 'failed' });
-      showFailure(getErrorMessage(error));
+      // The rules refuse a participant's message only when the thread has closed.
+      showFailure(getErrorReason(error) === 'forbidden' ? t('errors.thread_closed') : getErrorMessage(error));
     }
   }
 

@@ -1,16 +1,15 @@
 import type { Message } from '@engawa/core';
-import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
-import type { Backend } from '../backend';
+import { doc, type Firestore, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
 
 type NewMessage = Pick<Message, 'id' | 'senderId' | 'senderRole' | 'body' | 'imageKey'>;
 
 /** Resolves when the server has the message. If the network drops, the SDK sends it on reconnecting. */
 export async function writeMessage(
-  backend: Backend,
+  firestore: Firestore,
   threadId: string,
   { id, ...fields }: NewMessage,
 ): Promise<void> {
-  const reference = doc(backend.firestore, `threads/${threadId}/messages/${id}`);
+  const reference = doc(firestore, `threads/${threadId}/messages/${id}`);
   try {
     await setDoc(reference, { ...fields, sentAt: serverTimestamp() });
   } catch (error) {

@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { useMemberSession } from '../../data/auth/useSession';
 import type { MessagePage } from '../../data/chat/messagePage';
 import { useSendMessage } from '../../data/chat/useSendMessage';
+import { useNotificationPrompt } from '../../data/notifications/useNotificationPrompt';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getMessageDraft, setMessageDraft, useMessageDraftStore } from '../../stores/messageDraftStore';
 import { createStyleHook } from '../../theme/createStyleHook';
@@ -38,6 +39,7 @@ export function Composer({ thread, recentPage, onSend }: ComposerProps): ReactEl
   const colors = useColors();
   const navigation = useNavigation();
   const role = useMemberSession().status;
+  const promptForNotifications = useNotificationPrompt();
   const isOnline = useIsOnline();
   const { sendMessage } = useSendMessage();
   const inputRef = useRef<TextInput>(null);
@@ -59,6 +61,7 @@ export function Composer({ thread, recentPage, onSend }: ComposerProps): ReactEl
     sendMessage(thread.id, { body, imageFile: null });
     setMessageDraft(thread.id, '');
     onSend();
+    promptForNotifications();
   }
 
   function fillDraft(question: string): void {

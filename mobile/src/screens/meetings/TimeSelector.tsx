@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { useUpcomingMeetings } from '../../data/meetings/useUpcomingMeetings';
+import { useNotificationPrompt } from '../../data/notifications/useNotificationPrompt';
 import { useCallable } from '../../data/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { requestConfirmation, showSuccess } from '../../stores/feedbackStore';
@@ -14,10 +15,14 @@ import { TimeOption } from './TimeOption';
 /** The student picks one of `times`, or answers that none fits. */
 export function TimeSelector({ meeting, times }: { meeting: Meeting; times: number[] }): ReactElement {
   const { t } = useTranslation();
+  const promptForNotifications = useNotificationPrompt();
   const isOnline = useIsOnline();
   const otherMeetings = (useUpcomingMeetings().data ?? []).filter(({ id }) => id !== meeting.id);
   const confirmAction = useCallable('confirmMeeting', {
-    onSuccess: () => showSuccess(t('meetings.confirmed')),
+    onSuccess: () => {
+      showSuccess(t('meetings.confirmed'));
+      promptForNotifications();
+    },
   });
   const declineAction = useCallable('declineMeeting');
   const [tappedTime, setTappedTime] = useState<number>();
