@@ -1,5 +1,6 @@
 import { applicationSchema, buildApplicationId, type EntrySheetContent } from '@engawa/core';
-import { COMPANIES } from './content/companies';
+import { pick } from 'es-toolkit/object';
+import { buildPair } from './buildPair';
 import { APPLICATIONS } from './content/applications';
 import { APPLICANT_ANSWERS, STUDENT_ANSWERS } from './content/entrySheets';
 import { type DemoPosting, POSTINGS } from './content/postings';
@@ -40,7 +41,7 @@ export function seedApplications(seeder: Seeder, resumes: ResumesByStudent): Dem
       postingId,
       postingTitle,
       companyId,
-      companyName: seeder.getText(COMPANIES[companyId].name),
+      ...pick(buildPair(seeder, companyId, studentId), ['companyName', 'companyLogoKey']),
       studentId,
       status,
       offerResponse: null,

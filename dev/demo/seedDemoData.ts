@@ -5,7 +5,7 @@ import { seedCompanies } from './seedCompanies';
 import { seedConversations } from './seedConversations';
 import { createSeeder } from './Seeder';
 import { seedEvents } from './seedEvents';
-import { seedInterests } from './seedInterests';
+import { seedInterests, seedOfferQuotas } from './seedInterests';
 import { seedPostings } from './seedPostings';
 import { seedBookmarks, seedEntrySheets } from './seedPrivateDocuments';
 import { seedStudents } from './seedStudents';
@@ -18,6 +18,7 @@ export async function seedDemoData(context: ServerContext, language: Language): 
   seedPostings(seeder);
   const resumes = await seedStudents(seeder);
   seedThreads(seeder, [...seedInterests(seeder), ...seedApplications(seeder, resumes)]);
+  seedOfferQuotas(seeder);
   await seedConversations(seeder);
   seedEvents(seeder, resumes);
   seedEntrySheets(seeder);

@@ -1,11 +1,15 @@
 import {
   buildInterestId,
   calculateReplyTimeDays,
+  getCurrentOfferQuota,
+  getJapanDate,
+  offerQuotaSchema,
   INTEREST_LIFETIME_DAYS,
   interestSchema,
 } from '@engawa/core';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
+import { countBy } from 'es-toolkit/array';
 import { buildPair } from './buildPair';
 import { COMPANY_IDS, type CompanyId } from './content/companies';
 import { CASUAL_REQUEST, type DemoInterest, INTERESTS, REPLY_HOURS } from './content/interests';
@@ -48,6 +52,18 @@ export function getReplyTimeDays(seeder: Seeder, companyId: CompanyId): number |
     closureReason: null,
   }));
   return calculateReplyTimeDays(records, seeder.now);
+}
+
+/** Counts this month's offers against each company's limit. */
+export function seedOfferQuotas(seeder: Seeder): void {
+  const quota = getCurrentOfferQuota(offerQuotaSchema.parse({}), seeder.now);
+  const offers = INTERESTS.filter(
+    ({ direction, sentAt }) =>
+      direction === 'offer' && getJapanDate(seeder.getTime(sentAt)).startsWith(quota.month),
+  );
+  for (const [companyId, usedCount] of Object.entries(countBy(offers, (offer) => offer.companyId))) {
+    seeder.addDocument(`offerQuotas/${companyId}`, offerQuotaSchema, { ...quota, usedCount });
+  }
 }
 
 /** Returns the matches that the accepted interests made. */

@@ -12,7 +12,7 @@ function parseCharacterLimit(input: string): number | '' | null {
 
 export const questionFormSchema = z.object({
   q: createRequiredTextSchema(MAX_QUESTION_LENGTH),
-  characterLimit: createNormalizedSchema(parseCharacterLimit, 'number').transform(
+  characterLimit: createNormalizedSchema(parseCharacterLimit, 'character_limit').transform(
     (limit) => limit || null,
   ),
 });

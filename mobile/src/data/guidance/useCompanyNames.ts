@@ -1,13 +1,15 @@
 import type { CompanyNames } from '@engawa/core';
+import { useMyApplications } from '../applications/useMyApplications';
 import { useStoredEntrySheets } from '../entrySheets/useEntrySheets';
 import { useStudentProfile } from '../resume/useStudentProfile';
 
 /** The names to check an answer against when `companyName` will read it. */
 export function useCompanyNames(companyName: string): CompanyNames {
   const entrySheets = useStoredEntrySheets().data ?? [];
+  const applications = useMyApplications().items ?? [];
   const workHistory = useStudentProfile().data?.workHistory ?? [];
   return {
     expectedNames: [companyName, ...workHistory.map(({ employer }) => employer)],
-    knownNames: entrySheets.map((source) => source.companyName),
+    knownNames: [...entrySheets, ...applications].map((source) => source.companyName),
   };
 }

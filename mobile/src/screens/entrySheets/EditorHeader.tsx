@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SaveStatus } from '../drafts/SaveStatus';
+import type { StepProps } from './StepProps';
+
+export function EditorHeader({ control, source }: Pick<StepProps, 'control' | 'source'>): ReactElement {
+  const { t } = useTranslation();
+  const title = useWatch({ control, name: 'title' });
+  return (
+    <ScreenHeader
+      title={title.trim() || t('entrySheets.untitled')}
+      headerRight={<SaveStatus draftKey={source.draftKey} />}
+    />
+  );
+}

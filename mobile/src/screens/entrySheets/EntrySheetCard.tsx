@@ -1,0 +1,60 @@
+import type { EntrySheet } from '@engawa/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
+import { Tag } from '../../components/Tag';
+import { useSaveState } from '../../data/drafts/useSaveState';
+import { buildEntrySheetDraftKey } from '../../data/entrySheets/entrySheetDrafts';
+import { useDateFormat } from '../../i18n/useDateFormat';
+import { SPACING } from '../../theme/tokens';
+
+interface EntrySheetCardProps {
+  entrySheet: EntrySheet;
+  onOpen: () => void;
+  onOpenActions: () => void;
+}
+
+export function EntrySheetCard({ entrySheet, onOpen, onOpenActions }: EntrySheetCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeDay } = useDateFormat();
+  const saveState = useSaveState(buildEntrySheetDraftKey(entrySheet.id));
+  const title = entrySheet.title.trim() || t('entrySheets.untitled');
+  const questionCount = entrySheet.questions.length;
+  const answeredCount = entrySheet.questions.filter(({ a }) => a.trim() !== '').length;
+  const isUnsaved = saveState !== 'saved' && saveState !== 'saving';
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <Row>
+        <Column isFlexible>
+          <ListRow
+            icon={
+              questionCount > 0 && answeredCount === questionCount
+                ? 'document-text-outline'
+                : 'create-outline'
+            }
+            title={title}
+            subtitle={`${t('entrySheets.progress', { answeredCount, questionCount })} · ${formatRelativeDay(entrySheet.updatedAt)}`}
+            trailing={isUnsaved ? <Tag tone="warning" label={t('resume.drafts.notSaved')} /> : null}
+            onPress={onOpen}
+          />
+        </Column>
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="muted"
+          label={t('entrySheets.actions', { title })}
+          onPress={onOpenActions}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useStudentSession } from '../../data/auth/useSession';
+import { buildEntrySheetSource, type EntrySheetSource } from '../../data/entrySheets/entrySheetDrafts';
+import { useStoredEntrySheet } from '../../data/entrySheets/useEntrySheets';
+
+interface EntrySheetLoaderProps {
+  entrySheetId: string;
+  /** Renders a whole screen. */
+  children: (source: EntrySheetSource) => ReactElement;
+}
+
+/** No editor exists until the sheet has loaded, so an empty one can never be saved over it. */
+export function EntrySheetLoader({ entrySheetId, children }: EntrySheetLoaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { userId } = useStudentSession();
+  const sheetQuery = useStoredEntrySheet(entrySheetId);
+  if (sheetQuery.data) return children(buildEntrySheetSource(userId, sheetQuery.data));
+  return (
+    <Screen title={t('entrySheets.untitled')}>
+      <QueryView query={sheetQuery} skeleton="detail">
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { type EntrySheetFields, entrySheetFieldsSchema } from '@engawa/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { xorBy } from 'es-toolkit/array';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { Column } from '../../components/Column';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useCreateEntrySheet } from '../../data/entrySheets/useCreateEntrySheet';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { ScreenProps } from '../../navigation/rootParams';
+import { NameFields } from './NameFields';
+import { useCommonQuestions } from './useCommonQuestions';
+
+export function NewEntrySheetScreen({ navigation }: ScreenProps<'NewEntrySheet'>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const commonQuestions = useCommonQuestions();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(entrySheetFieldsSchema),
+    mode: 'onTouched',
+    defaultValues: { title: '', companyName: '', questions: [] },
+  });
+  const {
+    field: { value: questions, onChange: setQuestions },
+  } = useController({ control, name: 'questions' });
+  const creation = useCreateEntrySheet({
+    onSuccess: (entrySheetId) => navigation.replace('EntrySheet', { entrySheetId }),
+  });
+
+  function createSheet(fields: EntrySheetFields): void {
+    creation.run({ ...fields, title: fields.title.trim() || fields.companyName.trim(), postingId: null });
+  }
+
+  const footer = (
+    <Button
+      label={t('entrySheets.start')}
+      isLoading={creation.isPending}
+      isDisabled={!isOnline}
+      onPress={() => void handleSubmit(createSheet)()}
+    />
+  );
+
+  return (
+    <Screen title={t('entrySheets.create')} footer={footer}>
+      {!isOnline && <Notice tone="neutral" message={t('entrySheets.needsConnection')} />}
+      <NameFields control={control} />
+      <Section title={t('entrySheets.commonQuestions')}>
+        <Text variant="caption" color="muted">
+          {t('entrySheets.commonQuestionsHint')}
+        </Text>
+        <Column gap="sm">
+          {commonQuestions.map(({ name, question }) => (
+            <ChoiceRow
+              key={name}
+              role="checkbox"
+              title={name}
+              subtitle={t('entrySheets.limit', { limit: question.characterLimit })}
+              isSelected={questions.some(({ q }) => q === question.q)}
+              onPress={() => setQuestions(xorBy(questions, [{ ...question, a: '' }], ({ q }) => q))}
+            />
+          ))}
+        </Column>
+      </Section>
+    </Screen>
+  );
+}
