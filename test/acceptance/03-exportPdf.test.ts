@@ -3,9 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { DEV_OPERATOR_CONFIG } from '../../dev/app/devOperatorConfig';
+import { buildOperatorConfig } from '../../dev/backend/operatorConfig';
 import { decodeQrCodeInHtml } from '../support/decodeQrCodeInHtml';
 import { openResumeTab, openSection, pressText, typeInto, waitForProfile } from '../support/resumeScreens';
+import { TEST_BACKEND } from '../support/testBackend';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -39,6 +40,6 @@ it('3. exports a PDF with the QR code after basic info is filled in and saved', 
   expect(shareOptions).toMatchObject({ mimeType: 'application/pdf' });
   expect(sharedContent).toContain('青嵐大学　卒業見込み');
   expect(await decodeQrCodeInHtml(sharedContent)).toBe(
-    buildQrUrl(DEV_OPERATOR_CONFIG.webUrl, student.qrToken),
+    buildQrUrl(buildOperatorConfig(TEST_BACKEND).webUrl, student.qrToken),
   );
 });
