@@ -1,23 +1,27 @@
 import { RESUME_SECTIONS, type StudentProfile } from '@engawa/core';
-import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useIsFocused } from '@react-navigation/native';
+import { noop } from 'es-toolkit/function';
+import { useMemo, useSyncExternalStore } from 'react';
 import { selectCurrentDraft, useDraftStore } from '../../stores/draftStore';
 import { buildResumeDraftKey, getStoredRevision, type ResumePart } from './resumeDrafts';
 
 const RESUME_PARTS: ResumePart[] = [...RESUME_SECTIONS, 'photo'];
 
+function subscribeToNothing(): () => void {
+  return noop;
+}
+
 /** `profile` with this device's valid drafts applied, whether or not the server has them yet. */
 export function useDraftedResume(profile: StudentProfile): StudentProfile {
-  const draftedFields = useDraftStore(
-    useShallow(({ drafts }) =>
-      RESUME_PARTS.map(
-        (part) =>
-          selectCurrentDraft(drafts[buildResumeDraftKey(part)], getStoredRevision(profile, part))?.fields,
-      ),
-    ),
-  );
+  // A screen behind an editor would otherwise render again on each keystroke.
+  const subscribe = useIsFocused() ? useDraftStore.subscribe : subscribeToNothing;
+  const { drafts } = useSyncExternalStore(subscribe, useDraftStore.getState);
   return useMemo(
-    () => draftedFields.reduce<StudentProfile>((resume, fields) => ({ ...resume, ...fields }), profile),
-    [profile, draftedFields],
+    () =>
+      RESUME_PARTS.reduce((resume, part) => {
+        const draft = selectCurrentDraft(drafts[buildResumeDraftKey(part)], getStoredRevision(profile, part));
+        return { ...resume, ...draft?.fields };
+      }, profile),
+    [profile, drafts],
   );
 }

@@ -47,7 +47,7 @@ export const resume = {
       title: 'Self-PR',
       empty: 'Not written yet',
       nextStep: 'Next: your self-PR. Four questions get you a first draft.',
-      intro: 'One strength and one real story are enough. Most students write 300 to 400 characters.',
+      intro: 'One strength and one real story are enough. Companies see this on your profile.',
     },
     jobHuntStatus: {
       title: 'Job-hunt status',

@@ -48,7 +48,7 @@ export const resume: typeof english = {
       title: '自己PR',
       empty: '未入力',
       nextStep: '次は自己PRです。4つの質問に答えると下書きができます。',
-      intro: '強みをひとつと、実際のエピソードがひとつあれば十分です。300〜400文字が目安です。',
+      intro: '強みをひとつと、実際のエピソードがひとつあれば十分です。プロフィールで企業に表示されます。',
     },
     jobHuntStatus: {
       title: '就活状況',

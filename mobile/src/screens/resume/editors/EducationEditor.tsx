@@ -17,34 +17,12 @@ import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { useDraftForm } from '../../../data/drafts/useDraftForm';
 import { buildResumeDraftTarget } from '../../../data/resume/resumeDrafts';
-import { useDraftedResume } from '../../../data/resume/useDraftedResume';
+import { useDraftedPart } from '../../../data/resume/useDraftedPart';
 import { ChipGroup } from './ChipGroup';
 import { type EditorProps, EditorScreen } from './EditorScreen';
 import { MonthField } from './MonthField';
 import { RowCard } from './RowCard';
 import { RowLimit } from './RowLimit';
-
-interface StageChipsProps extends EditorProps {
-  onAdd: (row: ReturnType<typeof suggestEducationRow>) => void;
-}
-
-function StageChips({ profile, onAdd }: StageChipsProps): ReactElement {
-  const { t } = useTranslation();
-  const resume = useDraftedResume(profile);
-  const addStage = (stage: SchoolStage): void => onAdd(suggestEducationRow(resume, stage));
-  return (
-    <ChipGroup>
-      {SCHOOL_STAGES.map((stage) => (
-        <Chip
-          key={stage}
-          label={t(`resume.education.stages.${stage}`)}
-          trailingIcon="add"
-          onPress={() => addStage(stage)}
-        />
-      ))}
-    </ChipGroup>
-  );
-}
 
 export function EducationEditor({ profile }: EditorProps): ReactElement {
   const { t } = useTranslation();
@@ -59,6 +37,12 @@ export function EducationEditor({ profile }: EditorProps): ReactElement {
     value,
     label: t(`resume.education.outcomes.${value}`),
   }));
+  const basicInfo = useDraftedPart(profile, 'basicInfo');
+
+  function addRow(stage: SchoolStage): void {
+    const row = suggestEducationRow(basicInfo, stage);
+    append({ id: randomUUID(), ...row }, { shouldFocus: row.school === '' });
+  }
 
   return (
     <EditorScreen section="education" form={form}>
@@ -93,10 +77,16 @@ export function EducationEditor({ profile }: EditorProps): ReactElement {
       ))}
       <RowLimit rowCount={fields.length}>
         <Section title={t('resume.education.add')}>
-          <StageChips
-            profile={profile}
-            onAdd={(row) => append({ id: randomUUID(), ...row }, { shouldFocus: row.school === '' })}
-          />
+          <ChipGroup>
+            {SCHOOL_STAGES.map((stage) => (
+              <Chip
+                key={stage}
+                label={t(`resume.education.stages.${stage}`)}
+                trailingIcon="add"
+                onPress={() => addRow(stage)}
+              />
+            ))}
+          </ChipGroup>
         </Section>
       </RowLimit>
     </EditorScreen>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../../components/FormTextField';
 import { useDraftForm } from '../../../data/drafts/useDraftForm';
 import { buildResumeDraftTarget } from '../../../data/resume/resumeDrafts';
+import { WritingHints } from '../../guidance/WritingHints';
 import { type EditorProps, EditorScreen } from './EditorScreen';
 
 const schema = resumeSchema.pick({ motivation: true, requests: true });
@@ -27,6 +28,7 @@ export function MotivationEditor({ profile }: EditorProps): ReactElement {
         isMultiline
         style={styles.motivation}
       />
+      <WritingHints topic="motivation" />
       <FormTextField
         control={form.control}
         name="requests"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { writeDraftValues } from '../../../data/drafts/draftSource';
 import { buildResumeDraftTarget } from '../../../data/resume/resumeDrafts';
-import { useDraftedResume } from '../../../data/resume/useDraftedResume';
+import { useDraftedPart } from '../../../data/resume/useDraftedPart';
 import { DraftNotice } from '../../drafts/DraftNotice';
 import { MediaField } from '../../media/MediaField';
 import type { EditorProps } from './EditorScreen';
@@ -27,7 +27,7 @@ export function PhotoField({ profile }: EditorProps): ReactElement {
         kind="image"
         shape="portrait"
         owner={{ type: 'students', id: profile.id }}
-        storageKey={useDraftedResume(profile).photoKey}
+        storageKey={useDraftedPart(profile, 'photo').photoKey}
         onChange={(photoKey) => writeDraftValues(source, { photoKey })}
       />
       <DraftNotice draftKey={source.draftKey} />

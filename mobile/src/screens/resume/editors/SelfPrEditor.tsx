@@ -8,6 +8,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useDraftForm } from '../../../data/drafts/useDraftForm';
 import { buildSelfPrSource } from '../../../data/resume/useSelfPrDraft';
+import { WritingHints } from '../../guidance/WritingHints';
 import { type EditorProps, EditorScreen } from './EditorScreen';
 
 export function SelfPrEditor({ profile }: EditorProps): ReactElement {
@@ -32,6 +33,7 @@ export function SelfPrEditor({ profile }: EditorProps): ReactElement {
         isMultiline
         style={styles.input}
       />
+      <WritingHints topic="selfPr" />
     </EditorScreen>
   );
 }
