@@ -1,23 +1,21 @@
-import { companySchema, type Pair, studentProfileSchema } from '@engawa/core';
-import type { Transaction } from 'firebase-admin/firestore';
+import { companySchema, studentProfileSchema } from '@engawa/core';
+import { isEqual } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
 import { findDocument } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
 
 /** The collections whose documents hold a copy of `pairSchema`. */
-const PAIR_COLLECTIONS = ['threads', 'interests', 'meetings'];
+export const PAIR_COLLECTIONS = ['threads', 'interests', 'meetings'];
 
-async function updateCopies(
+const studentSourceSchema = studentProfileSchema.pick({ fullName: true, photoKey: true });
+const companySourceSchema = companySchema.pick({ name: true, logoKey: true });
+
+function buildCopyQueries(
   { firestore }: ServerContext,
-  transaction: Transaction,
-  owner: { field: 'companyId' | 'studentId'; id: string },
-  fields: Partial<Pair>,
-): Promise<void> {
-  const snapshots = await Promise.all(
-    PAIR_COLLECTIONS.map((name) =>
-      transaction.get(firestore.collection(name).where(owner.field, '==', owner.id).select()),
-    ),
-  );
-  for (const document of snapshots.flatMap(({ docs }) => docs)) transaction.update(document.ref, fields);
+  field: 'companyId' | 'studentId',
+  id: string,
+): Query[] {
+  return PAIR_COLLECTIONS.map((name) => firestore.collection(name).where(field, '==', id).select());
 }
 
 /** Copies the student's current name and photo. A deleted profile clears them. */
@@ -25,31 +23,35 @@ export function refreshStudentFields(context: ServerContext, studentId: string):
   const reference = context.firestore.doc(`studentProfiles/${studentId}`);
   // In a transaction, so that a late run cannot restore a name that a deletion has cleared.
   return context.firestore.runTransaction(async (transaction) => {
-    const profile = await findDocument(
-      reference,
-      studentProfileSchema.pick({ fullName: true, photoKey: true }),
-      transaction,
+    const profile = await findDocument(reference, studentSourceSchema, transaction);
+    const snapshots = await Promise.all(
+      buildCopyQueries(context, 'studentId', studentId).map((query) => transaction.get(query)),
     );
-    await updateCopies(
-      context,
-      transaction,
-      { field: 'studentId', id: studentId },
-      { studentName: profile?.fullName ?? '', studentPhotoKey: profile?.photoKey ?? null },
-    );
+    for (const { ref } of snapshots.flatMap(({ docs }) => docs)) {
+      transaction.update(ref, {
+        studentName: profile?.fullName ?? '',
+        studentPhotoKey: profile?.photoKey ?? null,
+      });
+    }
   });
 }
 
-/** Copies the company's current name and logo. */
-export function refreshCompanyFields(context: ServerContext, companyId: string): Promise<void> {
+/** Copies the company's current name and logo. A transaction would lock thousands of threads that are in use. */
+export async function refreshCompanyFields(context: ServerContext, companyId: string): Promise<void> {
   const reference = context.firestore.doc(`companies/${companyId}`);
-  return context.firestore.runTransaction(async (transaction) => {
-    const company = await findDocument(reference, companySchema, transaction);
-    if (company === null) return;
-    await updateCopies(
-      context,
-      transaction,
-      { field: 'companyId', id: companyId },
-      { companyName: company.name, companyLogoKey: company.logoKey },
-    );
-  });
+  const company = await findDocument(reference, companySourceSchema);
+  if (company === null) return;
+
+  const snapshots = await Promise.all(
+    buildCopyQueries(context, 'companyId', companyId).map((query) => query.get()),
+  );
+  const writer = context.firestore.bulkWriter();
+  const writes = snapshots
+    .flatMap(({ docs }) => docs)
+    .map(({ ref }) => writer.update(ref, { companyName: company.name, companyLogoKey: company.logoKey }));
+  await Promise.all([...writes, writer.close()]);
+
+  // These writes may have overtaken those of a later change.
+  if (!isEqual(await findDocument(reference, companySourceSchema), company))
+    await refreshCompanyFields(context, companyId);
 }

@@ -1,4 +1,5 @@
 import { buildPreviewText, type Thread, UNREAD_COUNT_FIELDS } from '@engawa/core';
+import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +48,11 @@ export function ThreadRow({ thread, draft, onPress }: ThreadRowProps): ReactElem
   const name = useCounterpartName()(thread);
   const { warning, text } = useThreadPreview(thread, draft);
   const unreadCount = thread[UNREAD_COUNT_FIELDS[useMemberSession().status]];
-  const { lastMessageAt } = thread;
+
+  function formatTime(time: number): string {
+    if (isToday(time)) return formatAs(time, 'time');
+    return isThisYear(time) ? formatRelativeDay(time, 'shortDate') : formatAs(time, 'month');
+  }
 
   return (
     <Touchable onPress={onPress}>
@@ -59,9 +64,7 @@ export function ThreadRow({ thread, draft, onPress }: ThreadRowProps): ReactElem
               {name}
             </Text>
             <Text variant="caption" color="muted" style={styles.time}>
-              {isToday(lastMessageAt)
-                ? formatAs(lastMessageAt, 'time')
-                : formatRelativeDay(lastMessageAt, 'shortDate')}
+              {formatTime(thread.lastMessageAt)}
             </Text>
           </Row>
           <Row gap="sm" justify="space-between">

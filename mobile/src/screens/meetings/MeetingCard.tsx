@@ -101,6 +101,6 @@ export function MeetingCard({ meetingId }: { meetingId: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, maxWidth: 284, gap: SPACING.sm, padding: 14 },
+  card: { flex: 1, maxWidth: 284, gap: SPACING.sm, marginTop: SPACING.xs, padding: 14 },
   cancelledTime: { textDecorationLine: 'line-through' },
 });
