@@ -21,6 +21,8 @@ interface LaunchOptions {
   services?: Partial<Services>;
   /** The deep link that launches the app, such as `engawa://offers`. */
   url?: string;
+  /** The project of a `createTestContext()`, for data on which no trigger should run. It has no callables. */
+  projectId?: string;
 }
 
 let runningApp: { services: Services; unmount: () => void } | undefined;
@@ -36,9 +38,17 @@ async function closeApp() {
 afterEach(closeApp);
 
 /** Closes the running app and launches it again with what the device has stored, the login included. */
-export async function restartApp({ userId, services: serviceOverrides, url }: LaunchOptions = {}) {
+export async function restartApp({
+  userId,
+  services: serviceOverrides,
+  url,
+  projectId = TEST_BACKEND.projectId,
+}: LaunchOptions = {}) {
   await closeApp();
-  const backend = createEmulatorBackend(TEST_BACKEND, createDevicePersistence(AsyncStorage));
+  const backend = createEmulatorBackend(
+    { ...TEST_BACKEND, projectId },
+    createDevicePersistence(AsyncStorage),
+  );
   const services: Services = {
     ...createPhoneServices(backend),
     config: buildOperatorConfig(TEST_BACKEND),
