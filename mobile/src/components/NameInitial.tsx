@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 // Without this, most Japanese company names would share the initial 株.
@@ -11,7 +12,9 @@ interface NameInitialProps {
 }
 
 export function NameInitial({ name, color, containerSize }: NameInitialProps): ReactElement {
-  const [initial = ''] = name.trim().replace(LEGAL_FORM_PREFIX, '');
+  const [initial] = name.trim().replace(LEGAL_FORM_PREFIX, '');
+  // A deleted user has no name.
+  if (initial === undefined) return <Icon name="person" size={containerSize * 0.5} color={color} />;
   return (
     <Text
       allowFontScaling={false}
