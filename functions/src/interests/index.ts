@@ -2,6 +2,7 @@ import { interestSchema } from '@engawa/core';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { createCallable } from '../runtime/createCallable';
+import { DAILY_SCHEDULE } from '../runtime/dailySchedule';
 import { parseDocument } from '../runtime/documents';
 import type { FunctionTable, ServerContext } from '../runtime/ServerContext';
 import { expireInterests } from './expireInterests';
@@ -9,8 +10,6 @@ import { respondToInterest } from './respondToInterest';
 import { sendOffer } from './sendOffer';
 import { sendWantToTalk } from './sendWantToTalk';
 import { refreshReplyTimes, updateReplyTime } from './updateReplyTime';
-
-const DAILY_SCHEDULE = { schedule: 'every day 04:00', timeZone: 'Asia/Tokyo', timeoutSeconds: 1_800 };
 
 export function createInterestFunctions(context: ServerContext): FunctionTable {
   return {

@@ -1,9 +1,13 @@
 import { DomainError, hasOfferBasics } from '@engawa/core';
+import { millisecondsInDay } from 'date-fns/constants';
 import { sendNotification } from '../notifications/sendNotification';
+import { consumeRateLimit, type RateLimit } from '../runtime/consumeRateLimit';
 import type { CallableHandler } from '../runtime/createCallable';
 import { requireStudent } from '../runtime/requireCaller';
 import { createInterest } from './createInterest';
 import { requireReachablePair } from './requireReachablePair';
+
+const WANT_TO_TALK_RATE_LIMIT: RateLimit = { name: 'wantToTalk', maxCount: 50, windowMs: millisecondsInDay };
 
 export const sendWantToTalk: CallableHandler<'sendWantToTalk'> = async (
   context,
@@ -11,6 +15,7 @@ export const sendWantToTalk: CallableHandler<'sendWantToTalk'> = async (
   { companyId, message },
 ) => {
   const { id: studentId } = await requireStudent(context, caller);
+  await consumeRateLimit(context, WANT_TO_TALK_RATE_LIMIT, studentId);
 
   const { studentName } = await context.firestore.runTransaction(async (transaction) => {
     const profile = await requireReachablePair(context, transaction, { companyId, studentId });

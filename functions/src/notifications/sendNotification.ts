@@ -1,4 +1,10 @@
-import { buildNotificationUrl, type PushNotification, userSchema, userSettingsSchema } from '@engawa/core';
+import {
+  buildNotificationUrl,
+  isActiveUser,
+  type PushNotification,
+  userSchema,
+  userSettingsSchema,
+} from '@engawa/core';
 import * as logger from 'firebase-functions/logger';
 import { findDocument, listDocuments } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
@@ -13,7 +19,7 @@ async function listActiveUserIds({ firestore }: ServerContext, recipient: Recipi
           firestore.collection('users').where('companyId', '==', recipient.companyId),
           userSchema,
         );
-  return users.flatMap((user) => (user?.deletedAt === null && !user.isSuspended ? user.id : []));
+  return users.filter(isActiveUser).map(({ id }) => id);
 }
 
 async function sendToUser(

@@ -1,4 +1,4 @@
-import { type StudentProfile, studentProfileSchema, userSchema } from '@engawa/core';
+import { isActiveUser, type StudentProfile, studentProfileSchema, userSchema } from '@engawa/core';
 import type { Transaction } from 'firebase-admin/firestore';
 import { findDocument } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
@@ -13,5 +13,5 @@ export async function findActiveProfile(
     findDocument(firestore.doc(`users/${studentId}`), userSchema, transaction),
     findDocument(firestore.doc(`studentProfiles/${studentId}`), studentProfileSchema, transaction),
   ]);
-  return user?.deletedAt === null && !user.isSuspended ? profile : null;
+  return isActiveUser(user) ? profile : null;
 }

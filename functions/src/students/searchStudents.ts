@@ -1,6 +1,6 @@
 import { blockSchema, matchesKeyword, studentIndexEntrySchema, studentSummarySchema } from '@engawa/core';
 import type { CallableHandler } from '../runtime/createCallable';
-import { listDocuments } from '../runtime/documents';
+import { listDocuments, parseDocument } from '../runtime/documents';
 import { requireRecruiter } from '../runtime/requireCaller';
 import type { ServerContext } from '../runtime/ServerContext';
 import { buildStudentQuery } from './buildStudentQuery';
@@ -27,21 +27,21 @@ export const searchStudents: CallableHandler<'searchStudents'> = async (
   { filters, cursor },
 ) => {
   const { companyId } = await requireRecruiter(context, caller);
-  const entries = await listDocuments(
-    buildStudentQuery(context.firestore, filters, cursor).limit(PAGE_SIZE),
-    studentIndexEntrySchema,
-  );
+  const { docs } = await buildStudentQuery(context.firestore, filters, cursor).limit(PAGE_SIZE).get();
+  const entries = docs.flatMap((snapshot) => parseDocument(snapshot, studentIndexEntrySchema) ?? []);
   const matches = entries.filter(({ searchTexts }) => matchesKeyword(searchTexts, filters.keyword));
   const blockedIds = await listBlockedStudentIds(
     context,
     companyId,
     matches.map(({ id }) => id),
   );
-  const lastEntry = entries[PAGE_SIZE - 1];
+  const lastSnapshot = docs[PAGE_SIZE - 1];
   return {
     students: matches
       .filter(({ id }) => !blockedIds.includes(id))
       .map((entry) => studentSummarySchema.parse(entry)),
-    nextCursor: lastEntry ? { id: lastEntry.id, updatedAtMs: lastEntry.updatedAtMs } : null,
+    nextCursor: lastSnapshot
+      ? { id: lastSnapshot.id, updatedAtMs: Number(lastSnapshot.get('updatedAtMs')) }
+      : null,
   };
 };

@@ -112,6 +112,13 @@ describe('sendWantToTalk', () => {
     await expect(sendRequest()).rejects.toMatchObject({ reason: 'profile_incomplete' });
   });
 
+  it("refuses a student's 51st request in a day", async () => {
+    const { sendRequest } = await setUp();
+    for (let requestCount = 0; requestCount < 50; requestCount++) await Promise.allSettled([sendRequest()]);
+
+    await expect(sendRequest()).rejects.toMatchObject({ reason: 'rate_limited' });
+  });
+
   it('refuses a guest', async () => {
     const { sendRequest } = await setUp();
 

@@ -100,6 +100,17 @@ describe('searchStudents', () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 
+  it('continues past a page that has a malformed entry', async () => {
+    const { context, fetchPage } = await setUp(
+      range(21).map((index) => ({ id: `student-${index}`, updatedAt: index })),
+    );
+    await context.firestore.doc('studentSearchIndex/student-1').update({ fullName: null });
+
+    const lastPage = await fetchPage({}, (await fetchPage()).nextCursor);
+
+    expect(lastPage.students).toMatchObject([{ id: 'student-0' }]);
+  });
+
   it('returns only the fields of a card', async () => {
     const { fetchPage } = await setUp([{}]);
 

@@ -11,9 +11,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { ILLUSTRATION_COLORS } from '../../theme/colors';
 
-const PARTICLE_COUNT = 28;
+const PARTICLE_COUNT = 42;
 const DURATION_MS = 1_900;
-const DISTANCES = [110, 170, 140];
+const DISTANCES = [210, 340, 270];
 const FALL_DISTANCE = 60;
 const { warning, offer, success, accent } = ILLUSTRATION_COLORS;
 const PARTICLE_COLORS = [warning, offer, success, accent];

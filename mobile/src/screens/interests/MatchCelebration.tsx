@@ -41,6 +41,7 @@ function MatchOverlay({ pair }: { pair: Pair }): ReactElement {
         onPress={dismissMatchCelebration}
         style={styles.backdrop}
       >
+        <ConfettiBurst />
         <Animated.View entering={ZoomIn} style={styles.card}>
           <View style={styles.picture}>
             <Pattern name="seigaiha" color={BRAND_COLORS.indigo} />
@@ -69,7 +70,6 @@ function MatchOverlay({ pair }: { pair: Pair }): ReactElement {
             </Text>
           </Column>
         </Animated.View>
-        <ConfettiBurst />
       </Pressable>
     </Animated.View>
   );

@@ -5,6 +5,7 @@ import { usePendingInterestCount } from '../../data/interests/usePendingInterest
 import { useDeviceRegistration } from '../../data/notifications/useDeviceRegistration';
 import { useNotificationLanguageSync } from '../../data/notifications/useUserSettings';
 import { useServices } from '../../services/useServices';
+import { useMeetingReminders } from '../meetings/useMeetingReminders';
 import { useNotificationRouting } from './useNotificationRouting';
 
 function MemberNotifications(): null {
@@ -12,6 +13,7 @@ function MemberNotifications(): null {
   const badgeCount = useUnreadCount() + usePendingInterestCount();
   useNotificationLanguageSync();
   useNotificationRouting();
+  useMeetingReminders();
 
   useEffect(() => {
     void notifier.setBadgeCount(badgeCount);

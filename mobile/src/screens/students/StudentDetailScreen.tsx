@@ -9,6 +9,7 @@ import { useStudentView } from '../../data/students/useStudentView';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { RelationshipCard } from './RelationshipCard';
 import { StudentActionButton } from './StudentActionButton';
+import { StudentApplications } from './StudentApplications';
 import { StudentProfileView } from './StudentProfileView';
 import { StudentQueryView } from './StudentQueryView';
 
@@ -41,6 +42,7 @@ export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): Re
                 <Notice tone="success" icon="checkmark-circle" message={t('students.relationship.matched')} />
               )}
               {relationship && 'interest' in relationship && <RelationshipCard {...relationship} />}
+              <StudentApplications studentId={studentId} />
             </StudentProfileView>
             <Text variant="caption" color="muted">
               {t('students.contactFootnote')}

@@ -32,7 +32,7 @@ export function StudentsScreen({
       isScrollable={false}
       headerRight={
         <IconButton
-          icon="scan-outline"
+          icon="qr-code-outline"
           label={t('students.scanQr')}
           onPress={() => navigation.navigate('ScanQr')}
         />
