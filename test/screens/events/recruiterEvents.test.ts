@@ -1,0 +1,107 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { confirmAction, fillField, pressButton } from '../../support/appSteps';
+import { backendContext } from '../../support/backendContext';
+import { createCompany, createRecruiter, createStudent } from '../../support/creators';
+import { createEvent, createReservation } from '../../support/events';
+import { renderApp } from '../../support/renderApp';
+import { devServer } from '../../support/testBackend';
+
+async function createCompanyRecruiter() {
+  return createRecruiter(backendContext, { companyId: (await createCompany(backendContext)).id });
+}
+
+async function openNewEventForm() {
+  await renderApp({ userId: (await createCompanyRecruiter()).id, url: 'engawa://company/events' });
+  await pressButton('New event');
+}
+
+/** Opens an event that has 5 reservations, one of them by the returned student. */
+async function openReservedEvent() {
+  const [recruiter, student] = await Promise.all([createCompanyRecruiter(), createStudent(backendContext)]);
+  const event = await createEvent(backendContext, { companyId: recruiter.companyId, reservationCount: 4 });
+  await createReservation(backendContext, event, student);
+  await renderApp({ userId: recruiter.id, url: `engawa://events/${event.id}` });
+  return student;
+}
+
+function waitForPush(studentId: string, body: string) {
+  return waitFor(async () => expect(await devServer.listPushes(studentId)).toMatchObject([{ body }]));
+}
+
+describe('a new event', () => {
+  it('appears in the list once it is published', async () => {
+    await openNewEventForm();
+    await fillField('Title', 'Tea with the team');
+    await fillField('Address', 'Shibuya');
+    await fillField('Seats', '１２名');
+
+    await pressButton('Publish event');
+
+    expect(
+      await screen.findByRole('button', { name: /Tea with the team.*0 of 12 seats taken/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('marks its missing title and address', async () => {
+    await openNewEventForm();
+
+    await pressButton('Publish event');
+
+    expect(await screen.findAllByText('Fill this in')).toHaveLength(2);
+  });
+
+  it('asks before typed text is discarded', async () => {
+    await openNewEventForm();
+    await fillField('Title', 'Tea with the team');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+});
+
+describe('an event with reservations', () => {
+  it('lists who is coming', async () => {
+    const student = await openReservedEvent();
+
+    expect(await screen.findByText(student.fullName)).toBeOnTheScreen();
+  });
+
+  it('notifies them of a change', async () => {
+    const student = await openReservedEvent();
+    await pressButton('Edit');
+    await fillField('Address', 'Room 2');
+
+    await pressButton('Save');
+
+    await waitForPush(student.id, 'イベントの内容が変更されました。');
+  });
+
+  it('notifies them of its cancellation', async () => {
+    const student = await openReservedEvent();
+
+    await pressButton('Cancel event');
+    await confirmAction('Cancel this event?', 'Cancel the event');
+
+    await waitForPush(student.id, 'イベントが中止になりました。');
+  });
+
+  it('refuses fewer seats than are reserved', async () => {
+    await openReservedEvent();
+    await pressButton('Edit');
+    await fillField('Seats', '4');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert', { name: 'Enter a number from 5 to 1,000' })).toBeOnTheScreen();
+  });
+});
+
+it("shows another company's event without its attendees or actions", async () => {
+  const event = await createEvent(backendContext, { companyId: (await createCompany(backendContext)).id });
+
+  await renderApp({ userId: (await createCompanyRecruiter()).id, url: `engawa://events/${event.id}` });
+
+  await screen.findByText(event.title);
+  expect(screen.queryByText(/^(Who's coming|Edit)$/)).toBeNull();
+});
