@@ -25,9 +25,13 @@ function CameraPreview({ onScan }: CameraPreviewProps): ReactElement {
 
 const styles = StyleSheet.create({ preview: { ...StyleSheet.absoluteFill, padding: SPACING.lg } });
 
+async function isCameraAllowed(): Promise<boolean> {
+  return (await navigator.permissions.query({ name: 'camera' })).state !== 'denied';
+}
+
 /** expo-camera's browser scanner loads its decoder from a CDN. */
 export const browserQrScanner: QrScanner = {
-  requestPermission: () => Promise.resolve(true),
-  hasPermission: () => Promise.resolve(true),
+  requestPermission: isCameraAllowed,
+  hasPermission: isCameraAllowed,
   CameraPreview,
 };

@@ -58,7 +58,7 @@ test("a recruiter's events", async ({ openApp, t }) => {
   await captureScreen(page, 'events-manage');
 
   await eventCard.click();
-  await page.getByText('Sora Aoki').last().scrollIntoViewIfNeeded();
+  await page.getByText('Sora Aoki').filter({ visible: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'events-attendees');
 
   await page.getByRole('button', { name: t('common.edit'), exact: true }).click();

@@ -38,6 +38,15 @@ test('the scanner', async ({ openApp, t }) => {
   await captureScreen(page, 'qr-scan-foreign-code');
 });
 
+test('the scanner without the camera permission', async ({ openApp, t }) => {
+  const page = await openApp({ userId: DEMO_LOGINS.student, path: '/resume' });
+  // Granting a list denies every permission that is not in it.
+  await page.context().grantPermissions([]);
+  await page.getByRole('button', { name: t('resume.scanQr') }).click();
+  await expect(page.getByText(t('qr.scan.deniedMessage'))).toBeVisible();
+  await captureScreen(page, 'qr-scan-denied');
+});
+
 test('the public page', async ({ page }) => {
   const demoProfile = await backendContext.firestore.doc(`studentProfiles/${DEMO_LOGINS.student}`).get();
   const tokensByScreenName = {

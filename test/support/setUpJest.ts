@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { uploadDeviceFile } from './mocks/deviceFiles';
 import { resetNetInfo } from './mocks/netInfo';
 
 jest.mock('@gorhom/bottom-sheet', () => require('./mocks/bottomSheet'));
@@ -19,6 +21,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
 );
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: jest.fn(), useFonts: () => [true, null] }));
+jest.mock('expo-image-manipulator', () => require('./mocks/expoImageManipulator'));
+jest.mock('expo-image-picker', () => require('./mocks/expoImagePicker'));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `engawa://${path}`,
@@ -38,6 +42,8 @@ jest.mock(
 );
 jest.mock('react-native-webview', () => ({ __esModule: true, default: 'WebView', WebView: 'WebView' }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+File.prototype.upload = uploadDeviceFile;
 
 // A screen test waits for the emulators, which can be slow on a busy computer.
 configure({ asyncUtilTimeout: 20_000 });

@@ -37,9 +37,7 @@ describe('a new event', () => {
 
     await pressButton('Publish event');
 
-    expect(
-      await screen.findByRole('button', { name: /Tea with the team.*0 of 12 seats taken/ }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('0 of 12 seats taken')).toBeOnTheScreen();
   });
 
   it('marks its missing title and address', async () => {

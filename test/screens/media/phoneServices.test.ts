@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { prepareMediaFile } from '../../../mobile/src/data/media/prepareMediaFile';
@@ -6,7 +7,7 @@ import { phoneMediaPicker } from '../../../mobile/src/services/media/phoneMediaP
 import { sendPhoneFile } from '../../../mobile/src/services/media/sendPhoneFile';
 import { generateId } from '../../support/builders';
 import { generateStorageKey } from '../../support/media';
-import { deviceFiles } from '../../support/mocks/expoFileSystem';
+import { createDeviceFile } from '../../support/mocks/deviceFiles';
 import { imageSizes } from '../../support/mocks/expoImageManipulator';
 import {
   createImageAsset,
@@ -27,7 +28,7 @@ async function pickFile(asset: Parameters<typeof setLibrarySelection>[0][number]
 }
 
 function readFile(uri: string) {
-  return deviceFiles.get(uri)?.toString();
+  return new File(uri).textSync();
 }
 
 describe('picking an image', () => {
@@ -116,16 +117,16 @@ describe('phoneFileSharer', () => {
   }
 
   it('shares a copy of a file under fileName', async () => {
-    deviceFiles.set('file:///print/random.pdf', Buffer.from('pdf content'));
+    const uri = createDeviceFile('pdf content');
 
     await phoneFileSharer.shareFile({
-      uri: 'file:///print/random.pdf',
+      uri,
       fileName: '履歴書.pdf',
       mimeType: 'application/pdf',
     });
 
-    expect([getSharedUri(), readFile(getSharedUri())]).toEqual([
-      'file:///cache/share/履歴書.pdf',
+    expect([decodeURI(getSharedUri()), readFile(getSharedUri())]).toEqual([
+      expect.stringMatching(/\/履歴書\.pdf$/),
       'pdf content',
     ]);
   });
@@ -142,7 +143,7 @@ describe('phoneFileSharer', () => {
 
     await phoneFileSharer.shareText({ ...CSV_FILE, fileName: 'other.csv' });
 
-    expect(deviceFiles.has(previousUri)).toBe(false);
+    expect(new File(previousUri).exists).toBe(false);
   });
 
   it('shares a link as the message', async () => {

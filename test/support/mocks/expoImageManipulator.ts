@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { deviceFiles } from './expoFileSystem';
+import { createDeviceFile } from './deviceFiles';
 
 /** The decoded size of each image that can be opened, by URI. */
 export const imageSizes = new Map<string, { width: number; height: number }>();
@@ -19,9 +18,7 @@ function createContext(sourceUri: string) {
       if (!size) return Promise.reject(new Error(`failed to decode ${sourceUri}`));
       const { width, height } = size;
       function saveAsync({ format }: { format: string }) {
-        const uri = `file:///cache/${randomUUID()}.${format}`;
-        deviceFiles.set(uri, Buffer.from(`${format} ${width}x${height}`));
-        return Promise.resolve({ uri });
+        return Promise.resolve({ uri: createDeviceFile(`${format} ${width}x${height}`) });
       }
       return Promise.resolve({ width, height, saveAsync, release: jest.fn() });
     },

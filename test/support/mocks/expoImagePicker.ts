@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { ImagePickerAsset } from 'expo-image-picker';
-import { deviceFiles } from './expoFileSystem';
+import { createDeviceFile } from './deviceFiles';
 import { imageSizes } from './expoImageManipulator';
 
 const CANCELLED_RESULT = { canceled: true, assets: null as ImagePickerAsset[] | null };
@@ -17,16 +16,14 @@ export function createImageAsset({
   mimeType = 'image/jpeg',
   sizeBytes = 100,
 } = {}) {
-  const uri = `file:///library/${randomUUID()}`;
-  deviceFiles.set(uri, Buffer.alloc(sizeBytes));
+  const uri = createDeviceFile(new Uint8Array(sizeBytes));
   imageSizes.set(uri, { width, height });
   return { type: 'image', uri, width, height, mimeType } satisfies ImagePickerAsset;
 }
 
 /** Puts a video on the device. */
 export function createVideoAsset(durationMs: number | null) {
-  const uri = `file:///library/${randomUUID()}`;
-  deviceFiles.set(uri, Buffer.from('video content'));
+  const uri = createDeviceFile('video content');
   const size = { width: 1_280, height: 720 };
   return {
     type: 'video',

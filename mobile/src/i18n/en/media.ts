@@ -2,7 +2,7 @@ export const media = {
   title: 'Photos and videos',
   counts: '{{imageCount}} of {{maxImageCount}} photos · {{videoCount}} of {{maxVideoCount}} videos',
   galleryHint:
-    "Show what words can't: a club, a project, a hello. Your QR code opens them. Videos can be up to {{seconds}} seconds and {{megabytes}} MB.",
+    "Show what words can't: a club, a project, a hello. Your QR code opens them. Videos: up to {{seconds}}\u00A0s and {{megabytes}}\u00A0MB.",
   videoHint: 'Up to {{seconds}} seconds and {{megabytes}} MB',
   offlineHint: 'Connect to add photos or videos.',
   video: 'Video',

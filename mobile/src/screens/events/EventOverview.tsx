@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
@@ -13,12 +14,16 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useCompany } from '../../data/companies/useCompany';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { LinkedText } from '../chat/LinkedText';
+import { StoredCompanyCover } from '../media/StoredCompanyCover';
 import { EventHost } from './EventHost';
 import { EventTags } from './EventTags';
 import { useEventTime } from './useEventTime';
+
+const COVER_HEIGHT = 104;
 
 interface EventOverviewProps {
   event: CompanyEvent;
@@ -53,11 +58,15 @@ export function EventOverview({ event, isReserved, isLinkShown }: EventOverviewP
   const { formatAs } = useDateFormat();
   const timeRange = useEventTime(event);
   const { companyId, reservationCount, capacity } = event;
+  const coverKey = useCompany(companyId).data?.coverKey ?? null;
   return (
     <>
       {event.isCancelled && (
         <Notice tone="danger" icon="close-circle" message={t('events.cancelledNotice')} />
       )}
+      <Card isPadded={false} variant="surface">
+        <StoredCompanyCover companyId={companyId} coverKey={coverKey} height={COVER_HEIGHT} />
+      </Card>
       <EventTags event={event} isReserved={isReserved} />
       <Text variant="title" role="heading">
         {event.title}

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList, type PagedListState } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useSession } from '../../data/auth/useSession';
 import { useUpcomingEvents } from '../../data/events/useEvents';
 import { useReservedEvents } from '../../data/events/useReservedEvents';
 import type { ScreenProps } from '../../navigation/rootParams';
@@ -18,6 +19,7 @@ type Segment = (typeof SEGMENTS)[number];
 export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): ReactElement {
   const { t } = useTranslation();
   const companyId = route.params?.companyId ?? null;
+  const isStudent = useSession().status === 'student';
   const [segment, setSegment] = useState<Segment>('upcoming');
   const upcomingList = useUpcomingEvents(companyId);
   const { data: reservedEvents, error, refetch } = useReservedEvents({ includesCancelled: true });
@@ -42,7 +44,7 @@ export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): Reac
     <Screen title={t('events.title')} isScrollable={false}>
       <PagedList
         list={lists[segment]}
-        header={companyId === null ? segments : undefined}
+        header={isStudent && companyId === null ? segments : undefined}
         keyExtractor={(event) => event.id}
         renderItem={(event) => (
           <EventCard event={event} isReserved={reservedEvents?.some(({ id }) => id === event.id)}>

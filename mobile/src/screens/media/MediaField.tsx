@@ -1,5 +1,11 @@
-import { MAX_MEDIA_MEGABYTES, MAX_VIDEO_DURATION_SEC, type MediaKind, type MediaOwner } from '@engawa/core';
-import { type ReactElement, useEffect, useEffectEvent, useId, useState } from 'react';
+import {
+  buildKeyPrefix,
+  MAX_MEDIA_MEGABYTES,
+  MAX_VIDEO_DURATION_SEC,
+  type MediaKind,
+  type MediaOwner,
+} from '@engawa/core';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -50,7 +56,8 @@ export function MediaField({
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const scope = useId();
+  // Equal on every visit, so that the field shows its upload again after the user has left and returned.
+  const scope = buildKeyPrefix(owner) + frameProps.label;
   const upload = useUploadStore(({ uploads }) => uploads.find((entry) => entry.scope === scope));
   const { openPicker, isPicking, pickerSheet } = useMediaPicker({
     kinds: [kind],

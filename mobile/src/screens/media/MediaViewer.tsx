@@ -1,5 +1,5 @@
 import { getKeyMediaKind } from '@engawa/core';
-import { clamp } from 'es-toolkit';
+import { clamp, pick } from 'es-toolkit';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +15,6 @@ import { ColorsContext } from '../../theme/useColors';
 import { VideoPlayer } from './VideoPlayer';
 import { ZoomableImage } from './ZoomableImage';
 
-const TOOLBAR_HEIGHT = 56;
-
 interface MediaViewerProps {
   storageKeys: readonly string[];
   initialIndex?: number;
@@ -31,10 +29,7 @@ export function MediaViewer({ storageKeys, initialIndex = 0, onClose }: MediaVie
   const listRef = useRef<FlatList<string>>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const lastIndex = storageKeys.length - 1;
-  const pageSize = {
-    width: frame.width,
-    height: frame.height - insets.top - insets.bottom - 2 * TOOLBAR_HEIGHT,
-  };
+  const [pageSize, setPageSize] = useState({ width: frame.width, height: frame.height });
 
   function renderPage(storageKey: string, index: number): ReactElement | null {
     if (getKeyMediaKind(storageKey) === 'image') {
@@ -64,9 +59,12 @@ export function MediaViewer({ storageKeys, initialIndex = 0, onClose }: MediaVie
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <FlatList
+            // A new width needs a new scroll offset.
+            key={pageSize.width}
             ref={listRef}
+            onLayout={({ nativeEvent }) => setPageSize(pick(nativeEvent.layout, ['width', 'height']))}
             data={storageKeys}
-            extraData={currentIndex}
+            extraData={[currentIndex, pageSize]}
             keyExtractor={(storageKey) => storageKey}
             renderItem={({ item, index }) => (
               <View style={[styles.page, pageSize]}>{renderPage(item, index)}</View>
@@ -75,11 +73,16 @@ export function MediaViewer({ storageKeys, initialIndex = 0, onClose }: MediaVie
             pagingEnabled
             showsHorizontalScrollIndicator={false}
             initialScrollIndex={initialIndex}
+            style={styles.list}
             initialNumToRender={1}
             windowSize={3}
-            getItemLayout={(_data, index) => ({ index, length: frame.width, offset: frame.width * index })}
+            getItemLayout={(_data, index) => ({
+              index,
+              length: pageSize.width,
+              offset: pageSize.width * index,
+            })}
             onScroll={({ nativeEvent }) =>
-              setCurrentIndex(clamp(Math.round(nativeEvent.contentOffset.x / frame.width), 0, lastIndex))
+              setCurrentIndex(clamp(Math.round(nativeEvent.contentOffset.x / pageSize.width), 0, lastIndex))
             }
           />
           <Row justify="center" gap="lg" style={styles.toolbar}>
@@ -112,6 +115,7 @@ export function MediaViewer({ storageKeys, initialIndex = 0, onClose }: MediaVie
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: DARK_COLORS.background },
-  toolbar: { height: TOOLBAR_HEIGHT, paddingHorizontal: SPACING.xs },
+  toolbar: { height: 56, paddingHorizontal: SPACING.xs },
+  list: { flex: 1 },
   page: { justifyContent: 'center', overflow: 'hidden' },
 });
