@@ -16,6 +16,11 @@ async function scrollToGallery(page: Page, t: TFunction) {
   await page.getByText(t('media.galleryHint', { seconds: 60, megabytes: 100 })).scrollIntoViewIfNeeded();
 }
 
+async function createPhotoFile() {
+  const image = sharp({ create: { width: 90, height: 120, channels: 3, background: 'teal' } });
+  return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await image.jpeg().toBuffer() };
+}
+
 test('the gallery and its viewer', async ({ openApp, t }) => {
   const page = await openApp({ userId: DEMO_LOGINS.student, path: '/resume' });
   await scrollToGallery(page, t);
@@ -48,10 +53,7 @@ test('an empty gallery and an upload that fails', async ({ openApp, t }) => {
   let failUploads!: () => void;
   const failureSignal = new Promise<void>((resolve) => (failUploads = resolve));
   await page.route('**/storage/objects/**', (route) => failureSignal.then(() => route.abort()));
-  const buffer = await sharp({ create: { width: 90, height: 60, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  await chooseFiles(page, t, [{ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }]);
+  await chooseFiles(page, t, await createPhotoFile());
   await expect(getButton(page, t('media.upload.progress', { percentage: 0 }))).toBeVisible();
   await captureScreen(page, 'media-uploading');
 
@@ -59,4 +61,19 @@ test('an empty gallery and an upload that fails', async ({ openApp, t }) => {
   await expect(getButton(page, t('media.upload.failedLabel'))).toBeVisible();
   await scrollToGallery(page, t);
   await captureScreen(page, 'media-upload-failed');
+});
+
+test('a media field whose upload fails and is retried', async ({ openApp, t }) => {
+  const page = await openApp({ userId: (await createStudent(backendContext)).id, path: '/resume' });
+  await page.route('**/storage/objects/**', (route) => route.abort());
+  await page.getByText(t('resume.sections.basicInfo.title'), { exact: true }).click();
+  await getButton(page, t('media.addField', { label: t('resume.fields.photo') })).click();
+  await chooseFiles(page, t, await createPhotoFile());
+  await page.getByText(t('errors.upload_failed')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'media-field-failed');
+
+  await page.unrouteAll();
+  await getButton(page, t('common.retry')).click();
+  await expect(getButton(page, t('media.replace'))).toBeVisible();
+  await captureScreen(page, 'media-field-filled');
 });

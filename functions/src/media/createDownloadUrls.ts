@@ -1,4 +1,4 @@
-import { DOWNLOAD_URL_LIFETIME_SECONDS, type User, userSchema } from '@engawa/core';
+import { DOWNLOAD_URL_LIFETIME_SECONDS, isActiveUser, type User, userSchema } from '@engawa/core';
 import { filterAsync, zipObject } from 'es-toolkit';
 import type { CallableHandler, Caller } from '../runtime/createCallable';
 import { findDocument } from '../runtime/documents';
@@ -9,7 +9,7 @@ import { canReadMedia } from './mediaAccess';
 async function findActiveUser(context: ServerContext, { userId }: Caller): Promise<User | null> {
   if (userId === null) return null;
   const user = await findDocument(context.firestore.doc(`users/${userId}`), userSchema);
-  return user?.deletedAt === null && !user.isSuspended ? user : null;
+  return isActiveUser(user) ? user : null;
 }
 
 export const createDownloadUrls: CallableHandler<'createDownloadUrls'> = async (context, caller, request) => {

@@ -1,9 +1,7 @@
 import type { MediaOwner, MediaOwnerType } from '@engawa/core';
 import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
+import { PAIR_COLLECTIONS } from '../chat/refreshPairFields';
 import type { ServerContext } from '../runtime/ServerContext';
-
-/** The collections whose documents hold a copy of a company's logo key and a student's photo key. */
-const PAIR_COLLECTIONS = ['threads', 'interests', 'meetings'];
 
 interface ReferenceSources {
   /** The collections that have one document with the owner's ID. */
@@ -29,8 +27,10 @@ const REFERENCE_SOURCES: Record<MediaOwnerType, ReferenceSources> = {
   },
   companies: {
     ownerCollections: ['companies', 'companySearchIndex'],
-    buildQueries: (firestore, _companyId, storageKey) =>
-      buildPairQueries(firestore, 'companyLogoKey', storageKey),
+    buildQueries: (firestore, _companyId, storageKey) => [
+      firestore.collection('applications').where('companyLogoKey', '==', storageKey).limit(1),
+      ...buildPairQueries(firestore, 'companyLogoKey', storageKey),
+    ],
   },
   recruiters: { ownerCollections: ['recruiters'], buildQueries: () => [] },
   threads: {

@@ -1,5 +1,6 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { createCallable } from '../runtime/createCallable';
+import { DAILY_SCHEDULE } from '../runtime/dailySchedule';
 import type { FunctionTable, ServerContext } from '../runtime/ServerContext';
 import { createDownloadUrls } from './createDownloadUrls';
 import { createUploadUrl } from './createUploadUrl';
@@ -11,9 +12,8 @@ export function createMediaFunctions(context: ServerContext): FunctionTable {
     createDownloadUrls: createCallable(context, 'createDownloadUrls', createDownloadUrls),
     createUploadUrl: createCallable(context, 'createUploadUrl', createUploadUrl),
     deleteMedia: createCallable(context, 'deleteMedia', deleteMedia),
-    deleteUnattachedUploads: onSchedule(
-      { schedule: 'every day 04:00', timeZone: 'Asia/Tokyo', timeoutSeconds: 1_800, memory: '1GiB' },
-      () => deleteUnattachedUploads(context),
+    deleteUnattachedUploads: onSchedule({ ...DAILY_SCHEDULE, memory: '1GiB' }, () =>
+      deleteUnattachedUploads(context),
     ),
   };
 }

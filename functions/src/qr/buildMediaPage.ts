@@ -1,6 +1,7 @@
 import {
   buildKeyPrefix,
   DOWNLOAD_URL_LIFETIME_SECONDS,
+  isActiveUser,
   isQrToken,
   studentProfileSchema,
   userSchema,
@@ -28,7 +29,7 @@ async function findPublicGallery(context: ServerContext, qrToken: string): Promi
   const [profile] = await listDocuments(profileQuery, studentProfileSchema);
   if (!profile?.visible) return null;
   const user = await findDocument(firestore.doc(`users/${profile.id}`), userSchema);
-  if (user?.deletedAt !== null || user.isSuspended) return null;
+  if (!isActiveUser(user)) return null;
 
   // The student writes `media`, and rules cannot check the keys inside a list.
   const keyPrefix = buildKeyPrefix({ type: 'students', id: profile.id });

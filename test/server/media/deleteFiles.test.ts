@@ -76,6 +76,7 @@ describe('deleteUnattachedUploads', () => {
     ['companies', 'companies/OWNER', '{"introVideoKey":"KEY"}'],
     ['companies', 'companySearchIndex/OWNER', '{"logoKey":"KEY"}'],
     ['companies', 'threads/OWNER_student', '{"companyLogoKey":"KEY"}'],
+    ['companies', 'applications/OWNER_student', '{"companyLogoKey":"KEY"}'],
     ['recruiters', 'recruiters/OWNER', '{"photoKey":"KEY"}'],
     ['threads', 'threads/OWNER/messages/message', '{"imageKey":"KEY"}'],
   ] as const)('keeps only the file under %s that %s references as %s', async (ownerType, path, fields) => {

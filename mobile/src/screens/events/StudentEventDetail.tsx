@@ -7,6 +7,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useReservation } from '../../data/events/useReservations';
+import { useNotificationPrompt } from '../../data/notifications/useNotificationPrompt';
 import { useCallable } from '../../data/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
@@ -18,7 +19,13 @@ function ReserveButton({ event }: { event: CompanyEvent }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const status = getEventStatus(event, useNow().getTime());
-  const reserveSeat = useCallable('reserveEvent', { onSuccess: () => showSuccess(t('events.reserve.done')) });
+  const promptForNotifications = useNotificationPrompt();
+  const reserveSeat = useCallable('reserveEvent', {
+    onSuccess: () => {
+      showSuccess(t('events.reserve.done'));
+      promptForNotifications();
+    },
+  });
   return (
     <Column gap="sm">
       {status === 'open' && (
