@@ -57,8 +57,6 @@ export const applications = {
     hiddenProfile:
       'Your profile is hidden. Once you apply, {{companyName}} can see it. Other companies still cannot.',
     questionsSkipped: "You haven't attached answers to this posting's questions.",
-    blankAnswers_one: '{{count}} question has no answer yet.',
-    blankAnswers: '{{count}} questions have no answer yet.',
     overLimit: 'Shorten the answers that are over their limit to send.',
     submit: 'Submit application',
     refused: "This posting can't take your application. It may have just closed.",

@@ -59,8 +59,6 @@ export const applications: typeof english = {
     hiddenProfile:
       'プロフィールは非公開ですが、応募すると{{companyName}}には表示されます。ほかの企業には非公開のままです。',
     questionsSkipped: 'この求人の設問への回答が添付されていません。',
-    blankAnswers_one: '未回答の設問が{{count}}問あります。',
-    blankAnswers: '未回答の設問が{{count}}問あります。',
     overLimit: '文字数を超えている回答を短くすると、応募できます。',
     submit: 'この内容で応募する',
     refused: 'この求人には応募できません。募集が終了した可能性があります。',

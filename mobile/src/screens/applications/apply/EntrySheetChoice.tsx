@@ -12,8 +12,11 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useCreateEntrySheet } from '../../../data/entrySheets/useCreateEntrySheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useCommonQuestions } from '../../entrySheets/useCommonQuestions';
 
 const COLLAPSED_SHEET_COUNT = 3;
+/** How many common questions a new sheet starts with when the posting has none of its own. */
+const STARTER_QUESTION_COUNT = 2;
 
 interface EntrySheetChoiceProps {
   posting: Posting;
@@ -40,6 +43,9 @@ export function EntrySheetChoice({
   });
 
   const { id: postingId, title, questions } = posting;
+  const starterQuestions = useCommonQuestions()
+    .slice(0, STARTER_QUESTION_COUNT)
+    .map(({ question }) => question);
   const selectedSheet = entrySheets.find(({ id }) => id === field.value);
   const hasPostingSheet = entrySheets.some((sheet) => sheet.postingId === postingId);
   const listedSheets = entrySheets.filter(
@@ -49,7 +55,13 @@ export function EntrySheetChoice({
   const startButtonProps = {
     isLoading: createAction.isPending,
     isDisabled: !useIsOnline(),
-    onPress: () => createAction.run({ title, companyName, postingId, questions }),
+    onPress: () =>
+      createAction.run({
+        title,
+        companyName,
+        postingId,
+        questions: questions.length > 0 ? questions : starterQuestions,
+      }),
   };
 
   return (

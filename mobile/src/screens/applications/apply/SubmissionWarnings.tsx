@@ -21,8 +21,10 @@ export function SubmissionWarnings({
   const { t } = useTranslation();
   const { companyName, resume, entrySheet } = submission;
   const companyNames = useCompanyNames(companyName);
-  const motivationWarnings = listAnswerWarnings({ a: resume.motivation, characterLimit: null }, companyNames);
-  const blankCount = entrySheet?.questions.filter(({ a }) => a.trim() === '').length ?? 0;
+  const motivationWarnings = listAnswerWarnings(
+    { a: resume.motivation, characterLimit: null },
+    companyNames,
+  ).filter(({ kind }) => kind !== 'unanswered');
   return (
     <>
       {hasCompanyQuestions && entrySheet === null && (
@@ -30,13 +32,6 @@ export function SubmissionWarnings({
           tone="warning"
           icon="alert-circle-outline"
           message={t('applications.apply.questionsSkipped')}
-        />
-      )}
-      {blankCount > 0 && (
-        <Notice
-          tone="warning"
-          icon="alert-circle-outline"
-          message={t('applications.apply.blankAnswers', { count: blankCount })}
         />
       )}
       {motivationWarnings.length > 0 && (
