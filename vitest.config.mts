@@ -6,6 +6,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     projects: [
       { extends: true, test: { name: 'unit', include: ['{core,functions,dev,scripts}/**/*.test.ts'] } },
+      { extends: true, test: { name: 'ruleCoverage', include: ['test/ruleCoverage/*.test.ts'] } },
       { extends: true, test: { name: 'storage', include: ['test/storage/*.test.ts'], testTimeout: 180_000 } },
       {
         extends: true,

@@ -15,6 +15,7 @@ import { createPersistOptions, createQueryClient } from './data/queryCache';
 import { useConnectivitySync } from './data/useConnectivitySync';
 import { useLanguageSync } from './i18n/useLanguageSync';
 import { NavigationRoot } from './navigation/NavigationRoot';
+import { reportError } from './services/reportError';
 import type { Services } from './services/Services';
 import { ServicesContext } from './services/useServices';
 import { hydrateStores } from './stores/createPersistedStore';
@@ -35,9 +36,7 @@ export function App({ services }: { services: Services }): ReactElement {
               <ThemeProvider>
                 <ErrorBoundary
                   fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRestart={resetErrorBoundary} />}
-                  onError={(error) =>
-                    services.crashReporter.record(error instanceof Error ? error : new Error(String(error)))
-                  }
+                  onError={(error) => reportError(services.crashReporter, error)}
                   // Cached data may be what caused the crash.
                   onReset={() => queryClient.clear()}
                 >

@@ -1,3 +1,4 @@
 export * from './DomainError';
 export * from './errorReasons';
 export * from './getErrorReason';
+export * from './redactText';

@@ -9,6 +9,7 @@ import {
   MAX_CODES_PER_ADDRESS_PER_HOUR,
   MAX_CODES_PER_NUMBER_PER_HOUR,
   MAX_INTERNATIONAL_CODES_PER_DAY,
+  redactText,
 } from '@engawa/core';
 import {
   millisecondsInDay,
@@ -105,8 +106,7 @@ export const requestCode: CallableHandler<'requestCode'> = async (context, calle
       sendTimes: FieldValue.arrayRemove(sendTime),
     });
     if (error instanceof DomainError) throw error;
-    // A gateway's error message may quote the number or the text.
-    logger.error('SmsSender.send failed', { errorName: error instanceof Error ? error.name : typeof error });
+    logger.error('SmsSender.send failed', { cause: redactText(String(error)) });
     throw new DomainError('sms_failed', 'SmsSender.send failed');
   }
 };

@@ -1,4 +1,5 @@
 import {
+  redactText,
   buildNotificationUrl,
   isActiveUser,
   type PushNotification,
@@ -46,7 +47,10 @@ export async function sendNotification(
   notification: PushNotification,
 ): Promise<void> {
   function logFailure(error: unknown): void {
-    logger.warn('Failed to send a notification', { kind: notification.kind, cause: String(error) });
+    logger.warn('Failed to send a notification', {
+      kind: notification.kind,
+      cause: redactText(String(error)),
+    });
   }
 
   try {

@@ -1,6 +1,7 @@
 import { MAX_UPLOAD_RETRY_COUNT } from '@engawa/core';
 import { retry } from 'es-toolkit';
 import type { MediaFile, UploadOptions } from '../../services/media/MediaStore';
+import { reportError } from '../../services/reportError';
 import type { Services } from '../../services/Services';
 import { isRetryableError } from '../useAction';
 
@@ -20,8 +21,8 @@ export async function uploadMedia(
       signal: options.signal,
     });
   } catch (error) {
-    if (error instanceof Error && isRetryableError(error) && !options.signal?.aborted) {
-      crashReporter.record(error);
+    if (isRetryableError(error) && !options.signal?.aborted) {
+      reportError(crashReporter, error);
     }
     throw error;
   }
