@@ -25,11 +25,16 @@ async function captureSettledImage(page: Page) {
   return image;
 }
 
-/** Writes `.local/screenshots/<project>/<name>.png`. An accessibility violation fails the test at its end. */
-export async function captureScreen(page: Page, name: string) {
+/** Writes `.local/screenshots/<project>/<name>.png`. */
+export async function saveScreenshot(page: Page, name: string) {
   const outputDirectory = path.join(LOCAL_DIRECTORY, 'screenshots', test.info().project.name);
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(path.join(outputDirectory, `${name}.png`), await captureSettledImage(page));
+}
+
+/** Saves a screenshot. An accessibility violation fails the test at its end. */
+export async function captureScreen(page: Page, name: string) {
+  await saveScreenshot(page, name);
 
   const { violations } = await new AxeBuilder({ page })
     .withTags(WCAG_TAGS)
