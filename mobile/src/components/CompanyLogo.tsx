@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { getBrandStyle } from '../theme/colors';
+import { StyleSheet, View } from 'react-native';
+import { getBrandStyle, LIGHT_COLORS } from '../theme/colors';
 import { createStyleHook } from '../theme/createStyleHook';
 import { useColors } from '../theme/useColors';
 import { NameInitial } from './NameInitial';
@@ -38,6 +38,7 @@ export function CompanyLogo({
     >
       <RemoteImage
         url={imageUrl}
+        style={styles.image}
         fallback={<NameInitial name={name} color={colors.onBrand} containerSize={size} />}
       />
     </View>
@@ -50,6 +51,8 @@ export function CompanyLogo({
 }
 
 const useStyles = createStyleHook((colors) => ({
+  // A logo with transparency is drawn for a white page.
+  image: { ...StyleSheet.absoluteFill, backgroundColor: LIGHT_COLORS.background },
   logo: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   ring: { alignSelf: 'flex-start', padding: RING_WIDTH, backgroundColor: colors.card },
 }));
