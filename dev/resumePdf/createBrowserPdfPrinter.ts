@@ -22,5 +22,7 @@ export function createBrowserPdfPrinter(devServer: DevServerClient): PdfPrinter 
     async printToFile(html) {
       return URL.createObjectURL(new Blob([await devServer.printPdf(html)], { type: 'application/pdf' }));
     },
+
+    deleteFile: (uri) => URL.revokeObjectURL(uri),
   };
 }

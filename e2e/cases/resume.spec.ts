@@ -105,7 +105,8 @@ test('a draft that is typed without a network is saved after a restart', async (
   await page.context().setOffline(true);
   await page.getByLabel('Your self-PR').fill('Typed on the train');
   await expect(page.getByText(/Your changes are on this phone/)).toBeVisible();
-  await page.goto('about:blank');
+  await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/closed');
 
   await page.context().setOffline(false);
   await page.goto('/');

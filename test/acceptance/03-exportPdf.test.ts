@@ -4,8 +4,9 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { buildOperatorConfig } from '../../dev/backend/operatorConfig';
+import { fillField } from '../support/appSteps';
 import { decodeQrCodeInHtml } from '../support/decodeQrCodeInHtml';
-import { openResumeTab, openSection, pressText, typeInto, waitForProfile } from '../support/resumeScreens';
+import { openResumeTab, openSection, pressText, waitForProfile } from '../support/resumeScreens';
 import { TEST_BACKEND } from '../support/testBackend';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -21,10 +22,10 @@ it('3. exports a PDF with the QR code after basic info is filled in and saved', 
   const student = await openResumeTab(EMPTY_RESUME);
 
   await openSection('Basic info');
-  await typeInto('Full name', '青木 そら');
-  await typeInto('Name in kana', 'アオキ ソラ');
-  await typeInto('Birth date', '2005/4/2');
-  await typeInto('School', '青嵐大学');
+  await fillField('Full name', '青木 そら');
+  await fillField('Name in kana', 'アオキ ソラ');
+  await fillField('Birth date', '2005/4/2');
+  await fillField('School', '青嵐大学');
   await pressText('Use');
   await waitForProfile(student.id, { fullName: '青木 そら', birthDate: '2005-04-02', gradYear: 2028 });
   await screen.findByText('Saved');

@@ -25,10 +25,6 @@ export async function openSection(title: string) {
   await screen.findByLabelText('Done');
 }
 
-export async function typeInto(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 export function getProfileReference(studentId: string) {
   return backendContext.firestore.doc(`studentProfiles/${studentId}`);
 }
@@ -47,7 +43,12 @@ export function createExportServices() {
     pdfPrinter: {
       loadJpegDataUrl: jest.fn((_url: string) => Promise.resolve('data:image/jpeg;base64,PHOTO')),
       printToFile: jest.fn((_html: string) => Promise.resolve('file:///printed.pdf')),
+      deleteFile: jest.fn(),
     },
-    fileSharer: { shareFile: jest.fn(), shareText: jest.fn(), shareLink: jest.fn() },
+    fileSharer: {
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn(),
+      shareLink: jest.fn(),
+    },
   };
 }

@@ -4,4 +4,3 @@ export * from './applicationCounts';
 export * from './applicationForm';
 export * from './applicationStatus';
 export * from './contracts';
-export * from './buildFileName';

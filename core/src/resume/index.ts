@@ -3,7 +3,7 @@ export * from './buildResumeSnapshot';
 export * from './companyProfileView';
 export * from './contracts';
 export * from './criteriaForm';
-export * from './formatJapaneseAddress';
+export * from './formatAddress';
 export * from './historyForms';
 export * from './kana';
 export * from './postalCode';

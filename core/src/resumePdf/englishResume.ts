@@ -2,14 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { compact, orderBy } from 'es-toolkit/array';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
-import { isJapanese } from 'wanakana';
-import { getPrefectureName } from '../catalog';
-import {
-  type EducationOutcome,
-  formatJapaneseAddress,
-  formatPostalCode,
-  type ResumeSnapshot,
-} from '../resume';
+import { type EducationOutcome, formatAddress, formatPostalCode } from '../resume';
 import { type Markup, markup } from './markup';
 import { getPrintedEducation, hasMonthEnded, type PrintedEducation } from './printedEducation';
 import { renderQrCode } from './renderQrCode';
@@ -40,15 +33,6 @@ function formatMonth(date: string): string {
 
 function formatPeriod(from: string | null, to: string | null): string {
   return compact([from && formatMonth(from), to === null ? 'Present' : formatMonth(to)]).join(' – ');
-}
-
-/** An address in Japanese keeps the Japanese order. */
-function formatAddress(resume: ResumeSnapshot): string {
-  const { address, prefecture, postalCode } = resume;
-  if (isJapanese(address.charAt(0)))
-    return `${formatPostalCode(postalCode)} ${formatJapaneseAddress(resume)}`.trim();
-  const prefectureName = prefecture && getPrefectureName(prefecture, 'en');
-  return compact([address, prefectureName, formatPostalCode(postalCode)]).join(', ');
 }
 
 function renderEntry(title: string, detail: string, period: string): Markup {
@@ -92,7 +76,7 @@ export function renderEnglishResume({ resume, issueDate, qrUrl }: ResumeDocument
       <div>
         <h1 class="text">${resume.fullName}</h1>
         <p>${compact([parsePhoneNumberFromString(resume.phone)?.formatInternational(), resume.email]).join(' · ')}</p>
-        <p class="text">${formatAddress(resume)}</p>
+        <p class="text">${compact([formatAddress(resume, 'en'), formatPostalCode(resume.postalCode)]).join(' · ')}</p>
       </div>
       ${qrUrl !== null && renderQrCode(qrUrl, 'Photos and videos')}
     </header>

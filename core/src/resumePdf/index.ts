@@ -1,3 +1,4 @@
+export * from './buildFileName';
 export * from './buildResumeFileName';
 export * from './buildResumeHtml';
 export * from './pageLayout';

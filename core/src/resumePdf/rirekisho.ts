@@ -1,6 +1,6 @@
 import { formatPhoneNumber } from '../auth';
 import { calculateAge, splitCalendarDate } from '../dates';
-import { formatFurigana, formatJapaneseAddress, formatPostalCode, type Resume } from '../resume';
+import { formatFurigana, formatAddress, formatPostalCode, type Resume } from '../resume';
 import { type Markup, markup } from './markup';
 import { renderQrCode } from './renderQrCode';
 import type { ResumeDocument, YearStyle } from './resumeDocument';
@@ -44,7 +44,7 @@ function renderPersonalDetails(document: ResumeDocument): Markup {
           ${renderField('', '生年月日', formatBirthDate(document))}
           ${renderField('gender', '※性別', resume.gender)}
         </div>
-        ${renderField('address', '現住所', `〒${formatPostalCode(resume.postalCode)}\n${formatJapaneseAddress(resume)}`)}
+        ${renderField('address', '現住所', `〒${formatPostalCode(resume.postalCode)}\n${formatAddress(resume, 'ja')}`)}
         ${renderField('', '電話', formatPhoneNumber(resume.phone))}
         ${renderField('', 'メール', resume.email)}
       </div>

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FieldValue } from 'firebase-admin/firestore';
 import { updateDraft } from '../../../mobile/src/stores/draftStore';
+import { fillField } from '../../support/appSteps';
 import { setIsOnline } from '../../support/mocks/netInfo';
 import { restartApp } from '../../support/renderApp';
 import {
@@ -10,7 +11,6 @@ import {
   pressText,
   readProfile,
   RESUME_URL,
-  typeInto,
   waitForProfile,
 } from '../../support/resumeScreens';
 
@@ -29,7 +29,7 @@ function saveFromOtherDevice(studentId: string, selfPr: string) {
 async function createConflict() {
   const student = await openSelfPr();
   setIsOnline(false);
-  await typeInto(FIELD_LABEL, 'From this phone');
+  await fillField(FIELD_LABEL, 'From this phone');
   await saveFromOtherDevice(student.id, 'From the other device');
   setIsOnline(true);
   await screen.findByText(/also changed on another device/);
@@ -40,7 +40,7 @@ describe('autosave', () => {
   it('shows Saving and then Saved', async () => {
     const student = await openSelfPr();
 
-    await typeInto(FIELD_LABEL, 'Edited');
+    await fillField(FIELD_LABEL, 'Edited');
 
     expect(await screen.findByText('Saving')).toBeOnTheScreen();
     await screen.findByText('Saved');
@@ -49,10 +49,10 @@ describe('autosave', () => {
 
   it('saves a second edit without a conflict with the first', async () => {
     const student = await openSelfPr();
-    await typeInto(FIELD_LABEL, 'First');
+    await fillField(FIELD_LABEL, 'First');
     await waitForProfile(student.id, { selfPr: 'First' });
 
-    await typeInto(FIELD_LABEL, 'Second');
+    await fillField(FIELD_LABEL, 'Second');
 
     await waitForProfile(student.id, { selfPr: 'Second', revisions: { selfPr: 2 } });
   });
@@ -61,7 +61,7 @@ describe('autosave', () => {
     const student = await openSelfPr();
     await getProfileReference(student.id).update({ fullName: 'Renamed', 'revisions.basicInfo': 1 });
 
-    await typeInto(FIELD_LABEL, 'Edited');
+    await fillField(FIELD_LABEL, 'Edited');
 
     await waitForProfile(student.id, { selfPr: 'Edited', fullName: 'Renamed' });
   });
@@ -70,7 +70,7 @@ describe('autosave', () => {
     const student = await openSelfPr();
     const longText = 'あ'.repeat(2_001);
 
-    await typeInto(FIELD_LABEL, longText);
+    await fillField(FIELD_LABEL, longText);
     await restartApp({ url: RESUME_URL });
     await openSection('Self-PR');
 
@@ -86,7 +86,7 @@ describe('offline', () => {
     await openSelfPr();
     setIsOnline(false);
 
-    await typeInto(FIELD_LABEL, 'Typed on the train');
+    await fillField(FIELD_LABEL, 'Typed on the train');
 
     expect(await screen.findByText('Not saved')).toBeOnTheScreen();
     expect(screen.getByText(/Your changes are on this phone/)).toBeOnTheScreen();
@@ -95,7 +95,7 @@ describe('offline', () => {
   it('saves on reconnecting after a restart, without the section being opened', async () => {
     const student = await openSelfPr();
     setIsOnline(false);
-    await typeInto(FIELD_LABEL, 'Typed on the train');
+    await fillField(FIELD_LABEL, 'Typed on the train');
     await restartApp();
 
     setIsOnline(true);
@@ -111,7 +111,7 @@ describe('a refused write', () => {
   async function typeRefusedEdit() {
     const student = await openResumeTab({ revisions });
     await openSection('Self-PR');
-    await typeInto(FIELD_LABEL, 'Refused');
+    await fillField(FIELD_LABEL, 'Refused');
     await screen.findByText(/still on this phone/);
     return student;
   }
@@ -173,7 +173,7 @@ describe('an edit from another device', () => {
   it("is not confused with this phone's own save whose response was lost", async () => {
     const student = await openSelfPr();
     setIsOnline(false);
-    await typeInto(FIELD_LABEL, 'Sent, then extended');
+    await fillField(FIELD_LABEL, 'Sent, then extended');
     updateDraft('resume:selfPr', { sentFields: { selfPr: 'Sent' } });
     await saveFromOtherDevice(student.id, 'Sent');
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField } from '../../support/appSteps';
 import { setIsOnline } from '../../support/mocks/netInfo';
-import { openResumeTab, openSection, pressText, typeInto, waitForProfile } from '../../support/resumeScreens';
+import { openResumeTab, openSection, pressText, waitForProfile } from '../../support/resumeScreens';
 
 async function openBasicInfo(overrides: Parameters<typeof openResumeTab>[0] = {}) {
   const student = await openResumeTab(overrides);
@@ -12,7 +13,7 @@ describe('birth date', () => {
   it('shows how an era date was read', async () => {
     await openBasicInfo();
 
-    await typeInto('Birth date', 'H17.4.1');
+    await fillField('Birth date', 'H17.4.1');
 
     expect(await screen.findByText(/^1 April 2005, age/)).toBeOnTheScreen();
   });
@@ -20,7 +21,7 @@ describe('birth date', () => {
   it('stays as typed after it is saved', async () => {
     const student = await openBasicInfo();
 
-    await typeInto('Birth date', 'H17.4.1');
+    await fillField('Birth date', 'H17.4.1');
 
     await waitForProfile(student.id, { birthDate: '2005-04-01' });
     await screen.findByText('Saved');
@@ -29,7 +30,7 @@ describe('birth date', () => {
 
   it('gets an example when Done finds it invalid', async () => {
     await openBasicInfo();
-    await typeInto('Birth date', '2005/2/30');
+    await fillField('Birth date', '2005/2/30');
 
     await pressText('Done');
 
@@ -38,7 +39,7 @@ describe('birth date', () => {
 
   it('marks its section on the tab while it is invalid', async () => {
     await openBasicInfo();
-    await typeInto('Birth date', '2005/2/30');
+    await fillField('Birth date', '2005/2/30');
 
     fireEvent.press(screen.getByLabelText('Back'));
 
@@ -47,7 +48,7 @@ describe('birth date', () => {
 
   it('suggests the graduation year', async () => {
     const student = await openBasicInfo({ gradYear: null });
-    await typeInto('Birth date', '2005/4/1');
+    await fillField('Birth date', '2005/4/1');
 
     await pressText('Use');
 
@@ -59,7 +60,7 @@ describe('postal code', () => {
   it('fills the prefecture and address', async () => {
     const student = await openBasicInfo({ prefecture: null });
 
-    await typeInto('Postal code', '〒１００－０００１');
+    await fillField('Postal code', '〒１００－０００１');
 
     await waitForProfile(student.id, {
       postalCode: '1000001',
@@ -70,7 +71,7 @@ describe('postal code', () => {
 
   it('lets the student pick when it spans two prefectures', async () => {
     const student = await openBasicInfo();
-    await typeInto('Postal code', '4980000');
+    await fillField('Postal code', '4980000');
 
     await pressText('三重県桑名郡木曽岬町');
 
@@ -80,7 +81,7 @@ describe('postal code', () => {
   it('asks before it replaces a typed address', async () => {
     await openBasicInfo({ address: '港区芝1-2-3' });
 
-    await typeInto('Postal code', '1000001');
+    await fillField('Postal code', '1000001');
 
     expect(await screen.findByText('Choose your address')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('港区芝1-2-3', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -89,7 +90,7 @@ describe('postal code', () => {
   it('keeps the street number of an address in the same town', async () => {
     await openBasicInfo({ address: '千代田区千代田1-1' });
 
-    await typeInto('Postal code', '1000001');
+    await fillField('Postal code', '1000001');
 
     await screen.findByText('Add your street number below');
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('千代田区千代田1-1');
@@ -98,7 +99,7 @@ describe('postal code', () => {
   it('says when no address has it', async () => {
     await openBasicInfo();
 
-    await typeInto('Postal code', '9999999');
+    await fillField('Postal code', '9999999');
 
     expect(await screen.findByText(/No address has this code/)).toBeOnTheScreen();
   });
@@ -107,7 +108,7 @@ describe('postal code', () => {
     await openBasicInfo();
     setIsOnline(false);
 
-    await typeInto('Postal code', '1000001');
+    await fillField('Postal code', '1000001');
 
     expect(await screen.findByText(/We couldn't look it up/)).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SUGGESTED_CRITERIA } from '@engawa/core';
-import { openResumeTab, openSection, pressText, typeInto, waitForProfile } from '../../support/resumeScreens';
+import { fillField } from '../../support/appSteps';
+import { openResumeTab, openSection, pressText, waitForProfile } from '../../support/resumeScreens';
 
 describe('the Résumé tab', () => {
   it('opens the next incomplete section from the progress card', async () => {
@@ -28,7 +29,7 @@ describe('education', () => {
     await openSection('Education');
 
     await pressText('High school');
-    await typeInto('School and faculty', '青嵐高等学校');
+    await fillField('School and faculty', '青嵐高等学校');
 
     await waitForProfile(student.id, {
       education: [{ school: '青嵐高等学校', from: '2021-04-01', to: '2024-03-01' }],
@@ -81,8 +82,8 @@ describe('work history', () => {
     await openSection('Work history');
 
     await pressText('Add a job');
-    await typeInto('Employer', 'Komorebi Foods');
-    await typeInto('Started', '2025/6');
+    await fillField('Employer', 'Komorebi Foods');
+    await fillField('Started', '2025/6');
 
     await waitForProfile(student.id, {
       hasNoWorkHistory: false,
@@ -96,14 +97,33 @@ describe('qualifications', () => {
     const student = await openResumeTab();
     await openSection('Qualifications');
     await pressText('Add a qualification');
-    await typeInto('Name', '英検2級');
+    await fillField('Name', '英検2級');
 
     await pressText('実用英語技能検定2級');
-    await typeInto('Obtained', 'R6.7');
+    await fillField('Obtained', 'R6.7');
 
     await waitForProfile(student.id, {
       qualifications: [{ name: '実用英語技能検定2級', obtained: '2024-07-01' }],
     });
+  });
+});
+
+describe('self-PR', () => {
+  it('counts an emoji sequence as one character', async () => {
+    await openResumeTab();
+    await openSection('Self-PR');
+
+    await fillField('Your self-PR', '𠮷👨‍👩‍👧‍👦');
+
+    expect(await screen.findByText('2 / 2,000')).toBeOnTheScreen();
+  });
+
+  it('sets no maxLength, which would cut off Japanese composition', async () => {
+    await openResumeTab();
+
+    await openSection('Self-PR');
+
+    expect(screen.getByLabelText('Your self-PR')).not.toHaveProp('maxLength');
   });
 });
 
@@ -124,7 +144,7 @@ describe('choice criteria', () => {
     await openSection('Choice criteria');
 
     await pressText('Remote work');
-    await typeInto('In your own words', 'Near the sea');
+    await fillField('In your own words', 'Near the sea');
     await pressText('Add');
 
     expect(await screen.findByRole('button', { name: 'Near the sea', selected: true })).toBeOnTheScreen();
@@ -146,8 +166,8 @@ describe('motivation and requests', () => {
     const student = await openResumeTab();
     await openSection('Motivation and requests');
 
-    await typeInto('Motivation', 'I like your robots.');
-    await typeInto('Requests', 'Osaka office');
+    await fillField('Motivation', 'I like your robots.');
+    await fillField('Requests', 'Osaka office');
 
     await waitForProfile(student.id, { motivation: 'I like your robots.', requests: 'Osaka office' });
   });

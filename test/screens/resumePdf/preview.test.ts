@@ -1,5 +1,6 @@
 import type { StudentProfile } from '@engawa/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField } from '../../support/appSteps';
 import { generateId } from '../../support/builders';
 import { setIsOnline } from '../../support/mocks/netInfo';
 import {
@@ -8,7 +9,6 @@ import {
   openSection,
   pressText,
   readProfile,
-  typeInto,
   waitForProfile,
 } from '../../support/resumeScreens';
 
@@ -41,6 +41,14 @@ describe('the preview', () => {
     await waitFor(() => expect(pdfPrinter.printToFile).toHaveBeenCalledWith(getPreviewHtml()));
   });
 
+  it('deletes the printed file once it has been shared', async () => {
+    const { pdfPrinter } = await openPreview();
+
+    await pressText('Export PDF');
+
+    await waitFor(() => expect(pdfPrinter.deleteFile).toHaveBeenCalledWith('file:///printed.pdf'));
+  });
+
   it('switches to era years', async () => {
     await openPreview({ birthDate: '2005-04-01' });
 
@@ -63,7 +71,7 @@ describe('the preview', () => {
     await openResumeTab({}, createExportServices());
     setIsOnline(false);
     await openSection('Self-PR');
-    await typeInto('Your self-PR', 'Typed on the train');
+    await fillField('Your self-PR', 'Typed on the train');
     await pressText('Done');
 
     await showPreview();
@@ -74,7 +82,7 @@ describe('the preview', () => {
   it('names a section whose invalid draft is left out', async () => {
     await openResumeTab({}, createExportServices());
     await openSection('Basic info');
-    await typeInto('Email', 'sora@');
+    await fillField('Email', 'sora@');
     fireEvent.press(screen.getByLabelText('Back'));
 
     await showPreview();

@@ -7,6 +7,10 @@ export function useExportPdf(): Action<ResumeDocument> {
   const { pdfPrinter, fileSharer } = useServices();
   return useAction(async (document: ResumeDocument) => {
     const uri = await pdfPrinter.printToFile(buildResumeHtml(document));
-    await fileSharer.shareFile({ uri, fileName: buildResumeFileName(document), mimeType: 'application/pdf' });
+    const fileName = buildResumeFileName(document);
+    // The share sheet gets a copy. The original holds personal data, so it does not stay in the cache.
+    await fileSharer
+      .shareFile({ uri, fileName, mimeType: 'application/pdf' })
+      .finally(() => pdfPrinter.deleteFile(uri));
   });
 }

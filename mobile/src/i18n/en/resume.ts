@@ -158,7 +158,7 @@ export const resume = {
   criteria: {
     choose: 'What matters to you',
     own: 'In your own words',
-    ownPlaceholder: 'Close to the sea',
+    ownPlaceholder: 'For example, near the sea',
     add: 'Add',
   },
   drafts: {
@@ -166,6 +166,7 @@ export const resume = {
     saving: 'Saving',
     notSaved: 'Not saved',
     offline: "Your changes are on this phone. They'll be saved when you're back online.",
+    failed: "We couldn't save this.",
     keptOnDevice: 'What you wrote is still on this phone.',
     conflict: 'This was also changed on another device. Which version do you want to keep?',
     replace: 'Replace',

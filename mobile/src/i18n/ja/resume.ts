@@ -6,7 +6,7 @@ export const resume: typeof english = {
   showQr: 'QRを表示',
   scanQr: 'QRコードを読み取る',
   start: '入力する',
-  finish: '続きを入力',
+  finish: '入力する',
   complete: '入力済み',
   none: 'なし',
   present: '現在',
@@ -18,12 +18,12 @@ export const resume: typeof english = {
   gradYearSuggestion: '生年月日から計算すると、4年制大学の卒業は{{year}}年3月です。',
   useSuggestion: '反映',
   entrySheets: { title: 'エントリーシート', subtitle: '企業ごとの設問に答えましょう' },
-  guide: { title: '何を書けばいいか迷ったら', subtitle: '4つの質問に答えて下書きを作成' },
+  guide: { title: '何を書けばいいか迷ったら', subtitle: '4つの質問で下書きを作成' },
   sections: {
     basicInfo: {
       title: '基本情報',
-      empty: '氏名・生年月日・学校など',
-      nextStep: '次は基本情報です。これだけで応募できるようになります。',
+      empty: '氏名・学校など',
+      nextStep: '次は基本情報です。これだけで応募できます。',
       intro: '応募には、氏名・ふりがな・生年月日・学校名・卒業年が必要です。',
     },
     education: {
@@ -152,7 +152,7 @@ export const resume: typeof english = {
     not_started: 'まずは様子を見ています',
     searching: '気になる企業を探しています',
     interviewing: '応募して選考を受けています',
-    offer_received: '内定はありますが、ほかの企業も見ています',
+    offer_received: 'ほかの企業も見ています',
     done: '進路を決めました',
   },
   criteria: {
@@ -166,8 +166,9 @@ export const resume: typeof english = {
     saving: '保存中',
     notSaved: '未保存',
     offline: '変更はこの端末に残っています。オンラインに戻ると自動で保存されます。',
+    failed: '保存できませんでした。',
     keptOnDevice: '入力した内容はこの端末に残っています。',
-    conflict: '別の端末でも変更されています。どちらの内容を残しますか？',
+    conflict: '別の端末でも変更されています。残す内容を選んでください。',
     replace: '置き換える',
     keepDraft: {
       label: 'この端末の内容を残す',

@@ -9,18 +9,20 @@ import { ConflictCard } from './ConflictCard';
 export function DraftNotice({ draftKey }: { draftKey: string }): ReactElement | null {
   const { t } = useTranslation();
   const saveState = useSaveState(draftKey);
-  const failureReason = useDraftStore(({ drafts }) => drafts[draftKey]?.failureReason ?? 'unknown');
+  const failureReason = useDraftStore(({ drafts }) => drafts[draftKey]?.failureReason);
 
   if (saveState === 'conflict') return <ConflictCard draftKey={draftKey} />;
   if (saveState === 'offline') {
     return <Notice tone="neutral" icon="phone-portrait-outline" message={t('resume.drafts.offline')} />;
   }
   if (saveState !== 'failed') return null;
+  const hasSpecificCause = failureReason === 'unavailable' || failureReason === 'not_found';
+  const cause = hasSpecificCause ? t(`errors.${failureReason}`) : t('resume.drafts.failed');
   return (
     <Notice
       tone="danger"
       icon="alert-circle-outline"
-      message={`${t(`errors.${failureReason}`)}\n${t('resume.drafts.keptOnDevice')}`}
+      message={`${cause}\n${t('resume.drafts.keptOnDevice')}`}
       action={{ label: t('common.retry'), onPress: () => requeueDraft(draftKey) }}
     />
   );

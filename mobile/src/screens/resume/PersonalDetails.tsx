@@ -1,6 +1,6 @@
 import {
   formatFurigana,
-  formatJapaneseAddress,
+  formatAddress,
   formatPhoneNumber,
   formatPostalCode,
   formatSchoolName,
@@ -13,16 +13,15 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { useCatalog } from '../../i18n/useCatalog';
 import { useDateFormat } from '../../i18n/useDateFormat';
+import { useLanguage } from '../../i18n/useLanguage';
 
 /** The fields that only an application shows to a company. */
 export function PersonalDetails({ resume }: { resume: ResumeSnapshot }): ReactElement {
   const { t } = useTranslation();
   const { formatAs } = useDateFormat();
-  const { getPrefectureLabel } = useCatalog();
-  const { birthDate, gradYear, postalCode, prefecture, address } = resume;
-  const place = address ? formatJapaneseAddress(resume) : prefecture && getPrefectureLabel(prefecture);
+  const { birthDate, gradYear, postalCode } = resume;
+  const address = formatAddress(resume, useLanguage());
   const entries = [
     { field: 'kana', value: formatFurigana(resume.kana) },
     { field: 'birthDate', value: birthDate && formatAs(birthDate, 'dateWithYear') },
@@ -31,7 +30,7 @@ export function PersonalDetails({ resume }: { resume: ResumeSnapshot }): ReactEl
     { field: 'gradYear', value: gradYear && t('catalog.gradYear', { year: gradYear }) },
     {
       field: 'address',
-      value: compact([postalCode && `〒${formatPostalCode(postalCode)}`, place]).join(' '),
+      value: compact([postalCode && `〒${formatPostalCode(postalCode)}`, address]).join(' '),
     },
     { field: 'phone', value: formatPhoneNumber(resume.phone) },
     { field: 'email', value: resume.email },

@@ -26,4 +26,6 @@ export const phonePdfPrinter: PdfPrinter = {
     });
     return uri;
   },
+
+  deleteFile: (uri) => new File(uri).delete(),
 };

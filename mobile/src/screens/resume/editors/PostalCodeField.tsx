@@ -1,4 +1,4 @@
-import { formatJapaneseAddress, normalizePostalCode, type PostalAddress } from '@engawa/core';
+import { formatAddress, normalizePostalCode, type PostalAddress } from '@engawa/core';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -61,7 +61,7 @@ export function PostalCodeField({ form }: { form: BasicInfoForm }): ReactElement
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title={t('resume.postalLookup.pick')}
-        options={addresses.map((address, index) => ({ value: index, label: formatJapaneseAddress(address) }))}
+        options={addresses.map((address, index) => ({ value: index, label: formatAddress(address, 'ja') }))}
         selectedValues={[]}
         onChange={(indexes) =>
           addresses.filter((_address, index) => indexes.includes(index)).forEach(fillAddress)
