@@ -5,6 +5,7 @@ import { FONT_WEIGHTS, TYPOGRAPHY } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
 const TAB_BAR_HEIGHT = 54;
+const TAB_LABEL_MAX_WIDTH = 80;
 const MAX_BADGE_COUNT = 99;
 
 type TabIconName =
@@ -27,7 +28,13 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarLabelPosition: 'below-icon',
     // Five labels cannot grow on a small phone; iOS shows them enlarged on a long press instead.
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { ...TYPOGRAPHY.micro, fontWeight: FONT_WEIGHTS.medium, marginHorizontal: -5 },
+    // マイページ fills a tab at 320 wide, so the label may use the tab's padding.
+    tabBarLabelStyle: {
+      ...TYPOGRAPHY.micro,
+      fontWeight: FONT_WEIGHTS.medium,
+      marginHorizontal: -5,
+      maxWidth: TAB_LABEL_MAX_WIDTH,
+    },
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,
       backgroundColor: colors.background,
