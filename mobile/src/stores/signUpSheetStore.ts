@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { registerAccountReset } from './createPersistedStore';
 
 /** What a guest tried to do. It titles the sign-up sheet. */
 export type GatedAction =
@@ -22,3 +23,5 @@ export function openSignUpSheet(gatedAction: GatedAction): void {
 export function closeSignUpSheet(): void {
   useSignUpSheetStore.setState({ gatedAction: null });
 }
+
+registerAccountReset(closeSignUpSheet);
