@@ -8,7 +8,7 @@ interface DisplayedNotification {
 }
 
 /** Set this local storage key to `denied` or `undetermined` to preview those states. */
-const PERMISSION_KEY = 'engawa.dev.notificationPermission';
+export const PERMISSION_STORAGE_KEY = 'engawa.dev.notificationPermission';
 const REMINDER_CHECK_INTERVAL_MS = 10_000;
 
 export const useDisplayedNotification = create<{ notification: DisplayedNotification | null }>(() => ({
@@ -21,12 +21,12 @@ let reminderIntervalId: ReturnType<typeof setInterval> | undefined;
 
 function getPermission(): Promise<NotificationPermission> {
   return Promise.resolve(
-    (localStorage.getItem(PERMISSION_KEY) as NotificationPermission | null) ?? 'granted',
+    (localStorage.getItem(PERMISSION_STORAGE_KEY) as NotificationPermission | null) ?? 'granted',
   );
 }
 
 function grantPermission(): void {
-  localStorage.removeItem(PERMISSION_KEY);
+  localStorage.removeItem(PERMISSION_STORAGE_KEY);
 }
 
 export function presentBrowserNotification(notification: DisplayedNotification): void {

@@ -2,6 +2,7 @@ import { buildThreadUrl } from '@engawa/core';
 import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import type { ChatRouteParams } from '../../navigation/routes/chat';
+import { reportError } from '../../services/reportError';
 import { useServices } from '../../services/useServices';
 
 /** Opens the screen of a tapped notification, and hides the notifications of the chat that is on screen. */
@@ -25,7 +26,7 @@ export function useNotificationRouting(): void {
           linkTo(url.replace('engawa://', '/'));
         } catch (error) {
           // A link for the other role, or from a newer server, has no route. The app opens as usual.
-          crashReporter.record(new Error('notification url matches no route', { cause: error }));
+          reportError(crashReporter, error);
         }
       }),
     [crashReporter, linkTo, notifier],
