@@ -1,12 +1,12 @@
-import { buildResumeHtml, PDF_PAGE, type Resume, RESUME_TEMPLATES, type ResumeTemplate } from '@engawa/core';
+import { buildResumeHtml, PDF_PAGE, type Resume, PDF_TEMPLATES, type PdfTemplate } from '@engawa/core';
 import { range } from 'es-toolkit';
-import { buildResumeDocument } from '../../test/support/buildResumeDocument';
+import { buildPrintableResume } from '../../test/support/buildPrintableResume';
 import { devServer } from '../../test/support/testBackend';
 import { expect, test } from '../harness/fixtures';
 import { readPdf } from '../harness/readPdf';
 
-async function printResume(template: ResumeTemplate, fields: Partial<Resume> = {}) {
-  return readPdf(await devServer.printPdf(buildResumeHtml(buildResumeDocument(fields, { template }))));
+async function printResume(template: PdfTemplate, fields: Partial<Resume> = {}) {
+  return readPdf(await devServer.printPdf(buildResumeHtml(buildPrintableResume(fields, { template }))));
 }
 
 function buildEducation(rowCount: number) {
@@ -37,11 +37,11 @@ test('a 履歴書 stays on two pages when its history and qualifications run a f
   expect(pages).toHaveLength(2);
 });
 
-for (const template of RESUME_TEMPLATES) {
+for (const template of PDF_TEMPLATES) {
   test(`the ${template} template carries a QR code that scans`, async () => {
     const { pages } = await printResume(template);
 
-    expect(await pages[0]!.scanQrCode()).toBe(buildResumeDocument().qrUrl);
+    expect(await pages[0]!.scanQrCode()).toBe(buildPrintableResume().qrUrl);
   });
 
   test(`the ${template} template loses nothing of 25 rows and 2,000 characters`, async () => {

@@ -1,4 +1,4 @@
-import { EMPTY_RESUME, RESUME_SECTIONS, type ResumeSection } from '@engawa/core';
+import { EMPTY_RESUME, RESUME_SECTIONS, type ResumeSectionName } from '@engawa/core';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
@@ -11,7 +11,7 @@ function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-async function openSection(page: Page, t: TFunction, section: ResumeSection) {
+async function openSection(page: Page, t: TFunction, section: ResumeSectionName) {
   await page.getByRole('button', { name: new RegExp(`^${t(`resume.sections.${section}.title`)}`) }).click();
   await expect(getButton(page, t('common.done'))).toBeVisible();
 }

@@ -14,7 +14,7 @@ function convertEraYear(_match: string, era: string, eraYear: string): string {
 }
 
 /** `defaultDay` stands in for a day that `input` omits. */
-function parseDate(input: string, defaultDay?: string): string | null {
+function parseYearFirstDate(input: string, defaultDay?: string): string | null {
   const text = input
     .normalize('NFKC')
     .trim()
@@ -29,10 +29,10 @@ function parseDate(input: string, defaultDay?: string): string | null {
 
 /** Reads a date that starts with its Western or era year. Null if it is invalid or ambiguous. */
 export function parseCalendarDate(input: string): string | null {
-  return parseDate(input);
+  return parseYearFirstDate(input);
 }
 
 /** Like `parseCalendarDate`, but the day may be omitted and is then the first of the month. */
 export function parseCalendarMonth(input: string): string | null {
-  return parseDate(input, '1');
+  return parseYearFirstDate(input, '1');
 }

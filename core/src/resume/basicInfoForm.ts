@@ -9,7 +9,7 @@ import { MAX_EMAIL_LENGTH, type Resume, resumeSchema } from './studentProfile';
 const MIN_AGE = 12;
 const MAX_AGE = 100;
 
-export type BasicInfo = Pick<
+export type BasicInfoFields = Pick<
   Resume,
   | 'fullName'
   | 'kana'
@@ -23,7 +23,7 @@ export type BasicInfo = Pick<
   | 'email'
   | 'gender'
 >;
-export type BasicInfoValues = Omit<BasicInfo, 'birthDate'> & { birthDate: string };
+export type BasicInfoValues = Omit<BasicInfoFields, 'birthDate'> & { birthDate: string };
 
 function normalizeEmail(input: string): string | null {
   const email = input.normalize('NFKC');
@@ -31,7 +31,7 @@ function normalizeEmail(input: string): string | null {
 }
 
 /** Every field may be blank, so that a half-filled form is saved. Names are trimmed but never normalized. */
-export function createBasicInfoSchema(today: string): z.ZodType<BasicInfo, BasicInfoValues> {
+export function createBasicInfoSchema(today: string): z.ZodType<BasicInfoFields, BasicInfoValues> {
   const { shape } = resumeSchema;
   return z.object({
     fullName: shape.fullName.trim(),
@@ -51,7 +51,7 @@ export function createBasicInfoSchema(today: string): z.ZodType<BasicInfo, Basic
   });
 }
 
-export function buildBasicInfoValues(resume: BasicInfo): BasicInfoValues {
+export function buildBasicInfoValues(resume: BasicInfoFields): BasicInfoValues {
   return {
     fullName: resume.fullName,
     kana: resume.kana,

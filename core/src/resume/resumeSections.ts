@@ -12,12 +12,12 @@ export const RESUME_SECTIONS = [
   'criteria',
   'motivation',
 ] as const;
-export type ResumeSection = (typeof RESUME_SECTIONS)[number];
-export type RequiredResumeSection = Exclude<ResumeSection, 'motivation'>;
+export type ResumeSectionName = (typeof RESUME_SECTIONS)[number];
+export type RequiredSectionName = Exclude<ResumeSectionName, 'motivation'>;
 
 const REQUIRED_SECTIONS = RESUME_SECTIONS.filter((section) => section !== 'motivation');
 
-const COMPLETION_CHECKS: Record<ResumeSection, (resume: Resume) => boolean> = {
+const COMPLETION_CHECKS: Record<ResumeSectionName, (resume: Resume) => boolean> = {
   basicInfo: (resume) => getMissingApplicationFields(resume).length === 0,
   education: (resume) => resume.education.length > 0,
   workHistory: (resume) => resume.workHistory.length > 0 || resume.hasNoWorkHistory,
@@ -28,7 +28,7 @@ const COMPLETION_CHECKS: Record<ResumeSection, (resume: Resume) => boolean> = {
   motivation: (resume) => `${resume.motivation}${resume.requests}`.trim() !== '',
 };
 
-export function isSectionComplete(resume: Resume, section: ResumeSection): boolean {
+export function isSectionComplete(resume: Resume, section: ResumeSectionName): boolean {
   return COMPLETION_CHECKS[section](resume);
 }
 
@@ -36,7 +36,7 @@ export interface ResumeProgress {
   completeCount: number;
   sectionCount: number;
   /** Null once every required section is complete. */
-  nextSection: RequiredResumeSection | null;
+  nextSection: RequiredSectionName | null;
 }
 
 /** `motivation` is optional and does not count. */

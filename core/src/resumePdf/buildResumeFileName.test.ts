@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildResumeDocument } from '../../../test/support/buildResumeDocument';
+import { buildPrintableResume } from '../../../test/support/buildPrintableResume';
 import { buildResumeFileName } from './buildResumeFileName';
 
 it.each([
@@ -8,17 +8,17 @@ it.each([
   ['a\\b:c*?"<>|#%\nd', '履歴書_a_b_c_d_20270111.pdf'],
   ['', '履歴書_20270111.pdf'],
 ])('turns fullName %j into %s', (fullName, expectedFileName) => {
-  expect(buildResumeFileName(buildResumeDocument({ fullName }))).toBe(expectedFileName);
+  expect(buildResumeFileName(buildPrintableResume({ fullName }))).toBe(expectedFileName);
 });
 
 it('names the English template in English', () => {
-  expect(buildResumeFileName(buildResumeDocument({}, { template: 'english' }))).toBe(
+  expect(buildResumeFileName(buildPrintableResume({}, { template: 'english' }))).toBe(
     'Resume_Hana_Sato_20270111.pdf',
   );
 });
 
 it('stays within 255 bytes for the longest name', () => {
-  const fileName = buildResumeFileName(buildResumeDocument({ fullName: '𠮷'.repeat(100) }));
+  const fileName = buildResumeFileName(buildPrintableResume({ fullName: '𠮷'.repeat(100) }));
 
   expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
 });

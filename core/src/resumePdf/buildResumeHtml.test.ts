@@ -1,8 +1,8 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { buildResumeDocument } from '../../../test/support/buildResumeDocument';
+import { buildPrintableResume } from '../../../test/support/buildPrintableResume';
 import { EMPTY_RESUME, type Resume } from '../resume';
 import { buildResumeHtml } from './buildResumeHtml';
-import { RESUME_TEMPLATES } from './resumeDocument';
+import { PDF_TEMPLATES } from './printableResume';
 
 function fillTextFields(text: string): Partial<Resume> {
   const period = { from: '2024-04-01', to: '2026-03-01' };
@@ -21,8 +21,8 @@ function fillTextFields(text: string): Partial<Resume> {
 
 afterEach(() => vi.unstubAllEnvs());
 
-describe.each(RESUME_TEMPLATES)('the %s template', (template) => {
-  const buildHtml = (fields: Partial<Resume>) => buildResumeHtml(buildResumeDocument(fields, { template }));
+describe.each(PDF_TEMPLATES)('the %s template', (template) => {
+  const buildHtml = (fields: Partial<Resume>) => buildResumeHtml(buildPrintableResume(fields, { template }));
 
   it('escapes markup in every field', () => {
     const text = '<b>&"</b>';
@@ -48,7 +48,7 @@ describe.each(RESUME_TEMPLATES)('the %s template', (template) => {
   });
 
   it('has no QR code when qrUrl is null', () => {
-    expect(buildResumeHtml(buildResumeDocument({}, { template, qrUrl: null }))).not.toContain('<svg');
+    expect(buildResumeHtml(buildPrintableResume({}, { template, qrUrl: null }))).not.toContain('<svg');
   });
 });
 
@@ -56,14 +56,14 @@ describe('the rirekisho template', () => {
   it.each(['America/Los_Angeles', 'Pacific/Auckland'])('prints the same birth date in %s', (timeZone) => {
     vi.stubEnv('TZ', timeZone);
 
-    expect(buildResumeHtml(buildResumeDocument({ birthDate: '2005-04-01' }))).toContain(
+    expect(buildResumeHtml(buildPrintableResume({ birthDate: '2005-04-01' }))).toContain(
       '2005年4月1日生　（満21歳）',
     );
   });
 
   it('prints no Western year when yearStyle is era', () => {
     const html = buildResumeHtml(
-      buildResumeDocument(fillTextFields('text'), { yearStyle: 'era', qrUrl: null }),
+      buildPrintableResume(fillTextFields('text'), { yearStyle: 'era', qrUrl: null }),
     );
 
     expect(html).toContain('令和9年1月11日現在');
@@ -71,13 +71,13 @@ describe('the rirekisho template', () => {
   });
 
   it('prints kana as hiragana', () => {
-    expect(buildResumeHtml(buildResumeDocument({ kana: 'ｱｵｷ ﾙｰｼｰ' }))).toContain('あおき るーしー');
+    expect(buildResumeHtml(buildPrintableResume({ kana: 'ｱｵｷ ﾙｰｼｰ' }))).toContain('あおき るーしー');
   });
 });
 
 describe('the english template', () => {
   it('leaves out the birth date, gender and photo', () => {
-    const document = buildResumeDocument(
+    const document = buildPrintableResume(
       { birthDate: '1999-06-15', gender: 'Female' },
       { template: 'english', photoDataUrl: 'data:image/jpeg;base64,AAAA', qrUrl: null },
     );
@@ -88,7 +88,7 @@ describe('the english template', () => {
   it('prints the same month west of Greenwich', () => {
     vi.stubEnv('TZ', 'America/Los_Angeles');
 
-    expect(buildResumeHtml(buildResumeDocument(fillTextFields('text'), { template: 'english' }))).toContain(
+    expect(buildResumeHtml(buildPrintableResume(fillTextFields('text'), { template: 'english' }))).toContain(
       'Apr 2024 – Mar 2026',
     );
   });

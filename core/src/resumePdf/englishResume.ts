@@ -3,10 +3,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { compact, orderBy } from 'es-toolkit/array';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { type EducationOutcome, formatAddress, formatPostalCode } from '../resume';
-import { type Markup, markup } from './markup';
+import { type Markup, renderMarkup } from './markup';
 import { getPrintedEducation, hasMonthEnded, type PrintedEducation } from './printedEducation';
 import { renderQrCode } from './renderQrCode';
-import type { ResumeDocument } from './resumeDocument';
+import type { PrintableResume } from './printableResume';
 
 export const ENGLISH_CSS = `
 body { color: #151925; font: 10.5pt/1.5 'Helvetica Neue', Roboto, 'Hiragino Sans', 'Noto Sans JP', sans-serif; }
@@ -36,7 +36,7 @@ function formatPeriod(from: string | null, to: string | null): string {
 }
 
 function renderEntry(title: string, detail: string, period: string): Markup {
-  return markup`<div class="entry">
+  return renderMarkup`<div class="entry">
     <div><h3 class="text">${title}</h3><p class="detail text">${detail}</p></div>
     <p class="period">${period}</p>
   </div>`;
@@ -53,15 +53,18 @@ function renderEducation({ school, from, to, outcome }: PrintedEducation, issueD
 }
 
 function renderSection(title: string, entries: Markup[]): Markup | null {
-  return entries.length === 0 ? null : markup`<section><h2>${title}</h2>${entries}</section>`;
+  return entries.length === 0 ? null : renderMarkup`<section><h2>${title}</h2>${entries}</section>`;
 }
 
 function renderTextSection(title: string, text: string): Markup | null {
-  return renderSection(title, text.trim() === '' ? [] : [markup`<p class="text">${text.trimEnd()}</p>`]);
+  return renderSection(
+    title,
+    text.trim() === '' ? [] : [renderMarkup`<p class="text">${text.trimEnd()}</p>`],
+  );
 }
 
 /** Newest first, and without the photo, birth date and gender, which English résumés leave out. */
-export function renderEnglishResume({ resume, issueDate, qrUrl }: ResumeDocument): Markup {
+export function renderEnglishResume({ resume, issueDate, qrUrl }: PrintableResume): Markup {
   const education = getPrintedEducation(resume)
     .reverse()
     .map((row) => renderEducation(row, issueDate));
@@ -71,7 +74,7 @@ export function renderEnglishResume({ resume, issueDate, qrUrl }: ResumeDocument
   const qualifications = orderBy(resume.qualifications, ['obtained'], ['desc']).map((row) =>
     renderEntry(row.name, row.obtained > issueDate ? 'Expected' : '', formatMonth(row.obtained)),
   );
-  return markup`<div class="page">
+  return renderMarkup`<div class="page">
     <header>
       <div>
         <h1 class="text">${resume.fullName}</h1>

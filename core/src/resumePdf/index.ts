@@ -2,4 +2,4 @@ export * from './buildFileName';
 export * from './buildResumeFileName';
 export * from './buildResumeHtml';
 export * from './pageLayout';
-export * from './resumeDocument';
+export * from './printableResume';

@@ -1,6 +1,6 @@
 import { escape } from 'es-toolkit/string';
 
-/** HTML that `markup` inserts without escaping. */
+/** HTML that `renderMarkup` inserts without escaping. */
 export interface Markup {
   source: string;
 }
@@ -14,6 +14,6 @@ function serializeValue(value: Interpolation | undefined): string {
 }
 
 /** A template tag that escapes every string, so that a student's text stays text. Null and false add nothing. */
-export function markup(literals: TemplateStringsArray, ...values: Interpolation[]): Markup {
+export function renderMarkup(literals: TemplateStringsArray, ...values: Interpolation[]): Markup {
   return { source: literals.map((literal, index) => literal + serializeValue(values[index])).join('') };
 }

@@ -1,9 +1,9 @@
 import { formatPhoneNumber } from '../auth';
 import { calculateAge, splitCalendarDate } from '../dates';
 import { formatFurigana, formatAddress, formatPostalCode, type Resume } from '../resume';
-import { type Markup, markup } from './markup';
+import { type Markup, renderMarkup } from './markup';
 import { renderQrCode } from './renderQrCode';
-import type { ResumeDocument, YearStyle } from './resumeDocument';
+import type { PrintableResume, YearStyle } from './printableResume';
 import { buildHistoryLines, buildQualificationLines, type TableLine } from './rirekishoLines';
 import { countRows, FIRST_PAGE_ROW_COUNT, formatYear, paginateLines, renderTable } from './rirekishoTable';
 
@@ -18,25 +18,25 @@ const HISTORY_TITLE = '学歴・職歴（各別にまとめて書く）';
 /** Employers expect this sentence in place of a blank 本人希望記入欄. */
 const DEFAULT_REQUESTS = '貴社の規定に従います。';
 
-function formatDate(date: string, yearStyle: YearStyle): string {
+function formatJapaneseDate(date: string, yearStyle: YearStyle): string {
   const { month, day } = splitCalendarDate(date);
   return `${formatYear(date, yearStyle)}年${month}月${day}日`;
 }
 
-function formatBirthDate({ resume: { birthDate }, yearStyle, issueDate }: ResumeDocument): string {
+function formatBirthDate({ resume: { birthDate }, yearStyle, issueDate }: PrintableResume): string {
   if (birthDate === null) return '';
-  return `${formatDate(birthDate, yearStyle)}生　（満${calculateAge(birthDate, issueDate)}歳）`;
+  return `${formatJapaneseDate(birthDate, yearStyle)}生　（満${calculateAge(birthDate, issueDate)}歳）`;
 }
 
 function renderField(className: string, label: string, value: string): Markup {
-  return markup`<div class="field ${className}"><div class="label">${label}</div><div class="value text">${value}</div></div>`;
+  return renderMarkup`<div class="field ${className}"><div class="label">${label}</div><div class="value text">${value}</div></div>`;
 }
 
-function renderPersonalDetails(document: ResumeDocument): Markup {
+function renderPersonalDetails(document: PrintableResume): Markup {
   const { resume, issueDate, yearStyle, photoDataUrl, qrUrl } = document;
-  return markup`<div class="personal">
+  return renderMarkup`<div class="personal">
     <div class="details">
-      <header><h1>履歴書</h1><p>${formatDate(issueDate, yearStyle)}現在</p></header>
+      <header><h1>履歴書</h1><p>${formatJapaneseDate(issueDate, yearStyle)}現在</p></header>
       <div class="fields">
         ${renderField('furigana', 'ふりがな', formatFurigana(resume.kana))}
         ${renderField('name', '氏名', resume.fullName)}
@@ -52,8 +52,8 @@ function renderPersonalDetails(document: ResumeDocument): Markup {
     <aside>
       ${
         photoDataUrl === null
-          ? markup`<div class="photo empty">写真をはる位置<br>縦40mm × 横30mm</div>`
-          : markup`<img class="photo" alt="写真" src="${photoDataUrl}">`
+          ? renderMarkup`<div class="photo empty">写真をはる位置<br>縦40mm × 横30mm</div>`
+          : renderMarkup`<img class="photo" alt="写真" src="${photoDataUrl}">`
       }
       ${qrUrl !== null && renderQrCode(qrUrl, '写真・動画はこちら')}
     </aside>
@@ -65,9 +65,9 @@ function renderAppeal({ motivation, selfPr }: Resume, minRowCount: number): Mark
     { title: '志望の動機', text: motivation.trimEnd() },
     { title: '自己PR', text: selfPr.trimEnd() },
   ].filter(({ text }) => text !== '');
-  return markup`<section class="box" style="min-height: calc(${minRowCount} * var(--row-height))">
+  return renderMarkup`<section class="box" style="min-height: calc(${minRowCount} * var(--row-height))">
     <h2>志望の動機、特技、好きな学科、アピールポイントなど</h2>
-    ${parts.map(({ title, text }) => markup`<h3>【${title}】</h3><p class="text">${text}</p>`)}
+    ${parts.map(({ title, text }) => renderMarkup`<h3>【${title}】</h3><p class="text">${text}</p>`)}
   </section>`;
 }
 
@@ -77,13 +77,13 @@ function renderHistory(lines: TableLine[], minRowCount: number, yearStyle: YearS
 
 /** The appeal box takes the height that the tables leave, so that short content needs no further page. */
 function renderLastPage(
-  { resume, issueDate, yearStyle }: ResumeDocument,
+  { resume, issueDate, yearStyle }: PrintableResume,
   historyLines?: TableLine[],
 ): Markup {
   const lines = buildQualificationLines(resume, issueDate);
   const historyRowCount = historyLines ? countRows(historyLines) + TABLE_OVERHEAD_ROW_COUNT : 0;
   const tableRowCount = historyRowCount + Math.max(countRows(lines), QUALIFICATION_ROW_COUNT);
-  return markup`<div class="page">
+  return renderMarkup`<div class="page">
     ${historyLines ? renderHistory(historyLines, 0, yearStyle) : null}
     ${renderTable({ title: '免許・資格', lines, minRowCount: QUALIFICATION_ROW_COUNT, yearStyle })}
     ${renderAppeal(resume, Math.max(LAST_PAGE_ROW_COUNT - tableRowCount, MIN_APPEAL_ROW_COUNT))}
@@ -95,14 +95,14 @@ function renderLastPage(
 }
 
 /** After the Ministry of Health, Labour and Welfare's form of 2021. Long content adds pages. */
-export function renderRirekisho(document: ResumeDocument): Markup {
+export function renderRirekisho(document: PrintableResume): Markup {
   const { resume, issueDate, yearStyle } = document;
   const [firstLines = [], ...laterPages] = paginateLines(buildHistoryLines(resume, issueDate));
-  return markup`<div class="page">
+  return renderMarkup`<div class="page">
     ${renderPersonalDetails(document)}
     ${renderHistory(firstLines, FIRST_PAGE_ROW_COUNT, yearStyle)}
     <p class="note">※「性別」欄：記載は任意です。未記載とすることも可能です。</p>
   </div>
-  ${laterPages.slice(0, -1).map((lines) => markup`<div class="page">${renderHistory(lines, 0, yearStyle)}</div>`)}
+  ${laterPages.slice(0, -1).map((lines) => renderMarkup`<div class="page">${renderHistory(lines, 0, yearStyle)}</div>`)}
   ${renderLastPage(document, laterPages.at(-1))}`;
 }

@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 import { formatEraYear, splitCalendarDate } from '../dates';
 import { countCharacters } from '../text';
-import { type Markup, markup } from './markup';
-import type { YearStyle } from './resumeDocument';
+import { type Markup, renderMarkup } from './markup';
+import type { YearStyle } from './printableResume';
 import { BLANK_LINE, type TableLine } from './rirekishoLines';
 
 /** A ruled row holds two text lines of 38 full-width characters; longer text makes it taller. */
@@ -28,7 +28,7 @@ export function paginateLines(lines: TableLine[], rowCount = FIRST_PAGE_ROW_COUN
 }
 
 function renderLine({ date, text, role }: TableLine, yearStyle: YearStyle): Markup {
-  return markup`<div class="row">
+  return renderMarkup`<div class="row">
     <div class="year">${date ? formatYear(date, yearStyle) : ''}</div>
     <div class="month">${date ? splitCalendarDate(date).month : ''}</div>
     <div class="entry text ${role ?? ''}">${text}</div>
@@ -46,7 +46,7 @@ interface Table {
 /** Rows are blocks, because WebKit's print engine splits a `tr` across pages despite `break-inside`. */
 export function renderTable({ title, lines, minRowCount, yearStyle }: Table): Markup {
   const blankLines = Array.from({ length: minRowCount - countRows(lines) }, () => BLANK_LINE);
-  return markup`<section class="table">
+  return renderMarkup`<section class="table">
     <div class="row header"><div class="year">年</div><div class="month">月</div><div class="entry">${title}</div></div>
     ${[...lines, ...blankLines].map((line) => renderLine(line, yearStyle))}
   </section>`;

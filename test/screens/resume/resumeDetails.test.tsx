@@ -2,9 +2,9 @@ import { companyProfileViewSchema } from '@engawa/core';
 import { screen } from '@testing-library/react-native';
 import { ResumeDetails } from '../../../mobile/src/screens/resume/ResumeDetails';
 import { renderComponent } from '../../components/renderComponent';
-import { buildResumeDocument } from '../../support/buildResumeDocument';
+import { buildPrintableResume } from '../../support/buildPrintableResume';
 
-const { resume } = buildResumeDocument({
+const { resume } = buildPrintableResume({
   birthDate: '2005-04-01',
   motivation: 'I like your robots.',
   criteria: ['small_team', 'Near the sea'],

@@ -3,7 +3,7 @@ import { type Draft, useDraftStore } from '../../stores/draftStore';
 
 export type SaveState = 'saved' | 'saving' | 'offline' | 'invalid' | 'failed' | 'conflict' | 'deviceOnly';
 
-export function getSaveState(draft: Draft | undefined, isOnline: boolean): SaveState {
+function getSaveState(draft: Draft | undefined, isOnline: boolean): SaveState {
   if (draft === undefined || draft.status === 'saved') return 'saved';
   if (draft.target === null) return 'deviceOnly';
   if (draft.status === 'conflict') return 'conflict';

@@ -1,9 +1,9 @@
-import type { ResumeSection, StudentProfile } from '@engawa/core';
+import type { ResumeSectionName, StudentProfile } from '@engawa/core';
 import type { DraftFields } from '../../stores/draftStore';
 import type { DraftSource } from '../drafts/draftSource';
 
 /** The photo is saved apart from basic info, so that an invalid field does not hold back a finished upload. */
-export type ResumePart = ResumeSection | 'photo';
+export type ResumePart = ResumeSectionName | 'photo';
 
 export function buildResumeDraftKey(part: ResumePart): string {
   return `resume:${part}`;

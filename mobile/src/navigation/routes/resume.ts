@@ -1,9 +1,9 @@
-import type { ResumeSection } from '@engawa/core';
+import type { ResumeSectionName } from '@engawa/core';
 import { ResumeSectionScreen } from '../../screens/resume/ResumeSectionScreen';
 import type { RouteTable } from '../RouteTable';
 
 export type ResumeRouteParams = {
-  ResumeSection: { section: ResumeSection };
+  ResumeSection: { section: ResumeSectionName };
 };
 
 export const RESUME_ROUTES: RouteTable<ResumeRouteParams> = {

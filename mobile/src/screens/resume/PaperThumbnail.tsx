@@ -2,10 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 import { Icon } from '../../components/Icon';
+import { LIGHT_COLORS } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 
 // Paper looks the same in both colour schemes.
-const PAPER = { background: '#FFFFFF', ink: '#151925', rule: '#D5DAE6', photo: '#DFF5E9' };
+const PAPER = {
+  background: LIGHT_COLORS.card,
+  ink: LIGHT_COLORS.text,
+  rule: LIGHT_COLORS.border,
+  photo: LIGHT_COLORS.tones.success.background,
+};
 const WIDTH = 68;
 const HEIGHT = 96;
 

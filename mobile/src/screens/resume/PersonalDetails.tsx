@@ -3,7 +3,6 @@ import {
   formatAddress,
   formatPhoneNumber,
   formatPostalCode,
-  formatSchoolName,
   type ResumeSnapshot,
 } from '@engawa/core';
 import { compact } from 'es-toolkit/array';
@@ -26,7 +25,8 @@ export function PersonalDetails({ resume }: { resume: ResumeSnapshot }): ReactEl
     { field: 'kana', value: formatFurigana(resume.kana) },
     { field: 'birthDate', value: birthDate && formatAs(birthDate, 'dateWithYear') },
     { field: 'gender', value: resume.gender },
-    { field: 'school', value: formatSchoolName(resume) },
+    { field: 'school', value: resume.school },
+    { field: 'faculty', value: resume.faculty },
     { field: 'gradYear', value: gradYear && t('catalog.gradYear', { year: gradYear }) },
     {
       field: 'address',

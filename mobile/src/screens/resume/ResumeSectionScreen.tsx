@@ -1,4 +1,4 @@
-import type { ResumeSection } from '@engawa/core';
+import type { ResumeSectionName } from '@engawa/core';
 import type { ComponentType, ReactElement } from 'react';
 import { useLoadedProfile } from '../../data/resume/useLoadedProfile';
 import type { ScreenProps } from '../../navigation/rootParams';
@@ -12,7 +12,7 @@ import { QualificationsEditor } from './editors/QualificationsEditor';
 import { SelfPrEditor } from './editors/SelfPrEditor';
 import { WorkHistoryEditor } from './editors/WorkHistoryEditor';
 
-const EDITORS: Record<ResumeSection, ComponentType<EditorProps>> = {
+const EDITORS: Record<ResumeSectionName, ComponentType<EditorProps>> = {
   basicInfo: BasicInfoEditor,
   education: EducationEditor,
   workHistory: WorkHistoryEditor,

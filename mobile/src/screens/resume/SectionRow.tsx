@@ -1,4 +1,4 @@
-import { isSectionComplete, type Resume, type ResumeSection } from '@engawa/core';
+import { isSectionComplete, type Resume, type ResumeSectionName } from '@engawa/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { useSaveState } from '../../data/drafts/useSaveState';
 import { buildResumeDraftKey } from '../../data/resume/resumeDrafts';
 import { useSectionSummary } from './useSectionSummary';
 
-const SECTION_ICONS: Record<ResumeSection, GlyphName> = {
+const SECTION_ICONS: Record<ResumeSectionName, GlyphName> = {
   basicInfo: 'person-outline',
   education: 'school-outline',
   workHistory: 'briefcase-outline',
@@ -23,7 +23,7 @@ const SECTION_ICONS: Record<ResumeSection, GlyphName> = {
 };
 
 interface SectionRowProps {
-  section: ResumeSection;
+  section: ResumeSectionName;
   resume: Resume;
 }
 

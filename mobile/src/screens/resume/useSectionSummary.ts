@@ -1,10 +1,10 @@
-import { countCharacters, type Resume, type ResumeSection } from '@engawa/core';
+import { countCharacters, type Resume, type ResumeSectionName } from '@engawa/core';
 import { compact, sortBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../../i18n/useCatalog';
 
 /** One line on what a section holds. Empty when it holds nothing. */
-export function useSectionSummary(resume: Resume, section: ResumeSection): string {
+export function useSectionSummary(resume: Resume, section: ResumeSectionName): string {
   const { t } = useTranslation();
   const { getCriterionLabel } = useCatalog();
 
@@ -19,7 +19,7 @@ export function useSectionSummary(resume: Resume, section: ResumeSection): strin
     return text.trim() && t('resume.characterCount', { count: countCharacters(text) });
   }
 
-  const summarizers: Record<ResumeSection, () => string> = {
+  const summarizers: Record<ResumeSectionName, () => string> = {
     basicInfo: () =>
       compact([resume.fullName, resume.gradYear && t('catalog.gradYear', { year: resume.gradYear })]).join(
         ' · ',

@@ -1,4 +1,4 @@
-import { RESUME_TEMPLATES, YEAR_STYLES } from '@engawa/core';
+import { PDF_TEMPLATES, YEAR_STYLES } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ export function PdfStyleControls(): ReactElement {
     <Row gap="sm" isWrapping>
       <View style={styles.control}>
         <SegmentedControl
-          options={RESUME_TEMPLATES.map((value) => ({ value, label: t(`resumePdf.template.${value}`) }))}
+          options={PDF_TEMPLATES.map((value) => ({ value, label: t(`resumePdf.template.${value}`) }))}
           value={template}
           onChange={(value) => usePdfStyleStore.setState({ template: value })}
         />

@@ -1,4 +1,4 @@
-import { buildResumeHtml, getJapanDate, type ResumeDocument, type ResumeSnapshot } from '@engawa/core';
+import { buildResumeHtml, getJapanDate, type PrintableResume, type ResumeSnapshot } from '@engawa/core';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,7 +36,7 @@ export function ResumePdfPreview(props: ResumePdfPreviewProps): ReactElement {
   const exportPdf = useExportPdf();
 
   const photoDataUrl = photoQuery.data ?? null;
-  const document = useMemo<ResumeDocument>(
+  const document = useMemo<PrintableResume>(
     () => ({ resume, template, yearStyle, issueDate, photoDataUrl, qrUrl }),
     [resume, template, yearStyle, issueDate, photoDataUrl, qrUrl],
   );

@@ -1,5 +1,5 @@
 import {
-  type BasicInfo,
+  type BasicInfoFields,
   type BasicInfoValues,
   buildBasicInfoValues,
   createBasicInfoSchema,
@@ -22,7 +22,7 @@ import { PhotoField } from './PhotoField';
 export function BasicInfoEditor({ profile }: EditorProps): ReactElement {
   const { t } = useTranslation();
   const today = getJapanDate(useNow());
-  const form = useDraftForm<BasicInfoValues, BasicInfo>({
+  const form = useDraftForm<BasicInfoValues, BasicInfoFields>({
     ...buildResumeDraftTarget(profile, 'basicInfo'),
     schema: useMemo(() => createBasicInfoSchema(today), [today]),
     savedValues: buildBasicInfoValues(profile),

@@ -1,4 +1,4 @@
-import type { BasicInfo, BasicInfoValues } from '@engawa/core';
+import type { BasicInfoFields, BasicInfoValues } from '@engawa/core';
 import type { UseFormReturn } from 'react-hook-form';
 
-export type BasicInfoForm = UseFormReturn<BasicInfoValues, unknown, BasicInfo>;
+export type BasicInfoForm = UseFormReturn<BasicInfoValues, unknown, BasicInfoFields>;

@@ -1,4 +1,4 @@
-import type { ResumeSection, StudentProfile } from '@engawa/core';
+import type { ResumeSectionName, StudentProfile } from '@engawa/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ export interface EditorProps {
 }
 
 interface EditorScreenProps {
-  section: ResumeSection;
+  section: ResumeSectionName;
   form: { handleSubmit: (onValid: () => void) => () => Promise<unknown> };
   children: ReactNode;
 }

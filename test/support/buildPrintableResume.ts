@@ -1,10 +1,10 @@
-import type { Resume, ResumeDocument } from '@engawa/core';
+import type { Resume, PrintableResume } from '@engawa/core';
 import { buildResume } from './builders';
 
-export function buildResumeDocument(
+export function buildPrintableResume(
   resumeOverrides: Partial<Resume> = {},
-  overrides: Partial<ResumeDocument> = {},
-): ResumeDocument {
+  overrides: Partial<PrintableResume> = {},
+): PrintableResume {
   return {
     resume: { ...buildResume(resumeOverrides), phone: '+819012345678' },
     template: 'rirekisho',

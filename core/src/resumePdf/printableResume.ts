@@ -1,15 +1,15 @@
 import type { ResumeSnapshot } from '../resume';
 
-export const RESUME_TEMPLATES = ['rirekisho', 'english'] as const;
-export type ResumeTemplate = (typeof RESUME_TEMPLATES)[number];
+export const PDF_TEMPLATES = ['rirekisho', 'english'] as const;
+export type PdfTemplate = (typeof PDF_TEMPLATES)[number];
 
 export const YEAR_STYLES = ['western', 'era'] as const;
 export type YearStyle = (typeof YEAR_STYLES)[number];
 
 /** Everything that a printed résumé shows. */
-export interface ResumeDocument {
+export interface PrintableResume {
   resume: ResumeSnapshot;
-  template: ResumeTemplate;
+  template: PdfTemplate;
   /** Applies to `rirekisho` only. */
   yearStyle: YearStyle;
   /** `YYYY-MM-DD`. The age, and whether a graduation is still expected, are as of this date. */
