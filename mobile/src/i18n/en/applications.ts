@@ -56,6 +56,7 @@ export const applications = {
       '{{companyName}} will receive exactly this, with your contact details. Later edits do not change it.',
     hiddenProfile:
       'Your profile is hidden. Once you apply, {{companyName}} can see it. Other companies still cannot.',
+    otherGradYear: 'This posting is meant for other graduation years. You can still apply.',
     questionsSkipped: "You haven't attached answers to this posting's questions.",
     overLimit: 'Shorten the answers that are over their limit to send.',
     submit: 'Submit application',

@@ -58,6 +58,7 @@ export const applications: typeof english = {
       '連絡先を含む以下の内容が、そのまま{{companyName}}に届きます。応募後に編集しても、届いた内容は変わりません。',
     hiddenProfile:
       'プロフィールは非公開ですが、応募すると{{companyName}}には表示されます。ほかの企業には非公開のままです。',
+    otherGradYear: 'この求人の対象の卒業年と異なります。このまま応募することもできます。',
     questionsSkipped: 'この求人の設問への回答が添付されていません。',
     overLimit: '文字数を超えている回答を短くすると、応募できます。',
     submit: 'この内容で応募する',

@@ -19,9 +19,7 @@ export function ApplicationDocuments({ resume, entrySheet }: ApplicationContent)
     <Column gap="lg">
       {entrySheet && <SegmentedControl options={options} value={documentName} onChange={setDocumentName} />}
       {entrySheet && documentName === 'entrySheet' ? (
-        <Section title={entrySheet.title || t('entrySheets.untitled')}>
-          <EntrySheetDetails entrySheet={entrySheet} />
-        </Section>
+        <EntrySheetDetails entrySheet={entrySheet} />
       ) : (
         <>
           <ResumeDetails resume={resume} />

@@ -70,7 +70,8 @@ export function ApplySteps({ posting, company, entrySheets }: ApplyStepsProps): 
       name: 'review',
       content: {
         resume: buildResumeSnapshot({ ...profile, motivation }, phone),
-        entrySheet: entrySheet ? { title: entrySheet.title, questions: entrySheet.questions } : null,
+        // A sheet's own title is the student's private label, and may name another company.
+        entrySheet: entrySheet ? { title: posting.title, questions: entrySheet.questions } : null,
       },
     });
   }

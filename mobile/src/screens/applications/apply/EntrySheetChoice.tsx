@@ -79,16 +79,25 @@ export function EntrySheetChoice({
       )}
       <Column gap="sm" role="radiogroup" aria-label={t('applications.entrySheet')}>
         {listedSheets.map((sheet) => (
-          <ChoiceRow
-            key={sheet.id}
-            title={sheet.title || t('entrySheets.untitled')}
-            subtitle={t('entrySheets.progress', {
-              answeredCount: sheet.questions.filter(({ a }) => a.trim() !== '').length,
-              questionCount: sheet.questions.length,
-            })}
-            isSelected={sheet === selectedSheet}
-            onPress={() => field.onChange(sheet.id)}
-          />
+          <Column key={sheet.id}>
+            <ChoiceRow
+              title={sheet.title || t('entrySheets.untitled')}
+              subtitle={t('entrySheets.progress', {
+                answeredCount: sheet.questions.filter(({ a }) => a.trim() !== '').length,
+                questionCount: sheet.questions.length,
+              })}
+              isSelected={sheet === selectedSheet}
+              onPress={() => field.onChange(sheet.id)}
+            />
+            {sheet === selectedSheet && (
+              <Button
+                variant="text"
+                icon="create-outline"
+                label={t('applications.apply.editSheet')}
+                onPress={() => navigation.navigate('EntrySheet', { entrySheetId: sheet.id })}
+              />
+            )}
+          </Column>
         ))}
         <ChoiceRow
           title={t('applications.apply.noEntrySheet')}
@@ -97,14 +106,6 @@ export function EntrySheetChoice({
         />
       </Column>
       <Row gap="lg" isWrapping>
-        {selectedSheet && (
-          <Button
-            variant="text"
-            icon="create-outline"
-            label={t('applications.apply.editSheet')}
-            onPress={() => navigation.navigate('EntrySheet', { entrySheetId: selectedSheet.id })}
-          />
-        )}
         {!hasPostingSheet && questions.length === 0 && (
           <Button
             variant="text"

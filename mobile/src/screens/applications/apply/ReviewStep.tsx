@@ -79,7 +79,7 @@ export function ReviewStep({
           message={t('applications.apply.hiddenProfile', { companyName })}
         />
       )}
-      <SubmissionWarnings submission={submission} hasCompanyQuestions={posting.questions.length > 0} />
+      <SubmissionWarnings submission={submission} posting={posting} />
       <ApplicantIdentity resume={resume} isLarge />
       <ApplicationDocuments resume={resume} entrySheet={entrySheet} />
     </Screen>

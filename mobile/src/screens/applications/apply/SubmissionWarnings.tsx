@@ -1,4 +1,4 @@
-import { listAnswerWarnings } from '@engawa/core';
+import { listAnswerWarnings, type Posting } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/Column';
@@ -11,13 +11,10 @@ import { EntrySheetWarnings } from '../../guidance/EntrySheetWarnings';
 
 interface SubmissionWarningsProps {
   submission: Submission;
-  hasCompanyQuestions: boolean;
+  posting: Posting;
 }
 
-export function SubmissionWarnings({
-  submission,
-  hasCompanyQuestions,
-}: SubmissionWarningsProps): ReactElement {
+export function SubmissionWarnings({ submission, posting }: SubmissionWarningsProps): ReactElement {
   const { t } = useTranslation();
   const { companyName, resume, entrySheet } = submission;
   const companyNames = useCompanyNames(companyName);
@@ -25,9 +22,14 @@ export function SubmissionWarnings({
     { a: resume.motivation, characterLimit: null },
     companyNames,
   ).filter(({ kind }) => kind !== 'unanswered');
+  const isGradYearEligible =
+    posting.gradYears.length === 0 || posting.gradYears.some((year) => year === resume.gradYear);
   return (
     <>
-      {hasCompanyQuestions && entrySheet === null && (
+      {!isGradYearEligible && (
+        <Notice tone="warning" icon="school-outline" message={t('applications.apply.otherGradYear')} />
+      )}
+      {posting.questions.length > 0 && entrySheet === null && (
         <Notice
           tone="warning"
           icon="alert-circle-outline"
