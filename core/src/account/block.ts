@@ -2,8 +2,17 @@ import { z } from 'zod';
 import { ROLES, type Role } from '../auth';
 import { compositeIdSchema, idSchema, instantSchema } from '../schemas';
 
-/** Why the server ended a thread, an interest or a meeting. */
-export const CLOSURE_REASONS = ['blocked', 'student_deleted', 'company_closed', 'suspended'] as const;
+/**
+ * Why the server ended a thread, an interest or a meeting. `recruiter_unavailable` ends the offers and
+ * meetings of one deleted or suspended recruiter, and never a thread.
+ */
+export const CLOSURE_REASONS = [
+  'blocked',
+  'student_deleted',
+  'company_closed',
+  'suspended',
+  'recruiter_unavailable',
+] as const;
 export type ClosureReason = (typeof CLOSURE_REASONS)[number];
 
 /** `blocks/{companyId}_{studentId}_{side}`, where `side` is the role that blocked. */

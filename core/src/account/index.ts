@@ -1,2 +1,4 @@
+export * from './abuseReport';
 export * from './block';
 export * from './contracts';
+export * from './legalPages';

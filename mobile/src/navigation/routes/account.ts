@@ -1,7 +1,20 @@
+import type { ReportSource } from '@engawa/core';
+import { BlockListScreen } from '../../screens/account/BlockListScreen';
+import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen';
+import { PrivacyAndAccountScreen } from '../../screens/account/PrivacyAndAccountScreen';
+import { ReportScreen } from '../../screens/account/ReportScreen';
 import type { RouteTable } from '../RouteTable';
 
 export type AccountRouteParams = {
   PrivacyAndAccount: undefined;
+  DeleteAccount: undefined;
+  BlockList: undefined;
+  Report: { counterpartId: string; source: ReportSource };
 };
 
-export const ACCOUNT_ROUTES: RouteTable<AccountRouteParams> = {};
+export const ACCOUNT_ROUTES: RouteTable<AccountRouteParams> = {
+  PrivacyAndAccount: { component: PrivacyAndAccountScreen, audience: 'accountHolder', path: 'account' },
+  DeleteAccount: { component: DeleteAccountScreen, audience: 'accountHolder' },
+  BlockList: { component: BlockListScreen, audience: 'member' },
+  Report: { component: ReportScreen, audience: 'member' },
+};
