@@ -53,7 +53,7 @@ describe('a token that is still valid', () => {
   );
 });
 
-describe.each(['verificationCodes', 'rateLimits', 'abuseReports'])('%s', (collectionName) => {
+describe.each(['verificationCodes', 'rateLimits', 'abuseReports', 'deletionJobs'])('%s', (collectionName) => {
   it.each(['guest', 'student', 'admin'] as const)('is not readable by %s', async (clientName) => {
     await assertFails(getDocs(collection(clients[clientName], collectionName)));
   });

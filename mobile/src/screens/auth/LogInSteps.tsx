@@ -2,6 +2,7 @@ import { getErrorReason } from '@engawa/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type CodeSubmission, type SentCode, useLogIn } from '../../data/auth/useVerification';
+import { LegalLinks } from '../account/LegalLinks';
 import { AccountNameStep } from './AccountNameStep';
 import { CodeStep } from './CodeStep';
 import { PhoneStep } from './PhoneStep';
@@ -55,6 +56,8 @@ export function LogInSteps({ intent }: { intent: 'signUp' | 'logIn' }): ReactEle
       stepNumber={isSigningUp ? 1 : undefined}
       previousPhone={step.previousPhone}
       onSent={showCodeStep}
-    />
+    >
+      <LegalLinks />
+    </PhoneStep>
   );
 }
