@@ -1,3 +1,4 @@
+import { eraseVideoMetadata } from '@engawa/core';
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { MediaPicker } from '../../mobile/src/services/media/MediaPicker';
 import { phoneMediaPicker } from '../../mobile/src/services/media/phoneMediaPicker';
@@ -10,5 +11,14 @@ export const browserMediaPicker: MediaPicker = {
       ...asset,
       durationSec: Number.isFinite(durationSec) ? Number(durationSec) * millisecondsInSecond : null,
     })),
+  async cleanVideo(video) {
+    const bytes = new Uint8Array(await (await fetch(video.uri)).arrayBuffer());
+    eraseVideoMetadata({
+      sizeBytes: bytes.length,
+      readBytes: (offset, length) => bytes.slice(offset, offset + length),
+      writeBytes: (offset, newBytes) => bytes.set(newBytes, offset),
+    });
+    return { ...video, uri: URL.createObjectURL(new Blob([bytes], { type: video.contentType })) };
+  },
   getFileSize: async (uri) => (await (await fetch(uri)).blob()).size,
 };

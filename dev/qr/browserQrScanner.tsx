@@ -13,7 +13,7 @@ function CameraPreview({ onScan }: CameraPreviewProps): ReactElement {
       <View style={styles.preview}>
         <TextField
           label="Scanned text"
-          hint="The preview has no camera. Paste a link and press Enter."
+          placeholder="Paste a link and press Enter"
           value={text}
           onChangeText={setText}
           onSubmitEditing={() => onScan(text)}

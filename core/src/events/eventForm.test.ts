@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { createEventFormSchema, type EventFormValues } from './eventForm';
 
-const NOW_MS = Date.parse('2027-01-10T00:00:00Z');
+const CURRENT_TIME_MS = Date.parse('2027-01-10T00:00:00Z');
 const MIN_CAPACITY = 5;
 
 function parseForm(overrides: Partial<EventFormValues>) {
-  return createEventFormSchema(MIN_CAPACITY, NOW_MS).safeParse({
+  return createEventFormSchema(MIN_CAPACITY, CURRENT_TIME_MS).safeParse({
     title: 'Open office',
     description: '',
-    startsAt: NOW_MS + 1,
+    startsAt: CURRENT_TIME_MS + 1,
     durationMinutes: 60,
     isOnline: false,
     location: 'Shibuya',
@@ -32,7 +32,7 @@ describe('createEventFormSchema', () => {
   });
 
   it('rejects a startsAt that has passed', () => {
-    expect(parseForm({ startsAt: NOW_MS }).error?.issues).toMatchObject([{ message: 'past_date' }]);
+    expect(parseForm({ startsAt: CURRENT_TIME_MS }).error?.issues).toMatchObject([{ message: 'past_date' }]);
   });
 
   it('rejects a title of only spaces', () => {

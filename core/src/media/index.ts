@@ -1,4 +1,5 @@
 export * from './contracts';
+export * from './eraseVideoMetadata';
 export * from './mediaItem';
 export * from './mediaLimits';
 export * from './storageKey';

@@ -25,7 +25,7 @@ export const MEDIA_PAGE_TEXT: Record<Language, typeof ENGLISH_TEXT> = {
     image: '写真',
     video: '動画',
     empty: {
-      title: '写真や動画はまだありません',
+      title: '写真・動画は未登録です',
       message: 'このQRコードは有効です。学生が追加すると、ここに表示されます。',
     },
     unavailable: {

@@ -75,6 +75,14 @@ describe('picking a video', () => {
     await expect(pickFile(createVideoAsset(durationMs))).rejects.toMatchObject({ reason });
   });
 
+  it('erases the location in the file', async () => {
+    const uri = createDeviceFile('\0\0\0\x14moov\0\0\0\x0cudta+35/');
+
+    const file = await pickFile({ ...createVideoAsset(1_000), uri });
+
+    expect(readFile(file.uri)).toBe('\0\0\0\x14moov\0\0\0\x0cfree\0\0\0\0');
+  });
+
   it('stops the camera at 60 s', async () => {
     await phoneMediaPicker.pickAssets({ source: 'camera', kinds: ['video'], selectionLimit: 1 });
 

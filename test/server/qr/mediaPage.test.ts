@@ -53,7 +53,7 @@ describe('a visible profile', () => {
 
   it.each([
     ['en', 'No photos or videos yet'],
-    ['ja', '写真や動画はまだありません'],
+    ['ja', '写真・動画は未登録です'],
   ] as const)('has an empty state in %s', async (language, expectedTitle) => {
     const { qrToken } = await createStudent(context);
 

@@ -5,7 +5,8 @@ import type { MediaFile } from '../../services/media/MediaStore';
 /** Shrinks an image first, so that the limits apply to the file that is uploaded. Throws a `DomainError`. */
 export async function prepareMediaFile(mediaPicker: MediaPicker, asset: PickedAsset): Promise<MediaFile> {
   try {
-    const preparedAsset = asset.kind === 'image' ? await mediaPicker.shrinkImage(asset) : asset;
+    const preparedAsset =
+      asset.kind === 'image' ? await mediaPicker.shrinkImage(asset) : await mediaPicker.cleanVideo(asset);
     const file = { ...preparedAsset, sizeBytes: await mediaPicker.getFileSize(preparedAsset.uri) };
     validateMedia(file);
     return file;

@@ -1,6 +1,6 @@
-import { MAX_VIDEO_DURATION_SEC } from '@engawa/core';
+import { eraseVideoMetadata, MAX_VIDEO_DURATION_SEC } from '@engawa/core';
 import { millisecondsInSecond } from 'date-fns/constants';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   type ImagePickerAsset,
@@ -59,9 +59,32 @@ async function shrinkImage(image: PickedAsset): Promise<PickedAsset> {
   return { ...image, uri, contentType: `image/${format}` };
 }
 
+/** Changes the picker's own copy in the cache, never the original in the library. */
+function cleanVideo(video: PickedAsset): Promise<PickedAsset> {
+  const file = new File(video.uri);
+  const handle = file.open(FileMode.ReadWrite);
+  try {
+    eraseVideoMetadata({
+      sizeBytes: file.size,
+      readBytes(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      writeBytes(offset, bytes) {
+        handle.offset = offset;
+        handle.writeBytes(bytes);
+      },
+    });
+  } finally {
+    handle.close();
+  }
+  return Promise.resolve(video);
+}
+
 export const phoneMediaPicker: MediaPicker = {
   requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
   pickAssets,
   shrinkImage,
+  cleanVideo,
   getFileSize: (uri) => Promise.resolve(new File(uri).size),
 };
