@@ -11,7 +11,7 @@ export const browserMediaPicker: MediaPicker = {
       ...asset,
       durationSec: Number.isFinite(durationSec) ? Number(durationSec) * millisecondsInSecond : null,
     })),
-  async cleanVideo(video) {
+  async removeVideoLocation(video) {
     const bytes = new Uint8Array(await (await fetch(video.uri)).arrayBuffer());
     eraseVideoMetadata({
       sizeBytes: bytes.length,

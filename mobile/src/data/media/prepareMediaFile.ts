@@ -6,7 +6,9 @@ import type { MediaFile } from '../../services/media/MediaStore';
 export async function prepareMediaFile(mediaPicker: MediaPicker, asset: PickedAsset): Promise<MediaFile> {
   try {
     const preparedAsset =
-      asset.kind === 'image' ? await mediaPicker.shrinkImage(asset) : await mediaPicker.cleanVideo(asset);
+      asset.kind === 'image'
+        ? await mediaPicker.shrinkImage(asset)
+        : await mediaPicker.removeVideoLocation(asset);
     const file = { ...preparedAsset, sizeBytes: await mediaPicker.getFileSize(preparedAsset.uri) };
     validateMedia(file);
     return file;

@@ -23,6 +23,6 @@ export interface MediaPicker {
   /** Returns an upright JPEG or PNG copy without metadata, of a size that suits a phone screen. */
   shrinkImage(image: PickedAsset): Promise<PickedAsset>;
   /** Returns the video without the location that the camera recorded. */
-  cleanVideo(video: PickedAsset): Promise<PickedAsset>;
+  removeVideoLocation(video: PickedAsset): Promise<PickedAsset>;
   getFileSize(uri: string): Promise<number>;
 }

@@ -60,7 +60,7 @@ async function shrinkImage(image: PickedAsset): Promise<PickedAsset> {
 }
 
 /** Changes the picker's own copy in the cache, never the original in the library. */
-function cleanVideo(video: PickedAsset): Promise<PickedAsset> {
+function removeVideoLocation(video: PickedAsset): Promise<PickedAsset> {
   const file = new File(video.uri);
   const handle = file.open(FileMode.ReadWrite);
   try {
@@ -85,6 +85,6 @@ export const phoneMediaPicker: MediaPicker = {
   requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
   pickAssets,
   shrinkImage,
-  cleanVideo,
+  removeVideoLocation,
   getFileSize: (uri) => Promise.resolve(new File(uri).size),
 };
