@@ -1,6 +1,7 @@
 import type { StudentProfile } from '@engawa/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { updateStudentIndex } from '../../../functions/src/students/updateStudentIndex';
+import { createApplicationFixture } from '../../support/applications';
 import { fillField, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { generateId } from '../../support/builders';
@@ -73,6 +74,14 @@ describe("a student's profile", () => {
 
     expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Send offer' })).toBeNull();
+  });
+
+  it("lists their application to the recruiter's company", async () => {
+    const { student, recruiter, posting } = await createApplicationFixture(backendContext);
+
+    await renderApp({ userId: recruiter.id, url: `engawa://students/${student.id}` });
+
+    expect(await screen.findByText(posting.title)).toBeOnTheScreen();
   });
 
   it("omits contact details from the student's own preview", async () => {

@@ -1,8 +1,10 @@
 import { addDays } from 'date-fns';
 import { describe, expect, it } from 'vitest';
+import { setApplicationStatus } from '../../../functions/src/applications/setApplicationStatus';
 import { respondToInterest } from '../../../functions/src/interests/respondToInterest';
+import { createApplication } from '../../support/applications';
 import { buildCaller, createTestContext } from '../../support/createTestContext';
-import { createInterest, createThread } from '../../support/creators';
+import { createInterest, createPosting, createThread } from '../../support/creators';
 import {
   createOffer,
   createPairBlock,
@@ -122,14 +124,24 @@ describe('respondToInterest', () => {
 });
 
 describe("a pair's thread", () => {
-  it('is created once when both interests are accepted at the same time', async () => {
+  it('is created once when both interests are accepted and an interview starts at the same time', async () => {
     const { context, parties, student, recruiter, sendResponse, listThreads } = await setUp();
     const [offer, wantToTalk] = await Promise.all([
       createOffer(context, parties),
       createInterest(context, parties),
     ]);
+    const posting = await createPosting(context, { companyId: parties.company.id });
+    const { id: applicationId } = await createApplication(context, { posting, student });
 
-    await Promise.all([sendResponse(student.id, offer.id), sendResponse(recruiter.id, wantToTalk.id)]);
+    await Promise.all([
+      sendResponse(student.id, offer.id),
+      sendResponse(recruiter.id, wantToTalk.id),
+      setApplicationStatus(context, buildCaller(recruiter.id), {
+        applicationId,
+        expectedStatus: 'submitted',
+        status: 'interview',
+      }),
+    ]);
 
     expect(await listThreads()).toHaveLength(1);
   });

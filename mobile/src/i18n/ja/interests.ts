@@ -41,8 +41,8 @@ export const interests: typeof english = {
   wantToTalk: {
     explanation: '応募ではありません。{{dayCount}}日以内に企業が承認すると、トークが始まります。',
     visibleNotice: '企業にはプロフィールが表示されます。連絡先は伝わりません。',
-    hiddenNotice: 'プロフィールは非公開ですが、送信すると{{name}}には表示されます。連絡先は伝わりません。',
-    preview: '確認する',
+    hiddenNotice: '非公開のプロフィールが、送信すると{{name}}に表示されます（連絡先を除く）。',
+    preview: '確認',
     placeholder: '例：ふだんの1日の過ごし方を聞いてみたいです。',
     send: '送信する',
     done: '送信しました。マッチしたらお知らせします。',

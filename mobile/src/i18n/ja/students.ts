@@ -10,7 +10,7 @@ export const students: typeof english = {
   shortGradYear: '{{year}}年卒',
   mediaCount_one: '写真・動画{{count}}件',
   mediaCount: '写真・動画{{count}}件',
-  filters: { gradYear: '卒業年', criteria: '就活の軸', location: '居住地', jobHuntStatus: '就活状況' },
+  filters: { gradYear: '卒業年', criteria: '企業選びの軸', location: '居住地', jobHuntStatus: '就活状況' },
   empty: {
     all: {
       title: '学生はまだいません',
