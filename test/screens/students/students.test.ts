@@ -47,6 +47,20 @@ describe('Students', () => {
     expect(await screen.findByText(/You accepted their Want to talk/)).toBeOnTheScreen();
   });
 
+  it("shows a deleted student's Want to talk without their name", async () => {
+    const parties = await createParties(backendContext);
+    await createInterest(backendContext, parties, {
+      studentName: '',
+      message: '',
+      status: 'expired',
+      closureReason: 'student_deleted',
+    });
+
+    await renderApp({ userId: parties.recruiter.id, url: 'engawa://students?segment=want_to_talk' });
+
+    expect(await screen.findByText('deleted user')).toBeOnTheScreen();
+  });
+
   it('lists a sent offer as waiting', async () => {
     const parties = await createParties(backendContext);
     await createOffer(backendContext, parties);

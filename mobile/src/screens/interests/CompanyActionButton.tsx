@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { useSession, useStudentSession } from '../../data/auth/useSession';
 import { useRelationship } from '../../data/interests/useRelationship';
 import { useSignUpGate } from '../../hooks/useSignUpGate';
+import { BlockGuard } from '../account/BlockGuard';
 import { OpenChatButton } from './OpenChatButton';
 
 function WantToTalkButton({
@@ -67,7 +68,9 @@ export function CompanyActionButton({ company }: { company: Company }): ReactEle
   const { status } = useSession();
   if (status === 'recruiter') return null;
   return status === 'student' ? (
-    <RelationshipButton companyId={company.id} />
+    <BlockGuard companyId={company.id}>
+      <RelationshipButton companyId={company.id} />
+    </BlockGuard>
   ) : (
     <WantToTalkButton companyId={company.id} />
   );

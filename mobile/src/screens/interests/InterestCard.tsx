@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ExpandableText } from '../../components/ExpandableText';
 import { useMemberSession } from '../../data/auth/useSession';
+import { ClosureNotice } from '../account/ClosureNotice';
 import { CounterpartHeading } from './CounterpartHeading';
 import { InterestMessage } from './InterestMessage';
 import { InterestStatusTag } from './InterestStatusTag';
@@ -41,6 +42,7 @@ export function InterestCard({ interest, responder, now }: InterestCardProps): R
       {status === 'accepted' && (
         <OpenChatButton variant="text" companyId={companyId} studentId={studentId} style={styles.link} />
       )}
+      <ClosureNotice closureReason={interest.closureReason} />
     </Card>
   );
 }

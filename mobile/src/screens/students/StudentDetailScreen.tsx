@@ -7,6 +7,8 @@ import { useRecruiterSession } from '../../data/auth/useSession';
 import { useRelationship } from '../../data/interests/useRelationship';
 import { useStudentView } from '../../data/students/useStudentView';
 import type { ScreenProps } from '../../navigation/rootParams';
+import { BlockGuard } from '../account/BlockGuard';
+import { SafetyMenuButton } from '../account/SafetyMenuButton';
 import { RelationshipCard } from './RelationshipCard';
 import { StudentActionButton } from './StudentActionButton';
 import { StudentApplications } from './StudentApplications';
@@ -23,6 +25,9 @@ export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): Re
   return (
     <Screen
       title={t('students.detailTitle')}
+      headerRight={
+        studentQuery.data && <SafetyMenuButton companyId={companyId} studentId={studentId} source="student" />
+      }
       onRefresh={studentQuery.refetch}
       footer={
         studentQuery.data && (
@@ -34,22 +39,28 @@ export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): Re
         )
       }
     >
-      <StudentQueryView query={studentQuery}>
-        {({ profile }) => (
-          <>
-            <StudentProfileView profile={profile}>
-              {relationship?.kind === 'matched' && (
-                <Notice tone="success" icon="checkmark-circle" message={t('students.relationship.matched')} />
-              )}
-              {relationship && 'interest' in relationship && <RelationshipCard {...relationship} />}
-              <StudentApplications studentId={studentId} />
-            </StudentProfileView>
-            <Text variant="caption" color="muted">
-              {t('students.contactFootnote')}
-            </Text>
-          </>
-        )}
-      </StudentQueryView>
+      <BlockGuard companyId={companyId} studentId={studentId}>
+        <StudentQueryView query={studentQuery}>
+          {({ profile }) => (
+            <>
+              <StudentProfileView profile={profile}>
+                {relationship?.kind === 'matched' && (
+                  <Notice
+                    tone="success"
+                    icon="checkmark-circle"
+                    message={t('students.relationship.matched')}
+                  />
+                )}
+                {relationship && 'interest' in relationship && <RelationshipCard {...relationship} />}
+                <StudentApplications studentId={studentId} />
+              </StudentProfileView>
+              <Text variant="caption" color="muted">
+                {t('students.contactFootnote')}
+              </Text>
+            </>
+          )}
+        </StudentQueryView>
+      </BlockGuard>
     </Screen>
   );
 }
