@@ -30,7 +30,7 @@ function DevApp(): ReactElement {
   const app = (
     <Suspense>
       <LaunchedApp />
-      <NotificationBanner />
+      {hasDevBar && <NotificationBanner />}
     </Suspense>
   );
   if (!hasDevBar) return app;
