@@ -13,6 +13,7 @@ export const guidance = {
   draftIntro: 'Every word is yours. You can polish it next.',
   draftEmpty: 'Answer at least one question to get a draft.',
   useDraft: 'Use this draft',
+  selfPrAdded: 'Your self-PR is on your résumé',
   replace: {
     title: 'Replace what you wrote?',
     message: 'Your current text will be lost.',

@@ -14,6 +14,7 @@ export const guidance: typeof english = {
   draftIntro: 'すべてあなた自身の言葉です。このあと自由に直せます。',
   draftEmpty: '質問にひとつ以上答えると、下書きができます。',
   useDraft: 'この下書きを使う',
+  selfPrAdded: '自己PRを履歴書に入れました',
   replace: {
     title: '今の文章を置き換えますか？',
     message: '入力済みの文章は消えます。',
