@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SaveStatus } from '../drafts/SaveStatus';
+import { DraftStatus } from '../drafts/DraftStatus';
 import type { StepProps } from './StepProps';
 
 export function EditorHeader({ control, source }: Pick<StepProps, 'control' | 'source'>): ReactElement {
@@ -11,7 +11,7 @@ export function EditorHeader({ control, source }: Pick<StepProps, 'control' | 's
   return (
     <ScreenHeader
       title={title.trim() || t('entrySheets.untitled')}
-      headerRight={<SaveStatus draftKey={source.draftKey} />}
+      headerRight={<DraftStatus draftKey={source.draftKey} />}
     />
   );
 }

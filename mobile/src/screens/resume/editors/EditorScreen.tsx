@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { buildResumeDraftKey } from '../../../data/resume/resumeDrafts';
 import { SPACING } from '../../../theme/tokens';
 import { DraftNotice } from '../../drafts/DraftNotice';
-import { SaveStatus } from '../../drafts/SaveStatus';
+import { DraftStatus } from '../../drafts/DraftStatus';
 
 export interface EditorProps {
   /** As the server has it. */
@@ -34,7 +34,7 @@ export function EditorScreen({ section, form, children }: EditorScreenProps): Re
   return (
     <Screen
       title={t(`resume.sections.${section}.title`)}
-      headerRight={<SaveStatus draftKey={draftKey} />}
+      headerRight={<DraftStatus draftKey={draftKey} />}
       footer={<Button label={t('common.done')} onPress={() => void submitForm()} />}
       contentStyle={styles.content}
     >

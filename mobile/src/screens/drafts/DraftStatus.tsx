@@ -25,7 +25,7 @@ const APPEARANCES: Record<SaveState, Appearance> = {
   failed: { label: 'notSaved', icon: 'alert-circle-outline', color: 'danger' },
 };
 
-export function SaveStatus({ draftKey }: { draftKey: string }): ReactElement {
+export function DraftStatus({ draftKey }: { draftKey: string }): ReactElement {
   const { t } = useTranslation();
   const { label, icon, color } = APPEARANCES[useSaveState(draftKey)];
   return (
