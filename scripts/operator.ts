@@ -2,8 +2,9 @@ import { createDatabaseContext } from '@engawa/functions/src/runtime/ServerConte
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { COMPANY_COMMANDS } from './companyCommands';
 import type { OperatorCommand } from './OperatorCommand';
+import { SAFETY_COMMANDS } from './safetyCommands';
 
-const COMMANDS: Record<string, OperatorCommand> = { ...COMPANY_COMMANDS };
+const COMMANDS: Record<string, OperatorCommand> = { ...COMPANY_COMMANDS, ...SAFETY_COMMANDS };
 
 async function main(): Promise<void> {
   const [commandName = '', ...commandArguments] = process.argv.slice(2);

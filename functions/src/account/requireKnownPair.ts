@@ -1,0 +1,19 @@
+import { buildThreadId, DomainError, type User } from '@engawa/core';
+import type { ServerContext } from '../runtime/ServerContext';
+import { canCompanyViewStudent } from '../students/canCompanyViewStudent';
+import { type CallerPair, getCallerPair } from './getCallerPair';
+
+/** A block shows the student's name, so a recruiter may name only a student whom their company has seen. */
+export async function requireKnownPair(
+  context: ServerContext,
+  user: User,
+  counterpartId: string,
+): Promise<CallerPair> {
+  const pair = getCallerPair(user, counterpartId);
+  const { companyId, studentId, side } = pair;
+  if (side === 'student') return pair;
+
+  const thread = await context.firestore.doc(`threads/${buildThreadId(companyId, studentId)}`).get();
+  if (thread.exists || (await canCompanyViewStudent(context, companyId, studentId))) return pair;
+  throw new DomainError('student_unavailable', `company ${companyId} may not see student ${studentId}`);
+}
