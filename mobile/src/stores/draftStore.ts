@@ -66,7 +66,3 @@ export function requeueDraft(draftKey: string): void {
 export function selectCurrentDraft(draft: Draft | undefined, storedRevision: number): Draft | undefined {
   return draft?.status === 'saved' && draft.baseRevision < storedRevision ? undefined : draft;
 }
-
-export function useHasUnsavedDrafts(): boolean {
-  return useDraftStore(({ drafts }) => Object.values(drafts).some((draft) => draft.status !== 'saved'));
-}
