@@ -12,6 +12,7 @@ import type { Services } from '../../mobile/src/services/Services';
 import { resetAccountStores } from '../../mobile/src/stores/createPersistedStore';
 import { noOpCrashReporter } from './noOpCrashReporter';
 import { createFakeNotifier, createTestPushRegistrar } from './notifications';
+import { recoverFromCorruptStream } from './recoverFromCorruptStream';
 import { devServer, TEST_BACKEND } from './testBackend';
 
 interface LaunchOptions {
@@ -36,6 +37,7 @@ async function closeApp() {
 }
 
 afterEach(closeApp);
+recoverFromCorruptStream(() => (runningApp ? [runningApp.services.backend.firestore] : []));
 
 /** Closes the running app and launches it again with what the device has stored, the login included. */
 export async function restartApp({
