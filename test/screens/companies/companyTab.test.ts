@@ -49,7 +49,7 @@ describe('the Company tab', () => {
     await fillField('Website', 'minamo.example');
     await pressButton('Save');
 
-    await screen.findByText('Saved');
+    await screen.findByText('IT · Tokyo · 1,200 people');
     expect((await reference.get()).data()).toMatchObject({
       employees: 1_200,
       website: 'https://minamo.example',

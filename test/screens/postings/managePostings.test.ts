@@ -91,6 +91,17 @@ describe('the posting form', () => {
     expect(await screen.findByDisplayValue('Data sprint')).toBeOnTheScreen();
   });
 
+  it('starts the next posting empty after a save', async () => {
+    await openPostings();
+    await startPosting();
+    await pressButton('Save as draft');
+    await screen.findByRole('button', { name: 'Actions for Data sprint' });
+
+    await pressButton('New posting');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
+
   it('edits a closed posting without reopening it', async () => {
     const readPostings = await openPostings({ status: 'closed' });
     await runAction('Edit');

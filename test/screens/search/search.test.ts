@@ -1,6 +1,7 @@
 import type { Company, Posting } from '@engawa/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as documents from '../../../mobile/src/data/documents';
+import { useSearchFilterStore } from '../../../mobile/src/stores/searchFilterStore';
 import { pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { setIsOnline } from '../../support/mocks/netInfo';
@@ -19,8 +20,8 @@ async function findNewCompany(overrides: Partial<Company> = {}, postings: Partia
   await createListedCompany(backendContext, { name, ...overrides }, postings);
   await openSearch();
   await enterKeyword(name);
-  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Bookmark / })).toHaveLength(1));
-  await screen.findByText(name);
+  await waitFor(() => expect(useSearchFilterStore.getState().filters.keyword).toBe(name));
+  await waitFor(() => expect(screen.getByLabelText(/^Bookmark /)).toHaveAccessibleName(`Bookmark ${name}`));
   return name;
 }
 
@@ -62,7 +63,7 @@ describe('filters', () => {
 
     await pressButton('Clear filters');
 
-    expect(await screen.findAllByRole('button', { name: /^Bookmark / })).not.toHaveLength(0);
+    expect(await screen.findAllByLabelText(/^Bookmark /)).not.toHaveLength(0);
     expect(screen.getByLabelText('Company, job or keyword')).toHaveDisplayValue('');
   });
 

@@ -59,7 +59,7 @@ export const companies = {
     tagline: 'Tagline',
     taglineHint: 'One sentence, shown on your card in Search.',
     intro: 'Introduction',
-    introHint: 'Who you are, how you work, and who would enjoy it.',
+    introHint: 'Who you are and how you work.',
     name: 'Company name',
     industry: 'Industry',
     overview: 'Overview',

@@ -61,7 +61,7 @@ export const companies: typeof english = {
     tagline: 'キャッチコピー',
     taglineHint: '検索結果のカードに表示される一文です。',
     intro: '紹介文',
-    introHint: '会社の雰囲気や働き方、どんな人に合うかを書きましょう。',
+    introHint: '雰囲気や働き方を伝えましょう。',
     name: '会社名',
     industry: '業界',
     overview: '会社概要',

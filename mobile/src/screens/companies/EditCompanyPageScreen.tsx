@@ -1,6 +1,7 @@
 import { type Company, companyPageSchema, MAX_INTRO_LENGTH, MAX_TAGLINE_LENGTH } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
 import { useDraftForm } from '../../data/drafts/useDraftForm';
 import { CompanyFormScreen } from './CompanyFormScreen';
@@ -31,6 +32,9 @@ function CompanyPageForm({ company }: { company: Company }): ReactElement {
         label={t('companies.form.tagline')}
         hint={t('companies.form.taglineHint')}
         characterLimit={MAX_TAGLINE_LENGTH}
+        isMultiline
+        submitBehavior="submit"
+        style={styles.tagline}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('intro')}
       />
@@ -47,3 +51,5 @@ function CompanyPageForm({ company }: { company: Company }): ReactElement {
     </CompanyFormScreen>
   );
 }
+
+const styles = StyleSheet.create({ tagline: { minHeight: 72 } });

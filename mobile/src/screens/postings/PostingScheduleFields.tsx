@@ -1,5 +1,6 @@
-import { getJapanDate, isInternship } from '@engawa/core';
+import { isInternship } from '@engawa/core';
 import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
 import { union, xor } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
@@ -30,7 +31,7 @@ export function PostingScheduleFields({ control }: PostingFieldsProps): ReactEle
   const offeredYears = range(now.getFullYear(), now.getFullYear() + OFFERED_GRAD_YEAR_COUNT);
   const dateFieldProps = {
     control,
-    placeholder: getJapanDate(addMonths(now, 1)).replaceAll('-', '/'),
+    placeholder: t('postings.form.dateExample', { date: format(addMonths(now, 1), 'yyyy/M/d') }),
     keyboardType: 'numbers-and-punctuation',
     isOptional: true,
   } as const;

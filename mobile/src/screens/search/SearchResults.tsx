@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
+import { useBookmarks } from '../../data/search/useBookmarks';
 import { useCompanySearch } from '../../data/search/useCompanySearch';
 import { clearSearchFilters, useSearchFilterStore } from '../../stores/searchFilterStore';
 import { CompanyCard } from './CompanyCard';
@@ -11,6 +12,8 @@ export function SearchResults(): ReactElement {
   const { t } = useTranslation();
   const filters = useSearchFilterStore((state) => state.filters);
   const list = useCompanySearch(filters);
+  // Holds the listener that the cards share, which would otherwise restart with each new list.
+  useBookmarks();
   const isFiltered = hasSearchFilters(filters);
   const empty = isFiltered ? (
     <EmptyState
