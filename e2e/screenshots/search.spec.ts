@@ -7,6 +7,7 @@ import { captureScreen } from '../harness/captureScreen';
 import { expect, test } from '../harness/fixtures';
 
 const MINAMO_NAME = /Minamo Labs|みなもラボ/;
+const COMPANY_FACTS = / · .+ · /;
 
 async function selectFilter(page: Page, chipLabel: string, optionLabel: string) {
   await page.getByRole('button', { name: chipLabel, exact: true }).click();
@@ -20,7 +21,7 @@ function locateKeywordField(page: Page, t: TFunction) {
 
 test('Search and its filters', async ({ openApp, t }) => {
   const page = await openApp({ userId: DEMO_LOGINS.student });
-  await expect(page.getByRole('button', { name: t('postings.exclusive') }).first()).toBeVisible();
+  await expect(page.getByText(COMPANY_FACTS).first()).toBeVisible();
   await captureScreen(page, 'search');
 
   await selectFilter(page, t('search.industry'), t('catalog.industry.it'));
@@ -39,7 +40,7 @@ test('Search and its filters', async ({ openApp, t }) => {
 
 test('Search while loading, busy and offline', async ({ openApp, t }) => {
   const page = await openApp({ userId: DEMO_LOGINS.student });
-  await expect(page.getByRole('button', { name: t('postings.exclusive') }).first()).toBeVisible();
+  await expect(page.getByText(COMPANY_FACTS).first()).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByText(t('common.offlineBanner'))).toBeVisible();
   await captureScreen(page, 'search-offline');

@@ -30,7 +30,7 @@ export const companies: typeof english = {
     preview: '学生からの見え方を確認',
     page: '企業ページ',
     editPage: 'ページを編集',
-    editPageHint: 'キャッチコピー・紹介文・カバー・動画',
+    editPageHint: '紹介文・カバー画像・動画など',
     editProfile: '会社情報',
     editProfileHint: '社名・ロゴ・概要・Webサイト',
     adminOnly: '管理者のみ編集できます',
@@ -45,7 +45,7 @@ export const companies: typeof english = {
     firstPosting: '募集を公開すると、学生が応募できるようになります。',
   },
   draft: {
-    restored: '保存前の入力内容を復元しました。',
+    restored: '入力途中の内容です。',
     discard: '破棄する',
     discardTitle: '入力内容を破棄しますか？',
     discardMessage: '最後に保存してから入力した内容は失われます。',
@@ -59,7 +59,7 @@ export const companies: typeof english = {
   },
   form: {
     tagline: 'キャッチコピー',
-    taglineHint: '検索結果のカードに表示される一文です。',
+    taglineHint: '検索結果に表示されます。',
     intro: '紹介文',
     introHint: '雰囲気や働き方を伝えましょう。',
     name: '会社名',

@@ -69,7 +69,7 @@ export const postings: typeof english = {
       draft: '下書きは社内のメンバーだけが見られます。',
       closed: '終了した募集はここに移り、いつでも再開できます。',
     },
-    unsavedPosting: '作成途中の募集があります。',
+    unsavedPosting: '作成途中の募集あり',
     resume: '続きを書く',
     actions: '{{title}}の操作',
     preview: 'プレビュー',
@@ -108,6 +108,6 @@ export const postings: typeof english = {
     questionCount: '{{questionCount}} / {{limit}}',
     saveDraft: '下書き保存',
     saved: '保存しました',
-    invalid: '赤く表示された項目を確認してください。',
+    invalid: '赤枠の項目を確認してください。',
   },
 };

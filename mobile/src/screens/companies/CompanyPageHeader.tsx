@@ -11,6 +11,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { SPACING } from '../../theme/tokens';
+import { SafetyMenuButton } from '../account/SafetyMenuButton';
 import { BookmarkButton } from '../search/BookmarkButton';
 
 export const HEADER_HEIGHT = 52;
@@ -49,6 +50,11 @@ export function CompanyPageHeader({ company, isOverCover }: CompanyPageHeaderPro
           kind="company"
           targetId={company.id}
           name={company.name}
+        />
+        <SafetyMenuButton
+          companyId={company.id}
+          source="company"
+          variant={isOverCover ? 'floating' : 'plain'}
         />
       </Row>
     </View>
