@@ -67,24 +67,24 @@ describe.each([
       createdAt: serverTimestamp(),
       updatedAt: serverTimestamp(),
     };
-    const submit = (overrides: object = {}, client = clients.student) =>
+    const submitApplication = (overrides: object = {}, client = clients.student) =>
       setDoc(doc(client, 'applications', id), { ...fields, ...overrides });
-    return { fields, submit };
+    return { fields, submitApplication };
   }
 
   it('is allowed with every optional part', async () => {
-    const { submit } = await prepareSubmission();
-    await assertSucceeds(submit());
+    const { submitApplication } = await prepareSubmission();
+    await assertSucceeds(submitApplication());
   });
 
   it('is allowed without an entry sheet, a logo or a deadline', async () => {
-    const { submit } = await prepareSubmission({ deadline: null });
-    await assertSucceeds(submit({ entrySheet: null, companyLogoKey: null }));
+    const { submitApplication } = await prepareSubmission({ deadline: null });
+    await assertSucceeds(submitApplication({ entrySheet: null, companyLogoKey: null }));
   });
 
   it('is allowed on the day of the deadline in Japan', async () => {
-    const { submit } = await prepareSubmission({ deadline: getJapanDate(new Date()) });
-    await assertSucceeds(submit());
+    const { submitApplication } = await prepareSubmission({ deadline: getJapanDate(new Date()) });
+    await assertSucceeds(submitApplication());
   });
 
   it.each<[string, Partial<Posting>]>([
@@ -92,49 +92,49 @@ describe.each([
     ['that is closed', { status: 'closed' }],
     ['that is a draft', { status: 'draft' }],
   ])('is denied for a posting %s', async (_description, postingOverrides) => {
-    const { submit } = await prepareSubmission(postingOverrides);
-    await assertFails(submit());
+    const { submitApplication } = await prepareSubmission(postingOverrides);
+    await assertFails(submitApplication());
   });
 
   it.each(['guest', 'otherStudent', 'recruiter', 'otherRecruiter'] as const)(
     'is denied to %s',
     async (clientName) => {
-      const { submit } = await prepareSubmission();
-      await assertFails(submit({}, clients[clientName]));
+      const { submitApplication } = await prepareSubmission();
+      await assertFails(submitApplication({}, clients[clientName]));
     },
   );
 
   it.each(INVALID_FIELDS)('is denied with %s', async (_description, overrides) => {
-    const { submit } = await prepareSubmission();
-    await assertFails(submit(overrides));
+    const { submitApplication } = await prepareSubmission();
+    await assertFails(submitApplication(overrides));
   });
 
   it.each(INVALID_RESUME_FIELDS)('is denied when the résumé has %s', async (_description, overrides) => {
-    const { fields, submit } = await prepareSubmission();
-    await assertFails(submit({ resume: { ...fields.resume, ...overrides } }));
+    const { fields, submitApplication } = await prepareSubmission();
+    await assertFails(submitApplication({ resume: { ...fields.resume, ...overrides } }));
   });
 
   it('is denied when the résumé lacks a field', async () => {
-    const { fields, submit } = await prepareSubmission();
-    await assertFails(submit({ resume: omit(fields.resume, ['jobHuntStatus']) }));
+    const { fields, submitApplication } = await prepareSubmission();
+    await assertFails(submitApplication({ resume: omit(fields.resume, ['jobHuntStatus']) }));
   });
 
   it.each(ROLES)('is denied after a block by the %s', async (side) => {
     const blockedStudent = await createStudent(context);
-    const { submit } = await prepareSubmission({}, blockedStudent);
+    const { submitApplication } = await prepareSubmission({}, blockedStudent);
     await seed(`blocks/${buildBlockId(company.id, blockedStudent.id, side)}`, { side });
-    await assertFails(submit({}, createClient(blockedStudent.id, { role: 'student' })));
+    await assertFails(submitApplication({}, createClient(blockedStudent.id, { role: 'student' })));
   });
 
   it('is denied to a suspended student', async () => {
     const suspendedStudent = await createStudent(context, {}, { isSuspended: true });
-    const { submit } = await prepareSubmission({}, suspendedStudent);
-    await assertFails(submit({}, createClient(suspendedStudent.id, { role: 'student' })));
+    const { submitApplication } = await prepareSubmission({}, suspendedStudent);
+    await assertFails(submitApplication({}, createClient(suspendedStudent.id, { role: 'student' })));
   });
 
   it('is denied a second time', async () => {
-    const { submit } = await prepareSubmission();
-    await submit();
-    await assertFails(submit());
+    const { submitApplication } = await prepareSubmission();
+    await submitApplication();
+    await assertFails(submitApplication());
   });
 });

@@ -116,15 +116,15 @@ describe('the status dropdown', () => {
   });
 
   it.each([
-    ['offer', 'Make Hana Sato a job offer?', 'Make job offer'],
-    ['rejected', 'Reject Hana Sato?', 'Reject'],
-  ])('confirms the status %s', async (status, title, confirmLabel) => {
+    ['offer', 'Make Hana Sato a job offer?', 'Make job offer', 'Hana Sato: Job offer'],
+    ['rejected', 'Reject Hana Sato?', 'Reject', 'Hana Sato: Rejected'],
+  ])('confirms the status %s', async (status, title, confirmLabel, expectedMessage) => {
     const fixture = await openTabWithApplication({ status: 'interview' });
 
     await pickStatus('Hana Sato', status);
     await confirmAction(title, confirmLabel);
 
-    await screen.findByText(/^Hana Sato: /);
+    await screen.findByText(expectedMessage);
     expect(await findApplication(backendContext, fixture)).toMatchObject({ status });
   });
 

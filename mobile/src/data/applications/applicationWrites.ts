@@ -13,7 +13,7 @@ import {
 } from '@engawa/core';
 import { doc, type DocumentReference, serverTimestamp, type Transaction } from 'firebase/firestore';
 import type { Backend } from '../backend';
-import { commitWrite, fetchDocument } from '../documents';
+import { commitWrite, parseDocument } from '../documents';
 
 export interface ApplicationContent extends Pick<Application, 'entrySheet'> {
   resume: ResumeSnapshot;
@@ -42,7 +42,9 @@ async function commitRepeatableWrite(backend: Backend, write: RepeatableWrite): 
     await commitWrite(backend, (transaction) => write.writeApplication(transaction, reference));
   } catch (error) {
     if (getErrorReason(error) !== 'forbidden') throw error;
-    if (!write.isApplied(await fetchDocument(reference, applicationOverviewSchema))) throw write.refusalError;
+    // While a listener is on the document, only a transaction reads past that listener's older snapshot.
+    const snapshot = await commitWrite(backend, (transaction) => transaction.get(reference));
+    if (!write.isApplied(parseDocument(snapshot, applicationOverviewSchema))) throw write.refusalError;
   }
 }
 

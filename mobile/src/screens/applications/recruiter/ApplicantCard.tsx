@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     marginTop: -SPACING.xs,
+    paddingVertical: SPACING.sm,
     paddingLeft: 56,
   },
   documentsText: { flex: 1 },
