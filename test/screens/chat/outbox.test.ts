@@ -66,7 +66,7 @@ describe('the outbox', () => {
     await sendText('Hello');
 
     expect(await messageList.findByText('Not sent')).toBeOnTheScreen();
-    expect(screen.getAllByText('This chat takes no more messages.')[0]).toBeOnTheScreen();
+    expect(screen.getByText('This chat takes no more messages.')).toBeOnTheScreen();
   });
 
   it('drops an entry whose acknowledgement was lost', async () => {

@@ -12,6 +12,7 @@ import { useMemberSession } from '../../data/auth/useSession';
 import { useRecruiter } from '../../data/staff/useRecruiters';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { SafetyMenuButton } from '../account/SafetyMenuButton';
 import { CounterpartPicture } from './CounterpartPicture';
 import { useCounterpartName } from './useCounterpartName';
 
@@ -53,7 +54,13 @@ export function ChatHeader({ thread, messages }: { thread: Thread; messages: Mes
 
   return (
     <View style={styles.header}>
-      <ScreenHeader>
+      <ScreenHeader
+        headerRight={
+          thread.closureReason !== 'student_deleted' && (
+            <SafetyMenuButton companyId={companyId} studentId={studentId} source="chat" />
+          )
+        }
+      >
         <Touchable
           accessibilityHint={t(isStudent ? 'chat.openCompany' : 'chat.openStudent')}
           disabled={!isStudent && !isOpen}

@@ -1,13 +1,13 @@
 import { getSideReadAt, type ReadState, type Thread } from '@engawa/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '../../components/Notice';
 import { useMemberSession } from '../../data/auth/useSession';
 import type { MessagePage } from '../../data/chat/messagePage';
 import { useMessageWindow } from '../../data/chat/useMessageWindow';
 import { useOutbox } from '../../data/chat/useOutbox';
 import { SPACING } from '../../theme/tokens';
+import { BlockGuard } from '../account/BlockGuard';
+import { ClosureNotice } from '../account/ClosureNotice';
 import { buildChatRows } from './buildChatRows';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -22,7 +22,6 @@ interface ConversationProps {
 }
 
 export function Conversation({ thread, recentPage, readStates }: ConversationProps): ReactElement {
-  const { t } = useTranslation();
   const { userId, status: role } = useMemberSession();
   const messageWindow = useMessageWindow(thread.id, recentPage);
   const { messages, hasOlder, hasNewer } = messageWindow;
@@ -61,7 +60,9 @@ export function Conversation({ thread, recentPage, readStates }: ConversationPro
         <Composer thread={thread} recentPage={recentPage} onSend={anchor.scrollToLatest} />
       ) : (
         <View style={styles.closure}>
-          <Notice tone="neutral" icon="lock-closed-outline" message={t('errors.thread_closed')} />
+          <BlockGuard companyId={thread.companyId} studentId={thread.studentId}>
+            <ClosureNotice closureReason={thread.closureReason} />
+          </BlockGuard>
         </View>
       )}
     </>

@@ -16,6 +16,7 @@ import { useNow } from '../../hooks/useNow';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { SPACING } from '../../theme/tokens';
+import { ClosureNotice } from '../account/ClosureNotice';
 import { LinkedText } from '../chat/LinkedText';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { CancelMeetingButton } from './CancelMeetingButton';
@@ -79,6 +80,7 @@ function MeetingDetails({ meeting }: { meeting: Meeting }): ReactElement {
           />
         )}
       </Column>
+      <ClosureNotice closureReason={meeting.closureReason} />
       {state === 'pick' && meeting.kind === 'interview' && (
         <Tag tone="offer" icon="information-circle" label={t('meetings.interviewNotice')} />
       )}
