@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { confirmAction, fillField, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { createRecruiter } from '../../support/creators';
+import { createImageAsset, setLibrarySelection } from '../../support/mocks/expoImagePicker';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { createListedCompany } from '../../support/search';
 
@@ -32,6 +33,18 @@ describe('the Company tab', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('New tagline')).toBeOnTheScreen();
+  });
+
+  it('stores an uploaded cover without Save', async () => {
+    const reference = await openCompanyTab({ isAdmin: false });
+    await pressButton(/Edit page/);
+    setLibrarySelection([createImageAsset()]);
+
+    await pressButton('Add: Cover image');
+    await pressButton('Choose from library');
+
+    await screen.findByRole('button', { name: 'Replace' });
+    expect((await reference.get()).get('coverKey')).toMatch(new RegExp(`^${reference.path}/`));
   });
 
   it('locks the profile for a recruiter who is not an admin', async () => {

@@ -1,9 +1,12 @@
 import type { Company, Posting } from '@engawa/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { blockCounterpart } from '../../../functions/src/account/blockCounterpart';
 import * as documents from '../../../mobile/src/data/documents';
 import { useSearchFilterStore } from '../../../mobile/src/stores/searchFilterStore';
 import { pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
+import { buildCaller } from '../../support/createTestContext';
+import { createStudent } from '../../support/creators';
 import { setIsOnline } from '../../support/mocks/netInfo';
 import { renderApp } from '../../support/renderApp';
 import { createListedCompany, generateKeyword } from '../../support/search';
@@ -151,6 +154,23 @@ describe('the network', () => {
     expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
     expect(screen.getByText(name)).toBeOnTheScreen();
   });
+});
+
+it('omits a company that the student has blocked', async () => {
+  const tagline = generateKeyword();
+  const [student, { company }] = await Promise.all([
+    createStudent(backendContext),
+    createListedCompany(backendContext, { name: 'Blocked company', tagline }),
+    createListedCompany(backendContext, { name: 'Other company', tagline }),
+  ]);
+  await blockCounterpart(backendContext, buildCaller(student.id), { counterpartId: company.id });
+  await renderApp({ userId: student.id });
+
+  await enterKeyword(tagline);
+
+  await waitFor(() =>
+    expect(screen.getByLabelText(/^Bookmark /)).toHaveAccessibleName('Bookmark Other company'),
+  );
 });
 
 it.each(['Events', 'Bookmarks'])('asks a guest to sign up for %s', async (buttonName) => {
