@@ -37,6 +37,12 @@
         field-sizing: content;
       }
 
+      /* A covered screen keeps its layout on a phone. Without one, a list loses its scroll position. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* react-native-safe-area-context reads the insets from this element's padding. */
       body > [style*='safe-area-inset'] {
         padding: 47px 0 34px !important;
