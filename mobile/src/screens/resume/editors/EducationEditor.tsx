@@ -20,7 +20,7 @@ import { buildResumeDraftTarget } from '../../../data/resume/resumeDrafts';
 import { useDraftedPart } from '../../../data/resume/useDraftedPart';
 import { ChipGroup } from './ChipGroup';
 import { type EditorProps, EditorScreen } from './EditorScreen';
-import { MonthField } from './MonthField';
+import { YearMonthField } from './YearMonthField';
 import { RowCard } from './RowCard';
 import { RowLimit } from './RowLimit';
 
@@ -60,12 +60,16 @@ export function EducationEditor({ profile }: EditorProps): ReactElement {
             autoCapitalize="words"
           />
           <Row gap="md" align="flex-start" isWrapping>
-            <MonthField
+            <YearMonthField
               control={control}
               name={`education.${index}.from`}
               label={t('resume.education.from')}
             />
-            <MonthField control={control} name={`education.${index}.to`} label={t('resume.education.to')} />
+            <YearMonthField
+              control={control}
+              name={`education.${index}.to`}
+              label={t('resume.education.to')}
+            />
           </Row>
           <FormSelectField
             control={control}

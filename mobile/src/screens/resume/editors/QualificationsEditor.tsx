@@ -16,7 +16,7 @@ import { useDraftForm } from '../../../data/drafts/useDraftForm';
 import { buildResumeDraftTarget } from '../../../data/resume/resumeDrafts';
 import { ChipGroup } from './ChipGroup';
 import { type EditorProps, EditorScreen } from './EditorScreen';
-import { MonthField } from './MonthField';
+import { YearMonthField } from './YearMonthField';
 import { NoneCheckbox } from './NoneCheckbox';
 import { RowCard } from './RowCard';
 import { RowLimit } from './RowLimit';
@@ -83,7 +83,7 @@ export function QualificationsEditor({ profile }: EditorProps): ReactElement {
           />
           <NameSuggestions form={form} index={index} />
           <Row>
-            <MonthField
+            <YearMonthField
               control={control}
               name={`qualifications.${index}.obtained`}
               label={t('resume.qualifications.obtained')}

@@ -9,7 +9,7 @@ import { Row } from '../../../components/Row';
 import { useDraftForm } from '../../../data/drafts/useDraftForm';
 import { buildResumeDraftTarget } from '../../../data/resume/resumeDrafts';
 import { type EditorProps, EditorScreen } from './EditorScreen';
-import { MonthField } from './MonthField';
+import { YearMonthField } from './YearMonthField';
 import { NoneCheckbox } from './NoneCheckbox';
 import { RowCard } from './RowCard';
 import { RowLimit } from './RowLimit';
@@ -59,8 +59,12 @@ export function WorkHistoryEditor({ profile }: EditorProps): ReactElement {
             onSubmitEditing={() => form.setFocus(`workHistory.${index}.from`)}
           />
           <Row gap="md" align="flex-start" isWrapping>
-            <MonthField control={control} name={`workHistory.${index}.from`} label={t('resume.work.from')} />
-            <MonthField
+            <YearMonthField
+              control={control}
+              name={`workHistory.${index}.from`}
+              label={t('resume.work.from')}
+            />
+            <YearMonthField
               control={control}
               name={`workHistory.${index}.to`}
               label={t('resume.work.to')}

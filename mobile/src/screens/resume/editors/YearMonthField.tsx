@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../../components/FormTextField';
 
-interface MonthFieldProps<Values extends FieldValues, Fields> {
+interface YearMonthFieldProps<Values extends FieldValues, Fields> {
   control: Control<Values, unknown, Fields>;
   name: FieldPath<Values>;
   label: string;
@@ -12,8 +12,8 @@ interface MonthFieldProps<Values extends FieldValues, Fields> {
 }
 
 /** A year and month. Put it in a wrapping `Row`, where two share a line if there is room. */
-export function MonthField<Values extends FieldValues, Fields>(
-  props: MonthFieldProps<Values, Fields>,
+export function YearMonthField<Values extends FieldValues, Fields>(
+  props: YearMonthFieldProps<Values, Fields>,
 ): ReactElement {
   const { t } = useTranslation();
   return (
