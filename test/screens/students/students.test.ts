@@ -1,22 +1,26 @@
 import type { StudentProfile } from '@engawa/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateStudentIndex } from '../../../functions/src/students/updateStudentIndex';
 import { createApplicationFixture } from '../../support/applications';
 import { fillField, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { generateId } from '../../support/builders';
-import { createInterest } from '../../support/creators';
+import { createInterest, createStudent } from '../../support/creators';
 import { createOffer, createParties } from '../../support/interests';
 import { renderApp } from '../../support/renderApp';
 
-/** Every test shares the index, so the search is narrowed to a school that only this student attends. */
+/** Searches for a school that one student attends, and waits until a newer student of another school is gone. */
 async function renderSearchResult(profile: Partial<StudentProfile> = {}) {
-  const school = generateId('school');
+  const [school, otherSchool] = [generateId('school'), generateId('school')];
   const { student, recruiter } = await createParties(backendContext, { school, ...profile });
-  await updateStudentIndex(backendContext, student.id);
+  const otherStudent = await createStudent(backendContext, { school: otherSchool });
+  await Promise.all([student, otherStudent].map(({ id }) => updateStudentIndex(backendContext, id)));
   await renderApp({ userId: recruiter.id });
   await fillField('School or keyword', school);
-  return screen.findByText(new RegExp(school));
+  return waitFor(() => {
+    expect(screen.queryByText(new RegExp(otherSchool))).toBeNull();
+    return screen.getByText(new RegExp(school));
+  });
 }
 
 describe('Students', () => {
