@@ -119,6 +119,21 @@ test('a chat with a deleted student', async ({ openApp, t }) => {
   await captureScreen(page, 'chat-deleted-user');
 });
 
+test('a chat that is loading, and offline with nothing saved', async ({ openApp, t }) => {
+  const { student, company } = await createChat(backendContext);
+  const page = await openApp({ userId: student.id, path: '/talk' });
+  const row = page.getByRole('button', { name: company.name });
+  await expect(row).toBeVisible();
+  await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
+  await row.click();
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await captureScreen(page, 'chat-loading');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('errors.offline')).last()).toBeVisible();
+  await captureScreen(page, 'chat-offline-unsaved');
+});
+
 test('a chat that does not exist', async ({ openApp, t }) => {
   const page = await openApp({ userId: DEMO_LOGINS.student, path: '/threads/missing_sora-aoki' });
   await expect(page.getByText(t('errors.not_found'))).toBeVisible();

@@ -58,6 +58,7 @@ test('meetings that are over', async ({ openApp, t }) => {
     proposedTimes,
     startsAt: getFutureTime(2),
     status: 'cancelled',
+    cancelledBy: 'recruiter',
   });
   await createMeeting(backendContext, chat, { proposedTimes: [getFutureTime(-1)] });
   const page = await openApp({ userId: chat.student.id, path: `/threads/${chat.thread.id}` });

@@ -22,6 +22,7 @@ export const meetings = {
     declined: 'None of the times fit',
     cancelled: 'Meeting cancelled',
   },
+  cancelledBy: { student: 'Cancelled by the student', recruiter: 'Cancelled by the company' },
   event: {
     proposed_one: 'Suggested a time to meet',
     proposed_other: 'Suggested {{count}} times to meet',

@@ -24,6 +24,7 @@ export const meetings: typeof english = {
     declined: '都合の合う日時がありませんでした',
     cancelled: 'キャンセルされました',
   },
+  cancelledBy: { student: '学生がキャンセルしました', recruiter: '企業がキャンセルしました' },
   event: {
     proposed_one: '候補日時を{{count}}件送りました',
     proposed_other: '候補日時を{{count}}件送りました',

@@ -56,7 +56,11 @@ function MeetingDetails({ meeting }: { meeting: Meeting }): ReactElement {
             color={isConfirmed ? 'success' : isProposal ? 'accent' : 'muted'}
           />
           <Text weight="medium" color={isActive ? 'text' : 'muted'}>
-            {t(`meetings.heading.${state}`)}
+            {t(
+              meeting.cancelledBy
+                ? `meetings.cancelledBy.${meeting.cancelledBy}`
+                : `meetings.heading.${state}`,
+            )}
           </Text>
         </Row>
         {meeting.startsAt !== null && (
