@@ -57,7 +57,7 @@ test('a chat with meeting times, online and offline', async ({ openApp, t }) => 
   await captureScreen(page, 'chat-offline');
 });
 
-test('a new chat, and a draft over the limit', async ({ openApp, t }) => {
+test('a new chat, the copy sheet, and a draft over the limit', async ({ openApp, t }) => {
   const { thread, student, recruiter } = await createChat(backendContext);
   const origin = { kind: 'offer', senderId: recruiter.id, text: OFFER_TEXT };
   await backendContext.firestore.doc(`threads/${thread.id}`).update({ origin });
@@ -65,11 +65,18 @@ test('a new chat, and a draft over the limit', async ({ openApp, t }) => {
   await expect(getMessageList(page).getByText(recruiter.displayName)).toBeVisible();
   await captureScreen(page, 'chat-new');
 
+  await getMessageList(page).getByText(OFFER_TEXT).hover();
+  await page.mouse.down();
+  await expect(page.getByRole('button', { name: t('chat.copy') })).toBeVisible();
+  await page.mouse.up();
+  await captureScreen(page, 'chat-copy');
+  await page.getByRole('button', { name: t('chat.copy') }).click();
+
   await getComposer(page, t).fill('A long question. '.repeat(240));
   await captureScreen(page, 'chat-too-long');
 });
 
-test('a photo, a link, the copy sheet and a failed message', async ({ openApp, t }) => {
+test('a link, a photo and a failed message', async ({ openApp, t }) => {
   const { thread, student, recruiter } = await createChat(backendContext);
   await createMessage(backendContext, thread, recruiter, {
     body: '詳しくはhttps://aoba.example/internをご覧ください。',
@@ -82,13 +89,6 @@ test('a photo, a link, the copy sheet and a failed message', async ({ openApp, t
   await sendPhoto(page, t);
   await expect(page.getByRole('button', { name: t('chat.tryAgain') })).toBeVisible();
   await captureScreen(page, 'chat-failed');
-
-  await page.reload();
-  await getMessageList(page)
-    .getByText('詳しくは')
-    .click({ delay: 700, position: { x: 4, y: 4 } });
-  await expect(page.getByRole('button', { name: t('chat.copy') })).toBeVisible();
-  await captureScreen(page, 'chat-copy');
 });
 
 test('a new message while older ones are in view', async ({ openApp, t }) => {

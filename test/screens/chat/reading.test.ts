@@ -62,8 +62,8 @@ describe('an incoming message', () => {
 
   it.each([
     ['the chat is behind another screen', () => pressButton(/Aoba Robotics/)],
-    ['the app is in the background', () => focusManager.setFocused(false)],
-    ['older messages are in view', scrollUp],
+    ['the app is in the background', () => Promise.resolve(focusManager.setFocused(false))],
+    ['older messages are in view', () => Promise.resolve(scrollUp())],
   ])('stays unread while %s', async (_description, leaveLatestMessage) => {
     const { receiveMessage, waitForUnreadCount } = await openStudentChat();
     await leaveLatestMessage();

@@ -50,7 +50,7 @@ export const chat: typeof english = {
   newMessages: '新着メッセージ',
   jumpToLatest: '最新のメッセージへ',
   messageLabel: 'メッセージ',
-  offlinePlaceholder: '接続が戻ると送信できます',
+  offlinePlaceholder: 'オフラインです',
   send: '送信',
   sendPhoto: '写真を送る',
   suggestedQuestions: {

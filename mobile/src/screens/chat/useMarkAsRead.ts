@@ -13,8 +13,12 @@ interface MarkAsReadOptions {
   isAtBottom: boolean;
 }
 
+function subscribeToAppFocus(onChange: () => void): () => void {
+  return focusManager.subscribe(onChange);
+}
+
 function useIsAppActive(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
 }
 
 /** Marks the other side's messages as read while the latest is in view. Returns whether any is unread. */
