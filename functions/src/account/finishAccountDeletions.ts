@@ -1,3 +1,4 @@
+import { redactText } from '@engawa/core';
 import { subMinutes } from 'date-fns/subMinutes';
 import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../runtime/ServerContext';
@@ -20,7 +21,7 @@ export async function finishAccountDeletions(context: ServerContext): Promise<vo
       await eraseAccountData(context, job.id);
       await job.ref.delete();
     } catch (error) {
-      logger.error('Failed to erase a deleted account', { userId: job.id, cause: String(error) });
+      logger.error('Failed to erase a deleted account', { userId: job.id, cause: redactText(String(error)) });
     }
   }
 }

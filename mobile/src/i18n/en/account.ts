@@ -10,7 +10,7 @@ export const account = {
   },
   export: {
     title: 'Export my data',
-    subtitle: 'One file. Its links to your photos and videos work for {{hours}} hours.',
+    subtitle: 'A file with what you saved and sent. Its photo and video links work for {{hours}} hours.',
   },
   closure: {
     blocked: 'This ended because contact between you was turned off.',
@@ -55,13 +55,13 @@ export const account = {
       title: 'Blocked companies',
       introduction: "These companies can't find your profile or contact you.",
       emptyTitle: 'No blocked companies',
-      emptyMessage: 'To block one, tap … at the top of its page or your chat.',
+      emptyMessage: 'You can block one from the menu at the top of its page, or of your chat.',
     },
     recruiter: {
       title: 'Blocked students',
       introduction: "These students can't contact your company or apply. Your colleagues share this list.",
       emptyTitle: 'No blocked students',
-      emptyMessage: 'To block one, tap … at the top of their profile or your chat.',
+      emptyMessage: 'You can block one from the menu at the top of their profile, or of your chat.',
     },
   },
   report: {
@@ -109,7 +109,7 @@ export const account = {
       kept: "The company's page, postings and events. Your colleagues carry on its chats.",
     },
     closesCompany:
-      "You're its only member, so your company closes too. Its page, postings, events and chats all end.",
+      "You're your company's only member, so it closes too. Its page, postings, events and chats all end.",
     keptAfterClosure: "The company's name and logo, and its closed postings, in students' histories.",
     action: 'Delete my account',
     closeAndDelete: 'Close company and delete',

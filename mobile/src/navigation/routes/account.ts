@@ -14,7 +14,7 @@ export type AccountRouteParams = {
 
 export const ACCOUNT_ROUTES: RouteTable<AccountRouteParams> = {
   PrivacyAndAccount: { component: PrivacyAndAccountScreen, audience: 'accountHolder', path: 'account' },
-  DeleteAccount: { component: DeleteAccountScreen, audience: 'accountHolder' },
-  BlockList: { component: BlockListScreen, audience: 'member' },
+  DeleteAccount: { component: DeleteAccountScreen, audience: 'accountHolder', path: 'account/delete' },
+  BlockList: { component: BlockListScreen, audience: 'member', path: 'account/blocks' },
   Report: { component: ReportScreen, audience: 'member' },
 };
