@@ -9,7 +9,7 @@ import { Card } from './Card';
 import { Column } from './Column';
 import { Row } from './Row';
 
-export type SkeletonShape = 'card' | 'row' | 'detail' | 'cover';
+export type SkeletonShape = 'card' | 'row' | 'detail' | 'cover' | 'bubbles';
 
 interface BlockProps {
   width?: DimensionValue;
@@ -50,6 +50,17 @@ const SHAPES: Record<SkeletonShape, { defaultCount: number; content: ReactElemen
     ),
   },
   row: { defaultCount: 6, content: <View style={{ paddingVertical: SPACING.xs }}>{IDENTITY}</View> },
+  bubbles: {
+    defaultCount: 3,
+    content: (
+      <Column gap="md">
+        <Block width="65%" height={64} radius={RADIUS.card} />
+        <Row justify="flex-end">
+          <Block width="50%" height={42} radius={RADIUS.card} />
+        </Row>
+      </Column>
+    ),
+  },
   detail: {
     defaultCount: 1,
     content: (

@@ -36,7 +36,7 @@ function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
         <Conversation thread={thread} recentPage={recentPage} readStates={readStates} />
       ) : (
         <View style={styles.placeholder}>
-          {error ? <ErrorState error={error} onRetry={retryLoading} /> : <Skeleton shape="row" />}
+          {error ? <ErrorState error={error} onRetry={retryLoading} /> : <Skeleton shape="bubbles" />}
         </View>
       )}
     </Screen>
