@@ -48,7 +48,7 @@ export const chat = {
   newMessages: 'New messages',
   jumpToLatest: 'Go to the latest message',
   messageLabel: 'Message',
-  offlinePlaceholder: 'You're offline',
+  offlinePlaceholder: "You're offline",
   send: 'Send',
   sendPhoto: 'Send a photo',
   suggestedQuestions: {
