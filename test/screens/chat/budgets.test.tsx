@@ -39,7 +39,7 @@ jest.mock('firebase/firestore', () => {
   };
 });
 
-const activeListeners = new Set<object>();
+const openSubscriptions = new Set<object>();
 const readPaths = new Set<string>();
 
 (onSnapshot as jest.Mock).mockImplementation((target, options, onNext, onError) => {
@@ -50,9 +50,9 @@ const readPaths = new Set<string>();
   const stopListening = jest
     .requireActual('firebase/firestore')
     .onSnapshot(target, options, recordSnapshot, onError);
-  activeListeners.add(recordSnapshot);
+  openSubscriptions.add(recordSnapshot);
   return () => {
-    activeListeners.delete(recordSnapshot);
+    openSubscriptions.delete(recordSnapshot);
     stopListening();
   };
 });
@@ -131,13 +131,13 @@ describe('a thread of 10,000 messages', () => {
 
   it('leaves no listener after going back', async () => {
     await openTalk();
-    const talkListeners = [...activeListeners];
+    const talkListeners = [...openSubscriptions];
     await openThread();
-    expect(activeListeners.size).toBeGreaterThan(talkListeners.length);
+    expect(openSubscriptions.size).toBeGreaterThan(talkListeners.length);
 
     await pressButton('Back');
 
-    await waitFor(() => expect(activeListeners.size).toBe(talkListeners.length));
+    await waitFor(() => expect(openSubscriptions.size).toBe(talkListeners.length));
   });
 
   it('re-renders at most 3 rows for an incoming message', async () => {
@@ -166,12 +166,14 @@ describe('scrolling a thread of 10,000 messages', () => {
     );
     const recentPage = parsePage(docs, RECENT_PAGE_SIZE);
     const queryClient = createQueryClient();
-    const wrapper = ({ children }: { children: ReactNode }) => (
+    const HookProviders = ({ children }: { children: ReactNode }) => (
       <ServicesContext value={services}>
         <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
       </ServicesContext>
     );
-    const { result } = renderHook(() => useMessageWindow(chat.thread.id, recentPage), { wrapper });
+    const { result } = renderHook(() => useMessageWindow(chat.thread.id, recentPage), {
+      wrapper: HookProviders,
+    });
 
     async function loadPages(direction: 'loadOlder' | 'loadNewer', pageCount: number) {
       for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {

@@ -11,6 +11,7 @@ import { generateId } from '../../support/builders';
 import { readThread, type Sender } from '../../support/chat';
 import { createRulesHarness } from '../../support/createRulesHarness';
 import { createCompany, createRecruiter, createStudent, createThread } from '../../support/creators';
+import { recoverFromCorruptStream } from '../../support/recoverFromCorruptStream';
 
 const RECRUITER_COUNT = 10;
 const STUDENTS_PER_RECRUITER = 10;
@@ -35,7 +36,10 @@ const harness = await createRulesHarness();
 // No trigger watches this project, so the test calls the handlers, which then really run in parallel.
 const context = { ...harness.context, pushSender: { send: () => Promise.resolve() } };
 const listenerStoppers: (() => void)[] = [];
+const listeningClients = new Set<Firestore>();
 let conversations: Conversation[];
+
+recoverFromCorruptStream(() => [...listeningClients]);
 
 /**
  * Under this load the emulator's two-second lock timeout fails some rule lookups, which it reports as a
@@ -47,6 +51,7 @@ function writeWithRetry(write: () => Promise<void>) {
 
 function joinThread(thread: Thread, sender: Sender, client: Firestore) {
   const participant: Participant = { ...sender, client, messages: [] };
+  listeningClients.add(client);
   listenerStoppers.push(
     listenToQuery(
       buildPageQuery(client, thread.id, PAGE_SIZE),

@@ -7,17 +7,17 @@ import { useMediaUrl } from '../../data/media/useMediaUrl';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { SPACING } from '../../theme/tokens';
 import { MediaThumbnail } from '../media/MediaThumbnail';
-import type { ChatMessage } from './buildChatRows';
+import type { DisplayedMessage } from './buildChatRows';
 import { useChat } from './ChatContext';
 import { LinkedText } from './LinkedText';
 
 interface MessageBubbleProps {
-  message: ChatMessage;
+  message: DisplayedMessage;
   isOwnSide: boolean;
   hasTail: boolean;
 }
 
-function MessageImage({ message: { imageKey, localImageUri } }: { message: ChatMessage }): ReactElement {
+function MessageImage({ message: { imageKey, localImageUri } }: { message: DisplayedMessage }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { viewImage } = useChat();

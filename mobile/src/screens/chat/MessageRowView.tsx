@@ -10,7 +10,7 @@ import { useDateFormat } from '../../i18n/useDateFormat';
 import { SPACING } from '../../theme/tokens';
 import { StoredAvatar } from '../media/StoredAvatar';
 import { MeetingCard } from '../meetings/MeetingCard';
-import type { ChatMessage, MessageRow } from './buildChatRows';
+import type { DisplayedMessage, MessageRow } from './buildChatRows';
 import { useChat } from './ChatContext';
 import { FailedMessageActions } from './FailedMessageActions';
 import { MessageBubble } from './MessageBubble';
@@ -40,13 +40,19 @@ function RecruiterAvatar({ recruiterId }: { recruiterId: string }): ReactElement
   );
 }
 
-function SenderAvatar({ message }: { message: ChatMessage }): ReactElement {
+function SenderAvatar({ message }: { message: DisplayedMessage }): ReactElement {
   const { studentName, studentPhotoKey } = useChat();
   if (message.senderRole === 'recruiter') return <RecruiterAvatar recruiterId={message.senderId} />;
   return <StoredAvatar name={studentName} photoKey={studentPhotoKey} size={AVATAR_SIZE} />;
 }
 
-function DeliveryStatus({ message, isOwnSide }: { message: ChatMessage; isOwnSide: boolean }): ReactElement {
+function DeliveryStatus({
+  message,
+  isOwnSide,
+}: {
+  message: DisplayedMessage;
+  isOwnSide: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatAs } = useDateFormat();
   const { delivery, originKind, sentAt } = message;

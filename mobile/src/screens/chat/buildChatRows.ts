@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { LoadedMessage } from '../../data/chat/messagePage';
 import type { OutboxEntry } from '../../stores/outboxStore';
 
-export interface ChatMessage extends Message {
+export interface DisplayedMessage extends Message {
   /** `read` is only for the viewer's side. */
   delivery: 'sending' | 'failed' | 'sent' | 'read';
   /** The image on the device, until it is uploaded. */
@@ -15,7 +15,7 @@ export interface ChatMessage extends Message {
 export interface MessageRow {
   type: 'message';
   key: string;
-  message: ChatMessage;
+  message: DisplayedMessage;
   /** A group is one sender's consecutive messages. */
   isGroupStart: boolean;
   isGroupEnd: boolean;
@@ -38,14 +38,14 @@ export interface ChatRowSources {
 
 const EMPTY_CONTENT = { body: '', imageKey: null, isDeleted: false, meetingEvent: null };
 
-function buildMessageRow(message: ChatMessage): MessageRow {
+function buildMessageRow(message: DisplayedMessage): MessageRow {
   return { type: 'message', key: message.id, message, isGroupStart: true, isGroupEnd: true };
 }
 
 function buildOriginRows({ origin, createdAt }: ChatRowSources['thread']): ChatRow[] {
   const captionRow: ChatRow = { type: 'origin', key: 'origin_caption', origin, createdAt };
   if (origin.kind === 'interview' || origin.text === '') return [captionRow];
-  const message: ChatMessage = {
+  const message: DisplayedMessage = {
     ...EMPTY_CONTENT,
     id: 'origin_message',
     senderId: origin.senderId,
@@ -59,30 +59,32 @@ function buildOriginRows({ origin, createdAt }: ChatRowSources['thread']): ChatR
 }
 
 /** The server's messages in the server's order, then the outbox. */
-function listChatMessages({
+function listDisplayedMessages({
   viewer,
   messages,
   outboxEntries,
   counterpartReadAt,
-}: ChatRowSources): ChatMessage[] {
+}: ChatRowSources): DisplayedMessage[] {
   const outboxIds = new Set(outboxEntries.map(({ id }) => id));
   const serverMessages = messages
     .filter(({ id }) => !outboxIds.has(id))
-    .map(({ isPending, ...message }): ChatMessage => {
+    .map(({ isPending, ...message }): DisplayedMessage => {
       if (isPending) return { ...message, delivery: 'sending' };
       const isRead = message.senderRole === viewer.role && message.sentAt <= counterpartReadAt;
       return { ...message, delivery: isRead ? 'read' : 'sent' };
     });
-  const outboxMessages = outboxEntries.map(({ id, body, imageFile, createdAt, status }): ChatMessage => ({
-    ...EMPTY_CONTENT,
-    id,
-    senderId: viewer.id,
-    senderRole: viewer.role,
-    body,
-    sentAt: createdAt,
-    delivery: status,
-    localImageUri: imageFile?.uri,
-  }));
+  const outboxMessages = outboxEntries.map(
+    ({ id, body, imageFile, createdAt, status }): DisplayedMessage => ({
+      ...EMPTY_CONTENT,
+      id,
+      senderId: viewer.id,
+      senderRole: viewer.role,
+      body,
+      sentAt: createdAt,
+      delivery: status,
+      localImageUri: imageFile?.uri,
+    }),
+  );
   return [...serverMessages, ...outboxMessages];
 }
 
@@ -103,7 +105,7 @@ function markGroupEdges(row: ChatRow, index: number, rows: ChatRow[]): ChatRow {
 /** The rows of a chat, top to bottom. Days follow the device's time zone. */
 export function buildChatRows(sources: ChatRowSources): ChatRow[] {
   const { thread, hasOlder } = sources;
-  const messages = listChatMessages(sources);
+  const messages = listDisplayedMessages(sources);
   const rows = hasOlder ? [] : buildOriginRows(thread);
   // While older messages remain, the first day gets no separator, because it may not start here.
   let currentDay = startOfDay(hasOlder ? (messages[0]?.sentAt ?? 0) : thread.createdAt).getTime();
