@@ -4,6 +4,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { refreshThreadSummary } from '../chat/refreshThreadSummary';
 import type { ServerContext } from '../runtime/ServerContext';
 import { updateDocuments } from './bulkWrites';
+import { getMessageThreadId, listSentMessages } from './listSentMessages';
 import { deleteFiles } from './storedFiles';
 
 const CONCURRENT_THREAD_COUNT = 5;
@@ -26,15 +27,10 @@ async function eraseThreadMessages(
   await refreshThreadSummary(context, threadId);
 }
 
-/** Covers the threads of every company that a recruiter has belonged to. */
 export async function eraseSentMessages(context: ServerContext, userId: string): Promise<void> {
-  const { docs } = await context.firestore
-    .collectionGroup('messages')
-    .where('senderId', '==', userId)
-    .select('imageKey', 'isDeleted', 'meetingEvent')
-    .get();
+  const sentMessages = await listSentMessages(context, userId);
   await forEachAsync(
-    Object.entries(groupBy(docs, ({ ref }) => ref.parent.parent!.id)),
+    Object.entries(groupBy(sentMessages, getMessageThreadId)),
     ([threadId, messages]) => eraseThreadMessages(context, threadId, messages),
     { concurrency: CONCURRENT_THREAD_COUNT },
   );

@@ -6,6 +6,7 @@ import { consumeRateLimit, type RateLimit } from '../runtime/consumeRateLimit';
 import type { CallableHandler } from '../runtime/createCallable';
 import { requireAccount } from '../runtime/requireCaller';
 import type { ServerContext } from '../runtime/ServerContext';
+import { getMessageThreadId, listSentMessages } from './listSentMessages';
 import { listOwnerKeys } from './storedFiles';
 
 const EXPORT_LIMIT: RateLimit = { name: 'exportsByUser', maxCount: 10, windowMs: millisecondsInDay };
@@ -63,15 +64,14 @@ async function readCollections(
   return Object.fromEntries(entries);
 }
 
-async function listSentMessages({ firestore }: ServerContext, userId: string): Promise<DocumentData[]> {
-  const { docs } = await firestore
-    .collectionGroup('messages')
-    .where('senderId', '==', userId)
-    .select('body', 'imageKey', 'sentAt')
-    .get();
-  return sortBy(docs, [(message) => (message.get('sentAt') as Timestamp).toMillis()])
-    .filter((message) => message.get('body') !== '' || message.get('imageKey') !== null)
-    .map((message) => ({ threadId: message.ref.parent.parent!.id, ...message.data() }));
+async function readSentMessages(context: ServerContext, userId: string): Promise<DocumentData[]> {
+  const messages = await listSentMessages(context, userId);
+  return sortBy(messages, [(message) => (message.get('sentAt') as Timestamp).toMillis()])
+    .filter((message) => !message.get('meetingEvent'))
+    .map((message) => ({
+      threadId: getMessageThreadId(message),
+      ...pick(message.data(), ['body', 'imageKey', 'sentAt']),
+    }));
 }
 
 /** Without the tokens, which are credentials. */
@@ -103,7 +103,7 @@ export const exportAccountData: CallableHandler<'exportAccountData'> = async (co
     firestore.doc(`${profileCollection}/${user.id}`).get(),
     firestore.doc(`userSettings/${user.id}`).get(),
     readCollections(context, user),
-    listSentMessages(context, user.id),
+    readSentMessages(context, user.id),
     listDevices(context, user.id),
     listOwnerKeys(context, { type: ownerType, id: user.id }),
   ]);
