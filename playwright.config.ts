@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { getDevServerUrl } from './dev/backend/backendConfig';
 import { getChromiumLaunchOptions } from './dev/backend/checkPrerequisites';
+import type { ProjectOptions } from './e2e/harness/fixtures';
 import { TEST_BACKEND } from './test/support/testBackend';
 
 const VIEWPORTS = [
@@ -21,7 +22,13 @@ const screenshotProjects = APPEARANCES.flatMap((appearance) =>
   })),
 );
 
-export default defineConfig({
+const largeTextProject = {
+  ...screenshotProjects[0],
+  name: 'light-en-390-large',
+  use: { ...screenshotProjects[0]?.use, fontScale: 2 },
+};
+
+export default defineConfig<ProjectOptions>({
   globalSetup: './e2e/harness/buildWebApp.ts',
   outputDir: '.local/playwright',
   reporter: 'list',
@@ -42,5 +49,6 @@ export default defineConfig({
     { name: 'cases', testDir: 'e2e/cases' },
     { name: 'demo-data', testDir: 'e2e/harness', testMatch: 'demoData.setup.ts' },
     ...screenshotProjects,
+    largeTextProject,
   ],
 });

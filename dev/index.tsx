@@ -7,11 +7,12 @@ import { createDevServices } from './app/createDevServices';
 import { DevBarLayout } from './app/DevBarLayout';
 import { getLaunchSettings } from './app/launchSettings';
 import { restoreLogin } from './app/restoreLogin';
+import { simulateFontScale } from './app/simulateFontScale';
 import { getDevServerUrl } from './backend/backendConfig';
 import { NotificationBanner } from './notifications/NotificationBanner';
 import { createDevServerClient } from './server/devServerClient';
 
-const { backendConfig, userId, hasDevBar } = getLaunchSettings();
+const { backendConfig, userId, hasDevBar, fontScale } = getLaunchSettings();
 const devServer = createDevServerClient(getDevServerUrl(backendConfig));
 const services = createDevServices(backendConfig, devServer);
 const loginPromise = userId ? restoreLogin(services.backend, devServer, userId) : Promise.resolve();
@@ -19,6 +20,7 @@ const loginPromise = userId ? restoreLogin(services.backend, devServer, userId) 
 if (Platform.OS === 'web') {
   const fontAttributes = { rel: 'stylesheet', href: `${devServer.baseUrl}/fonts/index.css` };
   document.head.append(Object.assign(document.createElement('link'), fontAttributes));
+  if (fontScale) simulateFontScale(fontScale);
 }
 
 function LaunchedApp(): ReactElement {

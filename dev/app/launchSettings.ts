@@ -5,6 +5,8 @@ export interface LaunchSettings {
   /** Launches with this user logged in. */
   userId?: string;
   hasDevBar: boolean;
+  /** The text size to simulate in the browser: 2 is 200 %. */
+  fontScale?: number;
 }
 
 declare global {

@@ -19,6 +19,10 @@ interface OpenAppOptions extends Pick<BrowserContextOptions, 'colorScheme' | 'lo
   hasDevBar?: boolean;
 }
 
+export interface ProjectOptions {
+  fontScale: LaunchSettings['fontScale'];
+}
+
 interface Fixtures {
   /** Opens the app on a device of its own. An uncaught error in the page fails the test. */
   openApp: (options?: OpenAppOptions) => Promise<Page>;
@@ -33,8 +37,9 @@ function setLaunchSettings(settings: LaunchSettings) {
   globalThis.engawaLaunchSettings = isFirstLoad ? settings : { ...settings, userId: undefined };
 }
 
-export const test = baseTest.extend<Fixtures>({
-  openApp: async ({ browser }, use) => {
+export const test = baseTest.extend<Fixtures & ProjectOptions>({
+  fontScale: [undefined, { option: true }],
+  openApp: async ({ browser, fontScale }, use) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
     await use(async ({ userId, path = '/', hasDevBar = false, ...contextOptions } = {}) => {
@@ -48,7 +53,12 @@ export const test = baseTest.extend<Fixtures>({
           console.error(`Browser console: ${message.text()}`);
         }
       });
-      await page.addInitScript(setLaunchSettings, { backendConfig: TEST_BACKEND, userId, hasDevBar });
+      await page.addInitScript(setLaunchSettings, {
+        backendConfig: TEST_BACKEND,
+        userId,
+        hasDevBar,
+        fontScale,
+      });
       await page.goto(path);
       return page;
     });
