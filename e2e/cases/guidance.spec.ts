@@ -17,18 +17,18 @@ const ANSWERS_BY_PROMPT = {
 const EXPECTED_ANSWER =
   'I ran our festival stall. We threw food away. I counted the queue every hour. I learned to measure first.';
 
-function clickButton(page: Page, name: string) {
+function clickNamedButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function draftFromPrompts(page: Page) {
-  await clickButton(page, 'Draft it with four questions');
+  await clickNamedButton(page, 'Draft it with four questions');
   for (const [prompt, answer] of Object.entries(ANSWERS_BY_PROMPT)) {
     await page.getByRole('heading', { name: prompt }).waitFor();
     await page.getByRole('textbox', { name: 'Your answer' }).fill(answer);
     await page.getByRole('button', { name: /^(Next|See my draft)$/ }).click();
   }
-  await clickButton(page, 'Use this draft');
+  await clickNamedButton(page, 'Use this draft');
 }
 
 test('a new student goes from the prompts to a submitted entry sheet', async ({ openApp }) => {
@@ -37,15 +37,15 @@ test('a new student goes from the prompts to a submitted entry sheet', async ({ 
   const student = await createStudent(backendContext);
   const page = await openApp({ userId: student.id, path: `/postings/${posting.id}` });
 
-  await clickButton(page, 'Apply');
-  await clickButton(page, 'Answer their questions');
+  await clickNamedButton(page, 'Apply');
+  await clickNamedButton(page, 'Answer their questions');
   await draftFromPrompts(page);
   await expect(page.getByRole('textbox', { name: 'Your answer' })).toHaveValue(EXPECTED_ANSWER);
-  await clickButton(page, 'Review');
+  await clickNamedButton(page, 'Review');
   await expect(page.getByText('Looks good')).toBeVisible();
-  await clickButton(page, 'Done');
-  await clickButton(page, 'Review');
-  await clickButton(page, 'Submit application');
+  await clickNamedButton(page, 'Done');
+  await clickNamedButton(page, 'Review');
+  await clickNamedButton(page, 'Submit application');
 
   await expect(page.getByText('Application sent')).toBeVisible();
   const application = await backendContext.firestore.doc(`applications/${posting.id}_${student.id}`).get();
@@ -58,13 +58,13 @@ test('a new student sees a bookmarked deadline and a reserved event in Up next',
   const posting = await createPosting(backendContext, { companyId, title: 'Robot week', deadline });
   const event = await createEvent(backendContext, { companyId, title: 'Tea with the team' });
   const page = await openApp();
-  await clickButton(page, 'Sign up');
+  await clickNamedButton(page, 'Sign up');
   await signUpAsStudent(page, { fullName: 'Mika Ito' });
   await page.getByRole('tab', { name: 'My page' }).click();
   await expect(page.getByText('Your first three steps')).toBeVisible();
 
   await page.goto(`/postings/${posting.id}`);
-  await clickButton(page, 'Bookmark Robot week');
+  await clickNamedButton(page, 'Bookmark Robot week');
   await expect(page.getByRole('button', { name: 'Remove bookmark from Robot week' })).toBeVisible();
   await expect
     .poll(
@@ -78,7 +78,7 @@ test('a new student sees a bookmarked deadline and a reserved event in Up next',
     )
     .toBe(1);
   await page.goto(`/events/${event.id}`);
-  await clickButton(page, 'Reserve a seat');
+  await clickNamedButton(page, 'Reserve a seat');
   await expect(page.getByText('Your seat is reserved')).toBeVisible();
   await page.goto('/my-page');
 

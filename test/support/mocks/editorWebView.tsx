@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef, useState } from 'react';
+import { type RefObject, useState } from 'react';
 import { TextInput } from 'react-native';
 import {
   buildEditorDocument,
@@ -27,33 +27,30 @@ export function WebView({
   const [text, setText] = useState(() =>
     extractText(parseInitialContent(injectedJavaScriptBeforeContentLoaded)),
   );
-  const textRef = useRef(text);
   const sendMessage = (type: string, payload?: object) =>
     onMessage({ nativeEvent: { data: JSON.stringify({ type, payload }) } });
 
-  // The ref outlives the component: on Android, tentap posts a message 200 ms after every render.
-  useEffect(() => {
+  function handleChangeText(nextText: string) {
+    setText(nextText);
+    const content = buildEditorDocument(nextText);
     ref.current = {
-      injectJavaScript: () => undefined,
       postMessage: (data: string) => {
         const action = JSON.parse(data).payload;
         if (action.type !== 'get-json') return;
-        const content = buildEditorDocument(textRef.current);
         queueMicrotask(() => sendMessage('send-json-back', { messageId: action.payload.messageId, content }));
       },
     };
-  });
+    sendMessage('content-update');
+    // While the ref is set, each render on Android starts a 200 ms timer, which would outlive the test.
+    ref.current = null;
+  }
 
   return (
     <TextInput
       aria-label={label}
       value={text}
       onFocus={() => sendMessage('stateUpdate', { isFocused: true })}
-      onChangeText={(nextText) => {
-        textRef.current = nextText;
-        setText(nextText);
-        sendMessage('content-update');
-      }}
+      onChangeText={handleChangeText}
     />
   );
 }

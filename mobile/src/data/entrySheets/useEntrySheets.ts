@@ -1,4 +1,5 @@
 import { type EntrySheet, entrySheetSchema } from '@engawa/core';
+import { useIsFocused } from '@react-navigation/native';
 import { collection, orderBy, query } from 'firebase/firestore';
 import { useShallow } from 'zustand/react/shallow';
 import { selectCurrentDraft, useDraftStore } from '../../stores/draftStore';
@@ -30,9 +31,11 @@ export function useStoredEntrySheet(entrySheetId: string): LiveQuery<EntrySheet>
 /** The sheets as the student last typed them. One that is not saved yet may be over a limit. */
 export function useEntrySheets(): LiveQuery<EntrySheet[]> {
   const sheetsQuery = useStoredEntrySheets();
+  // A screen behind the editor would otherwise render again on every keystroke.
+  const draftedSheets = useIsFocused() ? sheetsQuery.data : undefined;
   const draftedValues = useDraftStore(
     useShallow(({ drafts }) =>
-      sheetsQuery.data?.map(
+      draftedSheets?.map(
         ({ id, revision }) => selectCurrentDraft(drafts[buildEntrySheetDraftKey(id)], revision)?.values,
       ),
     ),

@@ -3,7 +3,7 @@ import type { entrySheets as english } from '../en/entrySheets';
 export const entrySheets: typeof english = {
   title: 'エントリーシート',
   untitled: 'エントリーシート',
-  emptyTitle: 'エントリーシートはまだありません',
+  emptyTitle: '最初の1枚を書きましょう',
   emptyMessage: '設問を選んで4つの質問に答えるだけで、下書きができます。',
   create: '新しくつくる',
   start: '書きはじめる',

@@ -75,7 +75,7 @@ export const guidance: typeof english = {
       question: '学生時代に最も力を入れたことを教えてください。',
       point: {
         hint: '結論をひと言で',
-        prompt: '時間をかけたことは何ですか？身近なことで大丈夫です。',
+        prompt: '身近なことで、時間をかけたことは何ですか？',
         example: '私が最も力を入れたのは、カフェのアルバイトで昼の待ち時間を短くしたことです。',
       },
       background: {

@@ -12,6 +12,7 @@ import { useSaveState } from '../../data/drafts/useSaveState';
 import { buildEntrySheetDraftKey } from '../../data/entrySheets/entrySheetDrafts';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { SPACING } from '../../theme/tokens';
+import { getSheetTitle } from './getSheetTitle';
 
 interface EntrySheetCardProps {
   entrySheet: EntrySheet;
@@ -23,7 +24,7 @@ export function EntrySheetCard({ entrySheet, onOpen, onOpenActions }: EntrySheet
   const { t } = useTranslation();
   const { formatRelativeDay } = useDateFormat();
   const saveState = useSaveState(buildEntrySheetDraftKey(entrySheet.id));
-  const title = entrySheet.title.trim() || t('entrySheets.untitled');
+  const title = getSheetTitle(t, entrySheet.title);
   const questionCount = entrySheet.questions.length;
   const answeredCount = entrySheet.questions.filter(({ a }) => a.trim() !== '').length;
   const isUnsaved = saveState !== 'saved' && saveState !== 'saving';

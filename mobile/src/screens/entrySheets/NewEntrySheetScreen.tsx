@@ -1,7 +1,7 @@
 import { type EntrySheetFields, entrySheetFieldsSchema } from '@engawa/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { xorBy } from 'es-toolkit/array';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useCreateEntrySheet } from '../../data/entrySheets/useCreateEntrySheet';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { NameFields } from './NameFields';
@@ -21,7 +22,12 @@ export function NewEntrySheetScreen({ navigation }: ScreenProps<'NewEntrySheet'>
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const commonQuestions = useCommonQuestions();
-  const { control, handleSubmit } = useForm({
+  const [createdSheetId, setCreatedSheetId] = useState<string | null>(null);
+  const {
+    control,
+    handleSubmit,
+    formState: { dirtyFields },
+  } = useForm({
     resolver: zodResolver(entrySheetFieldsSchema),
     mode: 'onTouched',
     defaultValues: { title: '', companyName: '', questions: [] },
@@ -29,9 +35,13 @@ export function NewEntrySheetScreen({ navigation }: ScreenProps<'NewEntrySheet'>
   const {
     field: { value: questions, onChange: setQuestions },
   } = useController({ control, name: 'questions' });
-  const creation = useCreateEntrySheet({
-    onSuccess: (entrySheetId) => navigation.replace('EntrySheet', { entrySheetId }),
-  });
+  const creation = useCreateEntrySheet({ onSuccess: setCreatedSheetId });
+
+  useDiscardGuard(createdSheetId === null && Boolean(dirtyFields.title || dirtyFields.companyName));
+  // Opens the sheet only after the render that lifts the discard guard.
+  useEffect(() => {
+    if (createdSheetId !== null) navigation.replace('EntrySheet', { entrySheetId: createdSheetId });
+  }, [createdSheetId, navigation]);
 
   function createSheet(fields: EntrySheetFields): void {
     creation.run({ ...fields, title: fields.title.trim() || fields.companyName.trim(), postingId: null });

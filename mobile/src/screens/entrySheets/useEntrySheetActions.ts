@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCreateEntrySheet } from '../../data/entrySheets/useCreateEntrySheet';
 import { useDeleteEntrySheet } from '../../data/entrySheets/useDeleteEntrySheet';
 import { requestConfirmation, showSuccess } from '../../stores/feedbackStore';
+import { getSheetTitle } from './getSheetTitle';
 
 interface EntrySheetActions {
   duplicateSheet: (entrySheet: EntrySheet) => void;
@@ -16,7 +17,7 @@ export function useEntrySheetActions(): EntrySheetActions {
 
   /** The copy belongs to no company, so the original's name is flagged wherever an answer still has it. */
   function duplicateSheet({ title, questions }: EntrySheet): void {
-    const copyTitle = t('entrySheets.duplicateTitle', { title: title.trim() || t('entrySheets.untitled') });
+    const copyTitle = t('entrySheets.duplicateTitle', { title: getSheetTitle(t, title) });
     duplication.run({
       title: isWithinCharacterLimit(copyTitle, MAX_NAME_LENGTH) ? copyTitle : title,
       questions,
@@ -27,7 +28,7 @@ export function useEntrySheetActions(): EntrySheetActions {
 
   async function deleteSheet({ id, title }: EntrySheet): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('entrySheets.deleteTitle', { title: title.trim() || t('entrySheets.untitled') }),
+      title: t('entrySheets.deleteTitle', { title: getSheetTitle(t, title) }),
       message: t('entrySheets.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,

@@ -7,6 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useEntrySheets } from '../../data/entrySheets/useEntrySheets';
 import { useSelfPrDraft } from '../../data/resume/useSelfPrDraft';
+import { getSheetTitle } from '../entrySheets/getSheetTitle';
 import { confirmReplacement } from './confirmReplacement';
 
 interface ReuseAnswerSheetProps {
@@ -45,7 +46,7 @@ export function ReuseAnswerSheet({ question, onSelect, onClose }: ReuseAnswerShe
             </Text>
             <Text variant="caption" color="muted">
               {t('guidance.reuse.source', {
-                sheetTitle: sheetTitle.trim() || t('entrySheets.untitled'),
+                sheetTitle: getSheetTitle(t, sheetTitle),
                 count: countCharacters(a),
               })}
             </Text>
