@@ -26,7 +26,7 @@ export function DevBar({ services, devServer }: DevBarProps): ReactElement {
   }
 
   if (sms.record)
-    return <DevBarButton isHighlighted label={`SMS: ${sms.record.text}`} onPress={sms.dismiss} />;
+    return <DevBarButton isHighlighted label={`SMS: ${sms.record.text}`} onPress={sms.dismissSms} />;
   return (
     <>
       {areFaultsShown ? (

@@ -7,10 +7,10 @@ const POLL_INTERVAL_MS = 1_000;
 
 interface NewSms {
   record: SmsRecord | undefined;
-  dismiss: () => void;
+  dismissSms: () => void;
 }
 
-/** The latest SMS that has arrived since the launch, the last login or logout, and the last `dismiss`. */
+/** The latest SMS that has arrived since the launch, the last login or logout, and the last `dismissSms`. */
 export function useNewSms(devServer: DevServerClient): NewSms {
   const userId = useSessionStore((state) => state.userId);
   const { data: records } = useQuery({
@@ -19,8 +19,8 @@ export function useNewSms(devServer: DevServerClient): NewSms {
     refetchInterval: POLL_INTERVAL_MS,
   });
   const [dismissal, setDismissal] = useState<{ userId: string | null; recordCount: number }>();
-  const dismiss = (): void => setDismissal({ userId, recordCount: records?.length ?? 0 });
-  if (records && dismissal?.userId !== userId) dismiss();
+  const dismissSms = (): void => setDismissal({ userId, recordCount: records?.length ?? 0 });
+  if (records && dismissal?.userId !== userId) dismissSms();
 
-  return { record: records?.slice(dismissal?.recordCount).at(-1), dismiss };
+  return { record: records?.slice(dismissal?.recordCount).at(-1), dismissSms };
 }

@@ -70,7 +70,7 @@ export async function startEmulators(config: BackendConfig, signal: AbortSignal)
     },
   });
   const exited = once(child, 'exit');
-  const stop = async (): Promise<void> => {
+  const stopEmulators = async (): Promise<void> => {
     child.kill('SIGINT');
     await exited;
   };
@@ -88,7 +88,7 @@ export async function startEmulators(config: BackendConfig, signal: AbortSignal)
     child.once('exit', () => resolve(false));
     signal.addEventListener('abort', () => resolve(false));
   });
-  if (isReady) return { stop };
-  await stop();
+  if (isReady) return { stop: stopEmulators };
+  await stopEmulators();
   throw new Error(`The emulators did not start: see ${logPath}.`);
 }

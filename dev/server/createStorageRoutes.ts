@@ -12,7 +12,7 @@ import type { Faults, ObjectRequest } from './devServerClient';
 const OBJECT_ROUTE = '/storage/objects/:key{.+}';
 const SIGNING_SECRET = randomBytes(32);
 
-function signRequest(request: ObjectRequest, expiresAt: number): string {
+function signStorageRequest(request: ObjectRequest, expiresAt: number): string {
   const uploadFields = request.method === 'PUT' ? [request.contentType, request.sizeBytes] : [];
   const payload = JSON.stringify([request.method, request.key, expiresAt, ...uploadFields]);
   return createHmac('sha256', SIGNING_SECRET).update(payload).digest('hex');
@@ -20,7 +20,7 @@ function signRequest(request: ObjectRequest, expiresAt: number): string {
 
 function requireSignature(context: Context, request: ObjectRequest): void {
   const expiresAt = Number(context.req.query('expiresAt'));
-  if (context.req.query('signature') !== signRequest(request, expiresAt) || expiresAt <= Date.now()) {
+  if (context.req.query('signature') !== signStorageRequest(request, expiresAt) || expiresAt <= Date.now()) {
     throw new HTTPException(403, { message: `signature for ${request.key} is invalid or expired` });
   }
 }
@@ -51,7 +51,7 @@ export function createStorageRoutes(faults: Faults, directory: string, baseUrl: 
         lifetimeSeconds: number;
       }>();
       const expiresAt = Date.now() + lifetimeSeconds * 1000;
-      const query = `expiresAt=${expiresAt}&signature=${signRequest(request, expiresAt)}`;
+      const query = `expiresAt=${expiresAt}&signature=${signStorageRequest(request, expiresAt)}`;
       return context.json(`${baseUrl}/storage/objects/${request.key}?${query}`);
     })
     .get('/storage/objects', applyFault, async (context) =>

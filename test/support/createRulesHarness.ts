@@ -56,5 +56,3 @@ export async function createRulesHarness() {
       context.firestore.doc(documentPath).set(fields, { merge: true }),
   };
 }
-
-export type RulesHarness = Awaited<ReturnType<typeof createRulesHarness>>;

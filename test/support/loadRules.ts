@@ -4,7 +4,7 @@ import { RULES_PATH } from '../../dev/backend/paths';
 import { RULES_PROJECT_ID, TEST_BACKEND } from './testBackend';
 
 /** Vitest's global setup. Loading rules resets the coverage report, so it happens once for a run. */
-export async function setup() {
+export default async function loadRules() {
   const environment = await initializeTestEnvironment({
     projectId: RULES_PROJECT_ID,
     firestore: {

@@ -37,7 +37,7 @@ async function listAccountNames({ firestore }: ServerContext, user: User): Promi
   return [fullName, kana];
 }
 
-function normalizeName(name: string): string {
+function normalizeAccountName(name: string): string {
   return normalizeSearchText(name).replace(/\s/g, '');
 }
 
@@ -47,6 +47,6 @@ export async function matchesAccountName(
   user: User,
   accountName: string,
 ): Promise<boolean> {
-  const expectedNames = (await listAccountNames(context, user)).map(normalizeName).filter(Boolean);
-  return expectedNames.includes(normalizeName(accountName));
+  const expectedNames = (await listAccountNames(context, user)).map(normalizeAccountName).filter(Boolean);
+  return expectedNames.includes(normalizeAccountName(accountName));
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useValidationMessage } from '../i18n/useValidationMessage';
-import { SelectField, type SelectFieldProps } from './SelectField';
+import { SingleSelectField, type SingleSelectFieldProps } from './SingleSelectField';
 
 interface FormSelectFieldProps<TValues extends FieldValues, TOutput> extends Omit<
-  SelectFieldProps<string | number>,
+  SingleSelectFieldProps<string | number>,
   'value' | 'onChange' | 'onClear' | 'errorMessage'
 > {
   control: Control<TValues, unknown, TOutput>;
@@ -26,7 +26,7 @@ export function FormSelectField<TValues extends FieldValues, TOutput>({
   }
 
   return (
-    <SelectField<string | number>
+    <SingleSelectField<string | number>
       {...fieldProps}
       value={field.value ?? null}
       onChange={handleChange}

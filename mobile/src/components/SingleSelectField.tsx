@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFieldStyles } from './useFieldStyles';
 
-export interface SelectFieldProps<T> extends FieldFrameProps {
+export interface SingleSelectFieldProps<T> extends FieldFrameProps {
   value: T | null;
   options: readonly SelectOption<T>[];
   onChange: (value: T) => void;
@@ -18,7 +18,7 @@ export interface SelectFieldProps<T> extends FieldFrameProps {
   isDisabled?: boolean;
 }
 
-export function SelectField<T extends string | number>({
+export function SingleSelectField<T extends string | number>({
   value,
   options,
   onChange,
@@ -26,7 +26,7 @@ export function SelectField<T extends string | number>({
   placeholder,
   isDisabled = false,
   ...frameProps
-}: SelectFieldProps<T>): ReactElement {
+}: SingleSelectFieldProps<T>): ReactElement {
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const [isOpen, setIsOpen] = useState(false);
