@@ -2,11 +2,11 @@ import { getJapanDate } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { Screen } from '../../components/Screen';
 import { useApplication } from '../../data/applications/useApplication';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { ResumePdfPreview } from '../resumePdf/ResumePdfPreview';
-import { LoadingScreen } from './LoadingScreen';
 
 export function ApplicationPdfScreen({ route }: ScreenProps<'ApplicationPdf'>): ReactElement {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { Screen } from '../../components/Screen';
 import { useApplicationCounts } from '../../data/applications/useApplicationCounts';
 import { useRecruiterSession } from '../../data/auth/useSession';
 import { useCompanyPostings } from '../../data/postings/useCompanyPostings';
-import { LoadingScreen } from './LoadingScreen';
 import { PostingApplications } from './recruiter/PostingApplications';
 import { listPostingCounts } from './recruiter/postingCounts';
 

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { FooterNote } from '../../components/FooterNote';
 import { useExistingApplication } from '../../data/applications/useApplication';
 import { useNow } from '../../hooks/useNow';
 import { useSignUpGate } from '../../hooks/useSignUpGate';
-import { FooterNote } from './FooterNote';
 import { getClosureKey } from './getClosureKey';
 
 /** Posting detail's footer, for a student or a guest. */

@@ -1,7 +1,6 @@
 import type { Company } from '@engawa/core';
 import type { ReactElement } from 'react';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { useRecruiterSession } from '../../data/auth/useSession';
 import { useCompany } from '../../data/companies/useCompany';
 
@@ -14,11 +13,5 @@ interface OwnCompanyLoaderProps {
 export function OwnCompanyLoader({ title, children }: OwnCompanyLoaderProps): ReactElement {
   const companyQuery = useCompany(useRecruiterSession().companyId);
   if (companyQuery.data) return children(companyQuery.data);
-  return (
-    <Screen title={title}>
-      <QueryView query={companyQuery} skeleton="detail">
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
+  return <LoadingScreen title={title} query={companyQuery} />;
 }

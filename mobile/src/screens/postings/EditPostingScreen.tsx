@@ -1,8 +1,7 @@
 import { buildPostingFormValues } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { updatePosting } from '../../data/postings/postingWrites';
 import { usePosting } from '../../data/postings/usePosting';
 import type { ScreenProps } from '../../navigation/rootParams';
@@ -17,15 +16,7 @@ export function EditPostingScreen({ route }: ScreenProps<'EditPosting'>): ReactE
   const postingQuery = usePosting(postingId);
   const posting = postingQuery.data;
   const title = t('postings.form.editTitle');
-  if (!posting) {
-    return (
-      <Screen title={title}>
-        <QueryView query={postingQuery} skeleton="detail">
-          {() => null}
-        </QueryView>
-      </Screen>
-    );
-  }
+  if (!posting) return <LoadingScreen title={title} query={postingQuery} />;
   return (
     <PostingForm
       title={title}

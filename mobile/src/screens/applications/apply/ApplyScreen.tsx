@@ -1,11 +1,11 @@
 import type { Posting } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadingScreen } from '../../../components/LoadingScreen';
 import { useCompany } from '../../../data/companies/useCompany';
 import { useEntrySheets } from '../../../data/entrySheets/useEntrySheets';
 import { usePosting } from '../../../data/postings/usePosting';
 import type { ScreenProps } from '../../../navigation/rootParams';
-import { LoadingScreen } from '../LoadingScreen';
 import { ApplySteps } from './ApplySteps';
 
 export function ApplyScreen({ route }: ScreenProps<'Apply'>): ReactElement {

@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Column';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { LoadingScreen } from '../../../components/LoadingScreen';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { Row } from '../../../components/Row';
@@ -20,7 +21,6 @@ import type { ScreenProps } from '../../../navigation/rootParams';
 import { ApplicantIdentity } from '../ApplicantIdentity';
 import { ApplicationDates } from '../ApplicationDates';
 import { ApplicationDocuments } from '../ApplicationDocuments';
-import { LoadingScreen } from '../LoadingScreen';
 import { StatusControl } from './StatusControl';
 
 export function ApplicationReviewScreen({ route }: ScreenProps<'ApplicationReview'>): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text } from '../../components/Text';
+import { Text } from './Text';
 
 /** Explains the button below it. */
 export function FooterNote({ message }: { message: string }): ReactElement {

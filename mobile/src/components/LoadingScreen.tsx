@@ -1,12 +1,11 @@
-import type { ReactElement } from 'react';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import type { ScreenHeaderProps } from '../../components/ScreenHeader';
-import type { LiveQuery } from '../../data/useLiveQuery';
+import type { ComponentProps, ReactElement } from 'react';
+import { QueryView } from './QueryView';
+import { Screen } from './Screen';
+import type { ScreenHeaderProps } from './ScreenHeader';
 
 interface LoadingScreenProps extends Pick<ScreenHeaderProps, 'title' | 'variant'> {
   /** A query that has no data yet. */
-  query: LiveQuery<unknown>;
+  query: ComponentProps<typeof QueryView>['query'];
 }
 
 /** The skeleton or error of a screen whose header and footer depend on its data. */
