@@ -1,7 +1,7 @@
 import { Dimensions, type TextProps } from 'react-native';
 
 /** The elements that react-native-web renders for Text and TextInput. */
-const TEXT_SELECTOR = 'div[dir], div[dir] > span, input, textarea';
+const TEXT_SELECTOR = 'body [dir], body [dir] > span, input, textarea';
 
 interface Fiber {
   memoizedProps: TextProps | null;
