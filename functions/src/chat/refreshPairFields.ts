@@ -42,9 +42,11 @@ export async function refreshCompanyFields(context: ServerContext, companyId: st
   const company = await findDocument(reference, companySourceSchema);
   if (company === null) return;
 
-  const snapshots = await Promise.all(
-    buildCopyQueries(context, 'companyId', companyId).map((query) => query.get()),
-  );
+  const queries = [
+    ...buildCopyQueries(context, 'companyId', companyId),
+    context.firestore.collection('applications').where('companyId', '==', companyId).select(),
+  ];
+  const snapshots = await Promise.all(queries.map((query) => query.get()));
   const writer = context.firestore.bulkWriter();
   const writes = snapshots
     .flatMap(({ docs }) => docs)

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { ensureThread } from '../../../functions/src/chat/ensureThread';
 import { readPair } from '../../../functions/src/chat/readPair';
 import { refreshCompanyFields, refreshStudentFields } from '../../../functions/src/chat/refreshPairFields';
+import { createApplicationFixture, findApplication } from '../../support/applications';
 import { createChat, createMeeting, readThread } from '../../support/chat';
 import { createTestContext } from '../../support/createTestContext';
 import { createCompany, createInterest, createStudent } from '../../support/creators';
@@ -73,5 +74,14 @@ describe('copied names', () => {
     await refreshCompanyFields(context, company.id);
 
     expect(await readCopies('companyName')).toEqual(['Aoba', 'Aoba', 'Aoba']);
+  });
+
+  it("follow the company's new name on its applications", async () => {
+    const fixture = await createApplicationFixture(context);
+    await context.firestore.doc(`companies/${fixture.company.id}`).update({ name: 'Aoba' });
+
+    await refreshCompanyFields(context, fixture.company.id);
+
+    expect(await findApplication(context, fixture)).toMatchObject({ companyName: 'Aoba' });
   });
 });
