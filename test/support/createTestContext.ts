@@ -17,6 +17,7 @@ export function createTestContext() {
   const context = createServerContext({
     firebaseApp: createAdminApp({ ...TEST_BACKEND, projectId: generateId('demo') }),
     config: DEV_SERVER_CONFIG,
+    secretNames: [],
     smsSender: {
       send: (phone, text) => Promise.resolve(void sentSms.push({ phone, text })),
     },
