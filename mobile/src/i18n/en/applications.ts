@@ -61,6 +61,8 @@ export const applications = {
     overLimit: 'Shorten the answers that are over their limit to send.',
     submit: 'Submit application',
     refused: "This posting can't take your application. It may have just closed.",
+    alreadySentTitle: "You've already applied",
+    alreadySentMessage: '{{companyName}} has your earlier application for this posting.',
     sentTitle: 'Application sent',
     sentMessage: "{{companyName}} has your application. We'll tell you when its status changes.",
   },

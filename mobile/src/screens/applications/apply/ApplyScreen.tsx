@@ -1,7 +1,8 @@
-import type { Posting } from '@engawa/core';
+import { canSubmitApplication, type Posting } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingScreen } from '../../../components/LoadingScreen';
+import { useExistingApplication } from '../../../data/applications/useApplication';
 import { useCompany } from '../../../data/companies/useCompany';
 import { useEntrySheets } from '../../../data/entrySheets/useEntrySheets';
 import { usePosting } from '../../../data/postings/usePosting';
@@ -20,7 +21,16 @@ function ApplyStepsLoader({ posting }: { posting: Posting }): ReactElement {
   const title = t('applications.apply.title');
   const companyQuery = useCompany(posting.companyId);
   const entrySheetsQuery = useEntrySheets();
+  const applicationQuery = useExistingApplication(posting.id);
   if (!companyQuery.data) return <LoadingScreen title={title} query={companyQuery} />;
   if (!entrySheetsQuery.data) return <LoadingScreen title={title} query={entrySheetsQuery} />;
-  return <ApplySteps posting={posting} company={companyQuery.data} entrySheets={entrySheetsQuery.data} />;
+  if (applicationQuery.data === undefined) return <LoadingScreen title={title} query={applicationQuery} />;
+  return (
+    <ApplySteps
+      posting={posting}
+      company={companyQuery.data}
+      entrySheets={entrySheetsQuery.data}
+      hasApplied={!canSubmitApplication(applicationQuery.data)}
+    />
+  );
 }

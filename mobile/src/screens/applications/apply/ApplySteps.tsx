@@ -26,12 +26,13 @@ interface ApplyStepsProps {
   posting: Posting;
   company: Company;
   entrySheets: EntrySheet[];
+  hasApplied: boolean;
 }
 
 /** The review holds its own copy, so that what is sent is what was shown. */
 type Step = { name: 'compose' } | { name: 'review'; content: ApplicationContent } | { name: 'sent' };
 
-export function ApplySteps({ posting, company, entrySheets }: ApplyStepsProps): ReactElement {
+export function ApplySteps({ posting, company, entrySheets, hasApplied }: ApplyStepsProps): ReactElement {
   const { userId, phone } = useStudentSession();
   const profile = useDraftedResume(useLoadedProfile());
   const promptForNotifications = useNotificationPrompt();
@@ -54,7 +55,9 @@ export function ApplySteps({ posting, company, entrySheets }: ApplyStepsProps): 
       promptForNotifications();
     },
   });
-  useStepBack(step.name === 'review', () => setStep({ name: 'compose' }));
+  // For example from another device. Submitting would report that one as sent, and drop what was typed here.
+  const hasEarlierApplication = hasApplied && submitAction.input === undefined;
+  useStepBack(step.name === 'review' && !hasEarlierApplication, () => setStep({ name: 'compose' }));
 
   const labels = {
     postingTitle: posting.title,
@@ -76,8 +79,14 @@ export function ApplySteps({ posting, company, entrySheets }: ApplyStepsProps): 
     });
   }
 
-  if (step.name === 'sent') {
-    return <SentStep applicationId={buildApplicationId(posting.id, userId)} companyName={company.name} />;
+  if (step.name === 'sent' || hasEarlierApplication) {
+    return (
+      <SentStep
+        applicationId={buildApplicationId(posting.id, userId)}
+        companyName={company.name}
+        outcome={hasEarlierApplication ? 'alreadySent' : 'sent'}
+      />
+    );
   }
   if (step.name === 'review') {
     return (

@@ -9,9 +9,10 @@ import { Screen } from '../../../components/Screen';
 interface SentStepProps {
   applicationId: string;
   companyName: string;
+  outcome: 'sent' | 'alreadySent';
 }
 
-export function SentStep({ applicationId, companyName }: SentStepProps): ReactElement {
+export function SentStep({ applicationId, companyName, outcome }: SentStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const footer = (
@@ -28,10 +29,10 @@ export function SentStep({ applicationId, companyName }: SentStepProps): ReactEl
     <Screen header={null} footer={footer}>
       <Column isFlexible justify="center">
         <EmptyState
-          tone="success"
+          tone={outcome === 'sent' ? 'success' : 'neutral'}
           icon="checkmark"
-          title={t('applications.apply.sentTitle')}
-          message={t('applications.apply.sentMessage', { companyName })}
+          title={t(`applications.apply.${outcome}Title`)}
+          message={t(`applications.apply.${outcome}Message`, { companyName })}
         />
       </Column>
     </Screen>
