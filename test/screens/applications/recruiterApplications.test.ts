@@ -1,5 +1,6 @@
 import type { Application } from '@engawa/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { updateApplicationCounts } from '../../../functions/src/applications/updateApplicationCounts';
 import {
   createApplication,
   createApplicationFixture,
@@ -65,6 +66,27 @@ describe('the Applications tab', () => {
     fireEvent.press(await screen.findByRole('radio', { name: /^Field tester/ }));
 
     expect(await screen.findByText('Nobody has applied yet')).toBeOnTheScreen();
+  });
+
+  it('opens on the posting with new applications instead of the newest one', async () => {
+    const { application, company, recruiter } = await createApplicationFixture(backendContext);
+    await updateApplicationCounts(backendContext, application);
+    await createPosting(backendContext, { companyId: company.id, title: 'Field tester' });
+
+    await openTab(recruiter.id);
+
+    expect(await screen.findByText('Hana Sato')).toBeOnTheScreen();
+  });
+
+  it('moves to another posting when the selected one is deleted', async () => {
+    const { company, recruiter } = await createHiringFixture(backendContext);
+    const { id } = await createPosting(backendContext, { companyId: company.id, title: 'Field tester' });
+    await openTab(recruiter.id);
+    await screen.findByText('Field tester');
+
+    await backendContext.firestore.doc(`postings/${id}`).delete();
+
+    expect(await screen.findByText('Software engineer')).toBeOnTheScreen();
   });
 
   it("exports the posting's applicants as a CSV file", async () => {

@@ -6,8 +6,10 @@ import { useLiveList } from '../useLiveList';
 import { type LiveQuery, requireData } from '../useLiveQuery';
 import { applicationKeys } from './applicationKeys';
 
+type PostingIds = Pick<Posting, 'id' | 'companyId'>;
+
 /** Newest first. */
-export function buildApplicantQuery(firestore: Firestore, posting: Posting): Query {
+export function buildApplicantQuery(firestore: Firestore, posting: PostingIds): Query {
   return query(
     collection(firestore, 'applications'),
     where('companyId', '==', posting.companyId),
@@ -17,7 +19,10 @@ export function buildApplicantQuery(firestore: Firestore, posting: Posting): Que
 }
 
 /** A null `status` lists every status. The saved rows hold no contact details. */
-export function useApplicants(posting: Posting, status: ApplicationStatus | null): PagedListState<Applicant> {
+export function useApplicants(
+  posting: PostingIds,
+  status: ApplicationStatus | null,
+): PagedListState<Applicant> {
   return useLiveList({
     queryKey: applicationKeys.byPosting(posting.id, status),
     buildQuery: (firestore) =>

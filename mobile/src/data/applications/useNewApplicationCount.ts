@@ -1,8 +1,7 @@
-import { sumBy } from 'es-toolkit/math';
+import { countNewApplications } from '@engawa/core';
 import { useApplicationCounts } from './useApplicationCounts';
 
-/** The number of the company's applications that nobody has moved on from `submitted`. */
+/** The badge of the Applications tab. */
 export function useNewApplicationCount(): number {
-  const countsByPostingId = useApplicationCounts().data?.countsByPostingId ?? {};
-  return sumBy(Object.values(countsByPostingId), ({ submitted }) => submitted);
+  return countNewApplications(useApplicationCounts().data ?? null);
 }

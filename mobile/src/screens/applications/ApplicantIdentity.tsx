@@ -31,7 +31,7 @@ export function ApplicantIdentity({ resume, isLarge = false }: ApplicantIdentity
         </Text>
         {resume && (
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {resume.school} · {resume.gradYear}
+            {resume.school} · {t('students.shortGradYear', { year: resume.gradYear })}
           </Text>
         )}
       </Column>

@@ -1,3 +1,4 @@
+import { findMostAppliedPostingId } from '@engawa/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,22 +7,23 @@ import { LoadingScreen } from '../../components/LoadingScreen';
 import { Screen } from '../../components/Screen';
 import { useApplicationCounts } from '../../data/applications/useApplicationCounts';
 import { useRecruiterSession } from '../../data/auth/useSession';
-import { useCompanyPostings } from '../../data/postings/useCompanyPostings';
+import { useNewestPublishedPosting } from '../../data/postings/useCompanyPostings';
 import { PostingApplications } from './recruiter/PostingApplications';
-import { listPostingCounts } from './recruiter/postingCounts';
 
 export function ApplicationsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const postingsQuery = useCompanyPostings(useRecruiterSession().companyId);
+  const newestPostingQuery = useNewestPublishedPosting(useRecruiterSession().companyId);
   const countsQuery = useApplicationCounts();
   const headerProps = { title: t('navigation.applications'), variant: 'tab' } as const;
 
-  if (postingsQuery.data === undefined) return <LoadingScreen {...headerProps} query={postingsQuery} />;
-  if (countsQuery.data === undefined) return <LoadingScreen {...headerProps} query={countsQuery} />;
+  const counts = countsQuery.data;
+  if (counts === undefined) return <LoadingScreen {...headerProps} query={countsQuery} />;
 
-  const [firstEntry, ...otherEntries] = listPostingCounts(postingsQuery.data, countsQuery.data);
-  if (firstEntry) return <PostingApplications entries={[firstEntry, ...otherEntries]} />;
+  const defaultPostingId = findMostAppliedPostingId(counts) ?? newestPostingQuery.data?.id;
+  if (defaultPostingId) return <PostingApplications defaultPostingId={defaultPostingId} counts={counts} />;
+  if (newestPostingQuery.data === undefined)
+    return <LoadingScreen {...headerProps} query={newestPostingQuery} />;
   return (
     <Screen {...headerProps}>
       <EmptyState

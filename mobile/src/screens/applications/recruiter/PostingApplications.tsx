@@ -1,37 +1,50 @@
-import { type ApplicationStatus, sumStatusCounts } from '@engawa/core';
+import {
+  type ApplicationCounts,
+  type ApplicationStatus,
+  getStatusCounts,
+  type Posting,
+  sumStatusCounts,
+} from '@engawa/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
+import { LoadingScreen } from '../../../components/LoadingScreen';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useApplicants } from '../../../data/applications/useApplicants';
 import { useExportApplicants } from '../../../data/applications/useExportApplicants';
+import { useRecruiterSession } from '../../../data/auth/useSession';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { ApplicantCard } from './ApplicantCard';
-import type { PostingCounts } from './postingCounts';
 import { PostingSelector } from './PostingSelector';
 import { StatusFilter } from './StatusFilter';
+import { useSelectedPosting } from './useSelectedPosting';
 
-export function PostingApplications({
-  entries,
-}: {
-  entries: [PostingCounts, ...PostingCounts[]];
-}): ReactElement {
+interface PostingApplicationsProps {
+  defaultPostingId: string;
+  counts: ApplicationCounts | null;
+}
+
+export function PostingApplications({ defaultPostingId, counts }: PostingApplicationsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  // The order of `entries` follows the counts, so the first choice is kept while they change.
-  const [postingId, setPostingId] = useState(entries[0].posting.id);
+  const { companyId } = useRecruiterSession();
+  const { postingId, postingQuery, selectPosting } = useSelectedPosting(defaultPostingId);
   const [status, setStatus] = useState<ApplicationStatus | null>(null);
-  const { posting, statusCounts } = entries.find((entry) => entry.posting.id === postingId) ?? entries[0];
-  const applicants = useApplicants(posting, status);
+  const applicants = useApplicants({ id: postingId, companyId }, status);
   const exportAction = useExportApplicants();
+  const headerProps = { title: t('navigation.applications'), variant: 'tab' } as const;
 
-  function selectPosting(selectedPostingId: string): void {
-    setPostingId(selectedPostingId);
+  const posting = postingQuery.data;
+  if (!posting) return <LoadingScreen {...headerProps} query={postingQuery} />;
+  const statusCounts = getStatusCounts(counts, postingId);
+
+  function switchPosting(nextPosting: Posting): void {
+    selectPosting(nextPosting);
     setStatus(null);
   }
 
@@ -64,12 +77,7 @@ export function PostingApplications({
     );
 
   return (
-    <Screen
-      title={t('navigation.applications')}
-      variant="tab"
-      headerRight={exportButton}
-      isScrollable={false}
-    >
+    <Screen {...headerProps} headerRight={exportButton} isScrollable={false}>
       <PagedList
         list={applicants}
         keyExtractor={({ id }) => id}
@@ -78,7 +86,7 @@ export function PostingApplications({
         empty={emptyState}
         header={
           <Card>
-            <PostingSelector entries={entries} posting={posting} onSelect={selectPosting} />
+            <PostingSelector counts={counts} posting={posting} onSelect={switchPosting} />
             <StatusFilter statusCounts={statusCounts} selectedStatus={status} onChange={setStatus} />
           </Card>
         }

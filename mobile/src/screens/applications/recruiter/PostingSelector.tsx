@@ -1,34 +1,34 @@
-import { isPostingOpen, type Posting, sumStatusCounts } from '@engawa/core';
+import {
+  type ApplicationCounts,
+  countNewApplications,
+  getStatusCounts,
+  isPostingOpen,
+  type Posting,
+} from '@engawa/core';
 import { compact } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Column } from '../../../components/Column';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
-import { Sheet } from '../../../components/Sheet';
-import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useNow } from '../../../hooks/useNow';
 import { useDateFormat } from '../../../i18n/useDateFormat';
-import type { PostingCounts } from './postingCounts';
+import { PostingSheet } from './PostingSheet';
 
 interface PostingSelectorProps {
-  entries: PostingCounts[];
+  counts: ApplicationCounts | null;
   posting: Posting;
-  onSelect: (postingId: string) => void;
+  onSelect: (posting: Posting) => void;
 }
 
-export function PostingSelector({ entries, posting, onSelect }: PostingSelectorProps): ReactElement {
+export function PostingSelector({ counts, posting, onSelect }: PostingSelectorProps): ReactElement {
   const { t } = useTranslation();
   const { formatAs } = useDateFormat();
   const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const otherNewCount = sumBy(entries, (entry) =>
-    entry.posting === posting ? 0 : entry.statusCounts.submitted,
-  );
+  const otherNewCount = countNewApplications(counts) - getStatusCounts(counts, posting.id).submitted;
   const deadlineText =
     posting.deadline && t('applications.company.closesOn', { date: formatAs(posting.deadline, 'date') });
   const subtitleParts = [
@@ -36,9 +36,9 @@ export function PostingSelector({ entries, posting, onSelect }: PostingSelectorP
     isPostingOpen(posting, now) ? deadlineText : t('applications.company.closed'),
   ];
 
-  function selectPosting(postingId: string): void {
+  function selectPosting(nextPosting: Posting): void {
     setIsSheetOpen(false);
-    onSelect(postingId);
+    onSelect(nextPosting);
   }
 
   return (
@@ -63,35 +63,14 @@ export function PostingSelector({ entries, posting, onSelect }: PostingSelectorP
           <Icon name="chevron-down" color="muted" />
         </Row>
       </Touchable>
-      <Sheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={t('applications.company.choosePosting')}
-      >
-        <Column>
-          {entries.map(({ posting: { id, title, employmentType }, statusCounts }) => (
-            <ChoiceRow
-              key={id}
-              variant="plain"
-              title={title}
-              subtitle={[
-                t(`catalog.employmentType.${employmentType}`),
-                t('applications.company.applicationCount', { count: sumStatusCounts(statusCounts) }),
-              ].join(' · ')}
-              trailing={
-                statusCounts.submitted > 0 && (
-                  <Tag
-                    tone="accent"
-                    label={t('applications.company.newCount', { newCount: statusCounts.submitted })}
-                  />
-                )
-              }
-              isSelected={id === posting.id}
-              onPress={() => selectPosting(id)}
-            />
-          ))}
-        </Column>
-      </Sheet>
+      {isSheetOpen && (
+        <PostingSheet
+          counts={counts}
+          selectedPosting={posting}
+          onSelect={selectPosting}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }
