@@ -18,7 +18,10 @@ export function createInterestFunctions(context: ServerContext): FunctionTable {
     respondToInterest: createCallable(context, 'respondToInterest', respondToInterest),
     updateReplyTime: onDocumentUpdated('interests/{interestId}', async ({ data }) => {
       const interest = data && parseDocument(data.after, interestSchema);
-      if (interest?.direction === 'want_to_talk') await updateReplyTime(context, interest.companyId);
+      // A rename rewrites every interest of the company, and changes no reply time.
+      if (interest?.direction === 'want_to_talk' && interest.status !== data?.before.get('status')) {
+        await updateReplyTime(context, interest.companyId);
+      }
     }),
     expireInterests: onSchedule(DAILY_SCHEDULE, () => expireInterests(context)),
     refreshReplyTimes: onSchedule(DAILY_SCHEDULE, () => refreshReplyTimes(context)),
