@@ -41,6 +41,8 @@ export const interests = {
     visibleNotice: "They'll see your profile, but no contact details.",
     hiddenNotice:
       'Your profile is hidden. If you send this, {{name}} will see it, without your contact details.',
+    sentNote: 'A chat opens when they accept.',
+    declinedNote: 'You can still apply to their postings.',
     preview: 'Preview',
     placeholder: "For example: I'd like to hear what a normal day is like.",
     send: 'Send',

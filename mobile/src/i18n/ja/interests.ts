@@ -3,7 +3,7 @@ import type { interests as english } from '../en/interests';
 export const interests: typeof english = {
   direction: { offer: 'オファー', want_to_talk: '話したい' },
   status: { pending: '返事待ち', accepted: 'マッチ', declined: '見送り', expired: '期限切れ' },
-  segments: { offer: '届いたオファー', want_to_talk: '送った話したい' },
+  segments: { offer: '届いたオファー', want_to_talk: '送った「話したい」' },
   expiresToday: '今日まで',
   expiresIn_one: '明日まで',
   expiresIn: 'あと{{count}}日',
@@ -39,9 +39,11 @@ export const interests: typeof english = {
     },
   },
   wantToTalk: {
-    explanation: '応募ではありません。{{dayCount}}日以内に企業が承認すると、トークが始まります。',
+    explanation: '応募ではありません。{{dayCount}}日以内に企業が承諾すると、トークが始まります。',
     visibleNotice: '企業にはプロフィールが表示されます。連絡先は伝わりません。',
     hiddenNotice: '非公開のプロフィールが、送信すると{{name}}に表示されます（連絡先を除く）。',
+    sentNote: '企業が承諾すると、トークが始まります。',
+    declinedNote: '募集には、引き続き応募できます。',
     preview: '確認',
     placeholder: '例：ふだんの1日の過ごし方を聞いてみたいです。',
     send: '送信する',

@@ -69,7 +69,7 @@ export const postings: typeof english = {
       draft: '下書きは社内のメンバーだけが見られます。',
       closed: '終了した募集はここに移り、いつでも再開できます。',
     },
-    unsavedPosting: '作成途中の募集あり',
+    unsavedPosting: '作成途中の募集があります',
     resume: '続きを書く',
     actions: '{{title}}の操作',
     preview: 'プレビュー',

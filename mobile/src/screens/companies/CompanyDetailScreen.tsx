@@ -13,7 +13,8 @@ export function CompanyDetailScreen({ route, navigation }: ScreenProps<'CompanyD
   const companyQuery = useCompany(companyId);
   const company = companyQuery.data;
   if (company?.status === 'active') {
-    return <CompanyPageView company={company} appliesSearchFilters={appliesSearchFilters} />;
+    // A link to another company reuses this screen, and must not inherit its scroll position.
+    return <CompanyPageView key={company.id} company={company} appliesSearchFilters={appliesSearchFilters} />;
   }
   return (
     <Screen>

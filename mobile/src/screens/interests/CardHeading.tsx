@@ -30,4 +30,4 @@ export function CardHeading({ picture, title, subtitle, tag }: CardHeadingProps)
   );
 }
 
-const styles = StyleSheet.create({ titleRow: { columnGap: SPACING.sm } });
+const styles = StyleSheet.create({ titleRow: { columnGap: SPACING.sm, rowGap: 2, marginBottom: 2 } });

@@ -1,14 +1,15 @@
 import type { Company } from '@engawa/core';
 import { useNavigation } from '@react-navigation/native';
-import { noop } from 'es-toolkit/function';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { FooterNote } from '../../components/FooterNote';
 import { useSession, useStudentSession } from '../../data/auth/useSession';
 import { useRelationship } from '../../data/interests/useRelationship';
 import { useSignUpGate } from '../../hooks/useSignUpGate';
 import { BlockGuard } from '../account/BlockGuard';
 import { OpenChatButton } from './OpenChatButton';
+import { SentInterestButton } from './SentInterestButton';
 
 function WantToTalkButton({
   companyId,
@@ -54,9 +55,13 @@ function RelationshipButton({ companyId }: { companyId: string }): ReactElement 
         />
       );
     case 'sent':
-      return <Button icon="checkmark" label={t('interests.sent')} isDisabled onPress={noop} />;
     case 'declined':
-      return <Button label={t('interests.status.declined')} isDisabled onPress={noop} />;
+      return (
+        <>
+          <FooterNote message={t(`interests.wantToTalk.${relationship.kind}Note`)} />
+          <SentInterestButton kind={relationship.kind} />
+        </>
+      );
     default:
       // When the relationship cannot be loaded, the server still refuses a duplicate.
       return <WantToTalkButton companyId={companyId} isLoading={relationship === undefined && !error} />;

@@ -1,6 +1,5 @@
 import type { Relationship } from '@engawa/core';
 import { useNavigation } from '@react-navigation/native';
-import { noop } from 'es-toolkit/function';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -8,6 +7,7 @@ import { useRecruiterSession } from '../../data/auth/useSession';
 import type { StudentView } from '../../data/students/useStudentView';
 import { OpenChatButton } from '../interests/OpenChatButton';
 import { ResponseButtons } from '../interests/ResponseButtons';
+import { SentInterestButton } from '../interests/SentInterestButton';
 import { useInterestResponse } from '../interests/useInterestResponse';
 
 interface StudentActionButtonProps {
@@ -34,9 +34,8 @@ export function StudentActionButton({
     case 'received':
       return <ResponseButtons interest={relationship.interest} responder={responder} size="large" />;
     case 'sent':
-      return <Button icon="checkmark" label={t('interests.sent')} isDisabled onPress={noop} />;
     case 'declined':
-      return <Button label={t('interests.status.declined')} isDisabled onPress={noop} />;
+      return <SentInterestButton kind={relationship.kind} />;
     default:
       return (
         <Button
