@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { readFields } from '../../support/account';
 import { confirmAction, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
@@ -37,7 +37,7 @@ it("opens the privacy policy in the app's language", async () => {
 
   await pressButton('Privacy policy');
 
-  await waitFor(() => expect(openURL).toHaveBeenCalledWith(`${config.webUrl}/privacy/en`));
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(`${config.webUrl}/privacy/en`));
 });
 
 it('links to the terms at sign-up', async () => {
@@ -46,7 +46,7 @@ it('links to the terms at sign-up', async () => {
 
   fireEvent.press(await screen.findByRole('link', { name: 'Terms of use' }));
 
-  await waitFor(() => expect(openURL).toHaveBeenCalledWith(`${config.webUrl}/terms/en`));
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(`${config.webUrl}/terms/en`));
 });
 
 it('lets a suspended user delete their account', async () => {
