@@ -117,6 +117,7 @@ export function createThread(context: ServerContext, parties: Parties, overrides
 
 /** A pending Want to talk. For an offer, override `direction` and `senderId`. */
 export function createInterest(context: ServerContext, parties: Parties, overrides: Partial<Interest> = {}) {
+  const now = context.getNow();
   const direction = overrides.direction ?? 'want_to_talk';
   return storeEntity<Interest>(context, 'interests', {
     id: buildInterestId(parties.company.id, parties.student.id, direction),
@@ -126,8 +127,8 @@ export function createInterest(context: ServerContext, parties: Parties, overrid
     message: 'I would like to talk.',
     status: 'pending',
     closureReason: null,
-    createdAt: context.getNow().getTime(),
-    expiresAt: addDays(context.getNow(), INTEREST_LIFETIME_DAYS).getTime(),
+    createdAt: now.getTime(),
+    expiresAt: addDays(now, INTEREST_LIFETIME_DAYS).getTime(),
     respondedAt: null,
     ...overrides,
   });
