@@ -300,7 +300,7 @@ service cloud.firestore {
 
     match /events/{eventId} {
       function getEditableKeys() {
-        return ['title', 'description', 'startsAt', 'durationMinutes', 'isOnline', 'location', 'capacity'];
+        return ['title', 'description', 'startsAt', 'durationMinutes', 'isOnline', 'location', 'linkRevision', 'capacity'];
       }
 
       function isValidEvent(data) {
@@ -309,21 +309,42 @@ service cloud.firestore {
           && data.startsAt > request.time
           && data.durationMinutes is int && data.durationMinutes > 0 && data.durationMinutes <= 1440
           && data.isOnline is bool
-          && isRequiredText(data.location, 300)
+          && (data.isOnline ? data.location == '' : isRequiredText(data.location, 300))
+          && data.linkRevision is int
           && data.capacity is int && data.capacity > 0 && data.capacity <= 1000
           && data.capacity >= data.reservationCount
           && data.isCancelled == false;
       }
 
+      function matchesCompany(data) {
+        let company = getDocument('companies', data.companyId);
+        return data.companyName == company.name && data.companyLogoKey == company.logoKey;
+      }
+
       allow read: if isActiveUser();
       allow create: if isRecruiterOf(request.resource.data.companyId)
         && isId(eventId)
-        && hasExactKeys(request.resource.data, getEditableKeys().concat(['companyId', 'reservationCount', 'isCancelled']))
+        && hasExactKeys(request.resource.data, getEditableKeys().concat([
+            'companyId', 'companyName', 'companyLogoKey', 'reservationCount', 'isCancelled'
+          ]))
+        && matchesCompany(request.resource.data)
         && request.resource.data.reservationCount == 0
         && isValidEvent(request.resource.data);
       allow update: if isRecruiterOf(resource.data.companyId)
         && changesOnly(getEditableKeys())
         && isValidEvent(request.resource.data);
+    }
+
+    match /eventLinks/{eventId} {
+      function hasReservation() {
+        return exists(/databases/$(database)/documents/eventReservations/$(eventId + '_' + request.auth.uid));
+      }
+
+      allow get: if isActiveUser() && (hasReservation() || isRecruiterOf(getDocument('events', eventId).companyId));
+      // getAfter, because a new event and its link are written together.
+      allow create, update: if isRecruiterOf(getAfter(/databases/$(database)/documents/events/$(eventId)).data.companyId)
+        && hasExactKeys(request.resource.data, ['url'])
+        && isText(request.resource.data.url, 300);
     }
 
     // ---- Between a company and a student

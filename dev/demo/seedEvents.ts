@@ -1,4 +1,10 @@
-import { buildReservationId, companyEventSchema, eventReservationSchema } from '@engawa/core';
+import {
+  buildReservationId,
+  companyEventSchema,
+  eventLinkSchema,
+  eventReservationSchema,
+} from '@engawa/core';
+import { COMPANIES } from './content/companies';
 import { EVENTS } from './content/events';
 import type { Seeder } from './Seeder';
 import type { ResumesByStudent } from './seedStudents';
@@ -7,15 +13,21 @@ export function seedEvents(seeder: Seeder, resumes: ResumesByStudent): void {
   for (const { id: eventId, companyId, address, attendeeIds, ...event } of EVENTS) {
     seeder.addDocument(`events/${eventId}`, companyEventSchema, {
       companyId,
+      companyName: seeder.getText(COMPANIES[companyId].name),
+      companyLogoKey: `companies/${companyId}/logo.jpg`,
       title: seeder.getText(event.title),
       description: seeder.getText(event.description),
       startsAt: seeder.getTime(event.startsAt),
       durationMinutes: event.durationMinutes,
       isOnline: address === null,
-      location: address ? seeder.getText(address) : `https://meet.${companyId}.example/${eventId}`,
+      location: address ? seeder.getText(address) : '',
+      linkRevision: 0,
       capacity: event.capacity,
       reservationCount: attendeeIds.length,
       isCancelled: false,
+    });
+    seeder.addDocument(`eventLinks/${eventId}`, eventLinkSchema, {
+      url: address ? '' : `https://meet.${companyId}.example/${eventId}`,
     });
     for (const [index, studentId] of attendeeIds.entries()) {
       seeder.addDocument(

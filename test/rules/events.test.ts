@@ -11,6 +11,7 @@ import {
   setDoc,
   updateDoc,
   where,
+  writeBatch,
 } from 'firebase/firestore';
 import { describe, it } from 'vitest';
 import { generateId } from '../support/builders';
@@ -22,12 +23,15 @@ type ClientName = keyof typeof clients;
 
 const NEW_EVENT = {
   companyId: company.id,
+  companyName: company.name,
+  companyLogoKey: company.logoKey,
   title: 'Open office evening',
   description: '',
   startsAt: addDays(new Date(), 7),
   durationMinutes: 60,
   isOnline: false,
   location: 'Shibuya',
+  linkRevision: 0,
   capacity: 10,
   reservationCount: 0,
   isCancelled: false,
@@ -44,6 +48,10 @@ const INVALID_FIELDS: [string, object][] = [
   ['a fractional durationMinutes', { durationMinutes: 1.5 }],
   ['an isOnline that is not a boolean', { isOnline: 'yes' }],
   ['an empty location', { location: '' }],
+  ['a location that would publish its link', { isOnline: true, location: 'https://meet.example/tea' }],
+  ['a linkRevision that is not an integer', { linkRevision: '1' }],
+  ['a false companyName', { companyName: 'Another company' }],
+  ['a false companyLogoKey', { companyLogoKey: 'companies/other/logo.jpg' }],
   ['capacity 0', { capacity: 0 }],
   ['capacity 1001', { capacity: 1_001 }],
   ['a fractional capacity', { capacity: 10.5 }],
@@ -82,6 +90,19 @@ describe('creating an event', () => {
 
   it.each(['guest', 'student', 'otherRecruiter'] as const)('is denied for %s', async (clientName) => {
     await assertFails(writeNewEvent(clientName));
+  });
+
+  it('is allowed online, without a location', async () => {
+    await assertSucceeds(writeNewEvent('recruiter', { isOnline: true, location: '' }));
+  });
+
+  it('is allowed together with its link', async () => {
+    const eventId = generateId('event');
+    const batch = writeBatch(clients.recruiter)
+      .set(doc(clients.recruiter, 'events', eventId), NEW_EVENT)
+      .set(doc(clients.recruiter, 'eventLinks', eventId), { url: '' });
+
+    await assertSucceeds(batch.commit());
   });
 
   it('is denied with an underscore in its ID', async () => {

@@ -4,25 +4,36 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../functions/src/runtime/ServerContext';
 import { generateId, toStoredFields } from './builders';
 
-/** An event in a week, with 10 free seats. */
+/** An event in a week, with 10 free seats. An online event's `location` is stored as its link. */
 export async function createEvent(
   context: ServerContext,
   overrides: Partial<CompanyEvent> & { companyId: string },
 ) {
   const event: CompanyEvent = {
     id: generateId('event'),
+    companyName: 'Aoba Robotics',
+    companyLogoKey: null,
     title: 'Open office evening',
     description: 'Meet the team over tea.',
     startsAt: addDays(context.getNow(), 7).getTime(),
     durationMinutes: 60,
     isOnline: false,
     location: '1-2-3 Shibuya, Tokyo',
+    linkRevision: 0,
     capacity: 10,
     reservationCount: 0,
     isCancelled: false,
     ...overrides,
   };
-  await context.firestore.doc(`events/${event.id}`).set(toStoredFields(event));
+  const { id, isOnline, location } = event;
+  await context.firestore
+    .batch()
+    .set(
+      context.firestore.doc(`events/${id}`),
+      toStoredFields({ ...event, location: isOnline ? '' : location }),
+    )
+    .set(context.firestore.doc(`eventLinks/${id}`), { url: isOnline ? location : '' })
+    .commit();
   return event;
 }
 

@@ -6,6 +6,7 @@ import {
   idSchema,
   instantSchema,
   MAX_NAME_LENGTH,
+  storageKeySchema,
 } from '../schemas';
 
 export const MAX_EVENT_DESCRIPTION_LENGTH = 2_000;
@@ -16,18 +17,26 @@ export const MAX_EVENT_CAPACITY = 1_000;
 export const companyEventSchema = z.object({
   id: idSchema,
   companyId: idSchema,
+  /** A copy, as is `companyLogoKey`, so that a list reads no companies. The server keeps both current. */
+  companyName: z.string(),
+  companyLogoKey: storageKeySchema.nullable(),
   title: createRequiredTextSchema(MAX_NAME_LENGTH),
   description: createTextSchema(MAX_EVENT_DESCRIPTION_LENGTH),
   startsAt: instantSchema,
   durationMinutes: z.int().positive(),
   isOnline: z.boolean(),
-  /** A link when `isOnline`, otherwise an address. */
-  location: createRequiredTextSchema(MAX_EVENT_LOCATION_LENGTH),
+  /** The address. Empty when `isOnline`: every user reads this document, so the link is in `eventLinks`. */
+  location: createTextSchema(MAX_EVENT_LOCATION_LENGTH),
+  /** Counts changes of the link, so that one write of this document announces every kind of change. */
+  linkRevision: z.int(),
   capacity: z.int().min(1).max(MAX_EVENT_CAPACITY),
   reservationCount: z.int(),
   isCancelled: z.boolean(),
 });
 export type CompanyEvent = z.output<typeof companyEventSchema>;
+
+/** `eventLinks/{eventId}`. Only its company and those who hold a seat read it. Empty unless `isOnline`. */
+export const eventLinkSchema = z.object({ url: createTextSchema(MAX_EVENT_LOCATION_LENGTH) });
 
 /** `eventReservations/{eventId}_{studentId}` */
 export const eventReservationSchema = z.object({

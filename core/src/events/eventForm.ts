@@ -1,15 +1,27 @@
 import { z } from 'zod';
-import { createNormalizedSchema } from '../schemas';
-import { type CompanyEvent, companyEventSchema, MAX_EVENT_CAPACITY } from './event';
+import { createNormalizedSchema, createRequiredTextSchema } from '../schemas';
+import {
+  type CompanyEvent,
+  companyEventSchema,
+  MAX_EVENT_CAPACITY,
+  MAX_EVENT_LOCATION_LENGTH,
+} from './event';
 
 export const EVENT_DURATIONS_MINUTES = [30, 45, 60, 90, 120, 150, 180, 240, 300, 360, 480];
 
-const editableFieldsSchema = companyEventSchema.omit({
-  id: true,
-  companyId: true,
-  reservationCount: true,
-  isCancelled: true,
-});
+const editableFieldsSchema = companyEventSchema
+  .pick({
+    title: true,
+    description: true,
+    startsAt: true,
+    durationMinutes: true,
+    isOnline: true,
+    capacity: true,
+  })
+  .extend({
+    /** A link when `isOnline`, otherwise an address. */
+    location: createRequiredTextSchema(MAX_EVENT_LOCATION_LENGTH),
+  });
 export type EventFields = z.output<typeof editableFieldsSchema>;
 export type EventFormValues = Omit<EventFields, 'capacity'> & { capacity: string };
 
@@ -36,6 +48,15 @@ export function createEventFormSchema(
   });
 }
 
-export function buildEventFormValues(event: CompanyEvent): EventFormValues {
-  return { ...editableFieldsSchema.parse(event), capacity: String(event.capacity) };
+export function buildEventFormValues(event: CompanyEvent, location: string): EventFormValues {
+  const { title, description, startsAt, durationMinutes, isOnline } = event;
+  return {
+    title,
+    description,
+    startsAt,
+    durationMinutes,
+    isOnline,
+    location,
+    capacity: String(event.capacity),
+  };
 }

@@ -7,15 +7,18 @@ import type { ServerContext } from '../runtime/ServerContext';
 /** The collections whose documents hold a copy of `pairSchema`. */
 export const PAIR_COLLECTIONS = ['threads', 'interests', 'meetings'];
 
+const COMPANY_COPY_COLLECTIONS = [...PAIR_COLLECTIONS, 'applications', 'events'];
+
 const studentSourceSchema = studentProfileSchema.pick({ fullName: true, photoKey: true });
 const companySourceSchema = companySchema.pick({ name: true, logoKey: true });
 
 function buildCopyQueries(
   { firestore }: ServerContext,
+  collectionNames: string[],
   field: 'companyId' | 'studentId',
   id: string,
 ): Query[] {
-  return PAIR_COLLECTIONS.map((name) => firestore.collection(name).where(field, '==', id).select());
+  return collectionNames.map((name) => firestore.collection(name).where(field, '==', id).select());
 }
 
 /** Copies the student's current name and photo. A deleted profile clears them. */
@@ -25,7 +28,9 @@ export function refreshStudentFields(context: ServerContext, studentId: string):
   return context.firestore.runTransaction(async (transaction) => {
     const profile = await findDocument(reference, studentSourceSchema, transaction);
     const snapshots = await Promise.all(
-      buildCopyQueries(context, 'studentId', studentId).map((query) => transaction.get(query)),
+      buildCopyQueries(context, PAIR_COLLECTIONS, 'studentId', studentId).map((query) =>
+        transaction.get(query),
+      ),
     );
     for (const { ref } of snapshots.flatMap(({ docs }) => docs)) {
       transaction.update(ref, {
@@ -42,11 +47,9 @@ export async function refreshCompanyFields(context: ServerContext, companyId: st
   const company = await findDocument(reference, companySourceSchema);
   if (company === null) return;
 
-  const queries = [
-    ...buildCopyQueries(context, 'companyId', companyId),
-    context.firestore.collection('applications').where('companyId', '==', companyId).select(),
-  ];
-  const snapshots = await Promise.all(queries.map((query) => query.get()));
+  const snapshots = await Promise.all(
+    buildCopyQueries(context, COMPANY_COPY_COLLECTIONS, 'companyId', companyId).map((query) => query.get()),
+  );
   const writer = context.firestore.bulkWriter();
   const writes = snapshots
     .flatMap(({ docs }) => docs)

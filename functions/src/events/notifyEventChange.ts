@@ -12,6 +12,7 @@ const ANNOUNCED_FIELDS = [
   'durationMinutes',
   'isOnline',
   'location',
+  'linkRevision',
   'isCancelled',
 ] as const;
 const CONCURRENT_NOTIFICATION_COUNT = 25;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { setMessageDraft } from '../../../mobile/src/stores/messageDraftStore';
 import { backendContext } from '../../support/backendContext';
 import { generatePhoneNumber } from '../../support/builders';
 import { createCompany, createRecruiter, createStudent } from '../../support/creators';
@@ -30,6 +31,38 @@ it('leaves nothing of the account on the device after logging out', async () => 
   await waitFor(async () =>
     expect(await readDeviceStorage()).not.toMatch(new RegExp(`${student.id}|${student.fullName}`)),
   );
+});
+
+describe('the logout confirmation', () => {
+  async function openMyPage() {
+    await renderApp({ userId: (await createStudent(backendContext)).id, url: 'engawa://my-page' });
+    await screen.findByRole('button', { name: 'Log out' });
+  }
+
+  it('warns of nothing when nothing would be lost', async () => {
+    await openMyPage();
+
+    await pressButton('Log out');
+
+    expect(await screen.findByText('You can log in again with your phone number.')).toBeOnTheScreen();
+  });
+
+  it('warns of an unsent draft', async () => {
+    await openMyPage();
+    setMessageDraft('company_student', 'Hello');
+
+    await pressButton('Log out');
+
+    expect(await screen.findByText(/^Drafts, messages and files/)).toBeOnTheScreen();
+  });
+
+  it('warns that an account without a phone number cannot log in again', async () => {
+    await renderApp({ userId: (await createStudent(backendContext, {}, { phone: null })).id });
+
+    await pressButton('Log out');
+
+    expect(await screen.findByText(/^This account has no phone number/)).toBeOnTheScreen();
+  });
 });
 
 it('tells a recruiter at once that they were removed', async () => {

@@ -1,10 +1,17 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import type { CompanyEvent } from '@engawa/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { confirmAction, fillField, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { createCompany, createRecruiter, createStudent } from '../../support/creators';
 import { createEvent, createReservation } from '../../support/events';
 import { renderApp } from '../../support/renderApp';
 import { devServer } from '../../support/testBackend';
+
+const LINK = 'https://meet.example/tea';
+
+async function selectFormat(name: string) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
 
 async function createCompanyRecruiter() {
   return createRecruiter(backendContext, { companyId: (await createCompany(backendContext)).id });
@@ -16,9 +23,13 @@ async function openNewEventForm() {
 }
 
 /** Opens an event that has 5 reservations, one of them by the returned student. */
-async function openReservedEvent() {
+async function openReservedEvent(overrides: Partial<CompanyEvent> = {}) {
   const [recruiter, student] = await Promise.all([createCompanyRecruiter(), createStudent(backendContext)]);
-  const event = await createEvent(backendContext, { companyId: recruiter.companyId, reservationCount: 4 });
+  const event = await createEvent(backendContext, {
+    companyId: recruiter.companyId,
+    reservationCount: 4,
+    ...overrides,
+  });
   await createReservation(backendContext, event, student);
   await renderApp({ userId: recruiter.id, url: `engawa://events/${event.id}` });
   return student;
@@ -38,6 +49,38 @@ describe('a new event', () => {
     await pressButton('Publish event');
 
     expect(await screen.findByText('0 of 12 seats taken')).toBeOnTheScreen();
+  });
+
+  it('shows its link to the company once it is published online', async () => {
+    await openNewEventForm();
+    await fillField('Title', 'Tea with the team');
+    await selectFormat('Online');
+    await fillField('Meeting link', LINK);
+
+    await pressButton('Publish event');
+    await pressButton(/Tea with the team/);
+
+    expect(await screen.findByRole('link', { name: LINK })).toBeOnTheScreen();
+  });
+
+  it('does not take its link for its address', async () => {
+    await openNewEventForm();
+    await selectFormat('Online');
+    await fillField('Meeting link', LINK);
+
+    await selectFormat('In person');
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('');
+  });
+
+  it('keeps its address while it is online', async () => {
+    await openNewEventForm();
+    await fillField('Address', 'Shibuya');
+
+    await selectFormat('Online');
+    await selectFormat('In person');
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('Shibuya');
   });
 
   it('marks its missing title and address', async () => {
@@ -69,6 +112,16 @@ describe('an event with reservations', () => {
     const student = await openReservedEvent();
     await pressButton('Edit');
     await fillField('Address', 'Room 2');
+
+    await pressButton('Save');
+
+    await waitForPush(student.id, 'イベントの内容が変更されました。');
+  });
+
+  it('notifies them of a new link', async () => {
+    const student = await openReservedEvent({ isOnline: true, location: LINK });
+    await pressButton('Edit');
+    await fillField('Meeting link', 'https://meet.example/coffee');
 
     await pressButton('Save');
 

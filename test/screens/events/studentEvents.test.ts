@@ -59,8 +59,11 @@ describe('an event', () => {
     expect(await readSeatCounts(backendContext, event.id)).toEqual({ reservationCount: 0, documentCount: 0 });
   });
 
-  it('is added to the calendar', async () => {
-    const { event, presentEntry } = await openEvent({}, { isReserved: true });
+  it.each([
+    ['address', {}],
+    ['link', ONLINE_EVENT],
+  ])('is added to the calendar with its %s', async (_title, overrides) => {
+    const { event, presentEntry } = await openEvent(overrides, { isReserved: true });
     const { title, startsAt, durationMinutes, location } = event;
 
     await pressButton('Add to calendar');

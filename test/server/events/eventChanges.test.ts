@@ -1,10 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { refreshCompanyFields } from '../../../functions/src/chat/refreshPairFields';
 import { cancelCompanyEvents } from '../../../functions/src/events/cancelCompanyEvents';
 import { cancelEvent } from '../../../functions/src/events/cancelEvent';
 import { notifyEventChange } from '../../../functions/src/events/notifyEventChange';
 import { generateId } from '../../support/builders';
 import { buildCaller, createTestContext } from '../../support/createTestContext';
-import { createRecruiter, createStudent } from '../../support/creators';
+import { createCompany, createRecruiter, createStudent } from '../../support/creators';
 import { createEvent, createReservation } from '../../support/events';
 
 const context = createTestContext();
@@ -69,6 +70,7 @@ describe('notifyEventChange', async () => {
   it.each([
     [{ startsAt: event.startsAt + 1 }, 'イベントの内容が変更されました。'],
     [{ location: 'Room 2' }, 'イベントの内容が変更されました。'],
+    [{ linkRevision: 1 }, 'イベントの内容が変更されました。'],
     [{ isCancelled: true }, 'イベントが中止になりました。'],
   ])('notifies only the students who reserved about %j', async (changes, body) => {
     await notifyEventChange(context, event, { ...event, ...changes });
@@ -83,4 +85,13 @@ describe('notifyEventChange', async () => {
 
     expect(context.sentPushes).toEqual([]);
   });
+});
+
+it("copies a company's new name onto its events", async () => {
+  const company = await createCompany(context, { name: 'Aoba Farms' });
+  const event = await createEvent(context, { companyId: company.id, companyName: 'Aoba Robotics' });
+
+  await refreshCompanyFields(context, company.id);
+
+  expect((await context.firestore.doc(`events/${event.id}`).get()).get('companyName')).toBe('Aoba Farms');
 });

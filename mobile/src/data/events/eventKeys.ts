@@ -1,5 +1,6 @@
 export const eventKeys = {
   detail: (eventId: string) => ['events', 'detail', eventId] as const,
+  link: (eventId: string) => ['events', 'link', eventId] as const,
   upcoming: (companyId: string | null) => ['events', 'upcoming', companyId] as const,
   next: (companyId: string, eventCount: number) => ['events', 'next', companyId, eventCount] as const,
   managed: (companyId: string) => ['events', 'managed', companyId] as const,

@@ -8,7 +8,9 @@ import { eventKeys } from './eventKeys';
 import { useReservations } from './useReservations';
 
 /** The events that the signed-in student has a seat at and that have not ended, soonest first. */
-export function useReservedEvents({ includesCancelled = false } = {}): LiveQuery<CompanyEvent[]> {
+export function useReservedEvents({ includesCancelled = false, isEnabled = true } = {}): LiveQuery<
+  CompanyEvent[]
+> {
   const nowMs = useNow().getTime();
   const reservations = useReservations();
   const eventIds = reservations.data?.map(({ eventId }) => eventId) ?? [];
@@ -16,7 +18,7 @@ export function useReservedEvents({ includesCancelled = false } = {}): LiveQuery
     queryKey: eventKeys.reserved(eventIds),
     buildQuery: (firestore) => query(collection(firestore, 'events'), where(documentId(), 'in', eventIds)),
     schema: companyEventSchema,
-    isEnabled: eventIds.length > 0,
+    isEnabled: isEnabled && eventIds.length > 0,
     isPersisted: true,
   });
 

@@ -2,6 +2,12 @@ export const auth = {
   signUp: 'Sign up',
   logIn: 'Log in',
   logOut: 'Log out',
+  logOutTitle: 'Log out?',
+  logOutMessage: {
+    nothing: 'You can log in again with your phone number.',
+    unsentWork: "Drafts, messages and files that haven't reached Engawa yet will be removed from this phone.",
+    account: "This account has no phone number, so you won't be able to log in to it again.",
+  },
   operatorContact: 'Write to {{operatorName}} at {{operatorContact}}.',
   writeEmail: 'Write an email',
   welcome: {

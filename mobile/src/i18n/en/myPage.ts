@@ -7,8 +7,6 @@ export const myPage = {
   language: 'Language',
   deviceLanguage: 'Same as this phone',
   privacyAndAccount: 'Privacy and account',
-  logOutTitle: 'Log out?',
-  logOutMessage: "Drafts and messages that haven't reached Engawa yet are removed from this phone.",
   upNext: {
     title: 'Up next',
     empty: 'Nothing is coming up',

@@ -4,6 +4,12 @@ export const auth: typeof english = {
   signUp: '新規登録',
   logIn: 'ログイン',
   logOut: 'ログアウト',
+  logOutTitle: 'ログアウトしますか？',
+  logOutMessage: {
+    nothing: '電話番号でいつでもログインし直せます。',
+    unsentWork: '保存・送信されていない下書きやメッセージ、ファイルは、この端末から消えます。',
+    account: '電話番号が登録されていないため、このアカウントには二度とログインできなくなります。',
+  },
   operatorContact: '{{operatorName}}（{{operatorContact}}）までご連絡ください。',
   writeEmail: 'メールを送る',
   welcome: {

@@ -9,8 +9,6 @@ export const myPage: typeof english = {
   language: '言語',
   deviceLanguage: '端末の設定に合わせる',
   privacyAndAccount: 'プライバシーとアカウント',
-  logOutTitle: 'ログアウトしますか？',
-  logOutMessage: 'まだ保存・送信されていない下書きやメッセージは、この端末から消えます。',
   upNext: {
     title: 'これからの予定',
     empty: '予定はまだありません',

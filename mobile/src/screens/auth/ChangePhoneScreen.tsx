@@ -10,6 +10,7 @@ import { PhoneStep } from './PhoneStep';
 export function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePhone'>): ReactElement {
   const { t } = useTranslation();
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const [previousPhone, setPreviousPhone] = useState<string>();
   const changePhoneNumber = useCallable('changePhoneNumber', {
     showsErrorInline: true,
     onSuccess: () => {
@@ -23,6 +24,7 @@ export function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePhone'>): R
       <PhoneStep
         title={t('auth.changePhone.title')}
         message={t('auth.changePhone.message')}
+        previousPhone={previousPhone}
         onSent={setSentCode}
       />
     );
@@ -32,7 +34,10 @@ export function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePhone'>): R
       sentCode={sentCode}
       submitCode={changePhoneNumber}
       onResent={setSentCode}
-      onChangeNumber={() => setSentCode(null)}
+      onChangeNumber={() => {
+        setPreviousPhone(sentCode.phone);
+        setSentCode(null);
+      }}
     />
   );
 }

@@ -1,5 +1,4 @@
 import {
-  buildEventFormValues,
   type CompanyEvent,
   createEventFormSchema,
   type EventFields,
@@ -7,9 +6,8 @@ import {
   getMinCapacity,
 } from '@engawa/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -18,36 +16,27 @@ import { Screen } from '../../components/Screen';
 import { useRecruiterSession } from '../../data/auth/useSession';
 import { saveEvent } from '../../data/events/saveEvent';
 import { useAction } from '../../data/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../services/useServices';
 import { showSuccess } from '../../stores/feedbackStore';
-import { getDefaultDateTime } from '../meetings/DateTimeField';
 import { EventFormFields } from './EventFormFields';
 
-function buildNewEventValues(): EventFormValues {
-  return {
-    title: '',
-    description: '',
-    startsAt: getDefaultDateTime(),
-    durationMinutes: 60,
-    isOnline: false,
-    location: '',
-    capacity: '20',
-  };
+interface EventFormProps {
+  /** The event to edit. Without one, the form creates an event. */
+  event?: CompanyEvent;
+  /** Read once, so that a later snapshot never overwrites typing. */
+  initialValues: EventFormValues;
 }
 
-/** A whole screen. It creates an event unless it is given one to edit. */
-export function EventForm({ event }: { event?: CompanyEvent }): ReactElement {
+export function EventForm({ event, initialValues }: EventFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { backend } = useServices();
   const { companyId } = useRecruiterSession();
   const isOnline = useIsOnline();
   const [eventId] = useState(() => event?.id ?? randomUUID());
-  const [defaultValues] = useState(() => (event ? buildEventFormValues(event) : buildNewEventValues()));
-  const [isSaved, setIsSaved] = useState(false);
+  const [defaultValues] = useState(initialValues);
   const minCapacity = getMinCapacity(event);
 
   const { control, handleSubmit, formState } = useForm({
@@ -55,19 +44,14 @@ export function EventForm({ event }: { event?: CompanyEvent }): ReactElement {
     mode: 'onTouched',
     defaultValues,
   });
+  const closeScreen = useGuardedClose(formState.isDirty);
   const saveAction = useAction((fields: EventFields) => saveEvent(backend, { eventId, companyId }, fields), {
     onSuccess: () => {
       showSuccess(t(event ? 'events.form.saved' : 'events.form.published'));
-      setIsSaved(true);
+      closeScreen();
     },
   });
   const submitForm = handleSubmit((fields) => saveAction.run(fields));
-
-  useDiscardGuard(formState.isDirty && !isSaved);
-  // Closes after the render that lifts the guard.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   return (
     <Screen

@@ -14,10 +14,10 @@ import { useTranslation } from 'react-i18next';
 import { FormSelectField } from '../../components/FormSelectField';
 import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { useValidationMessage } from '../../i18n/useValidationMessage';
 import { DateTimeField } from '../meetings/DateTimeField';
+import { LocationFields } from '../meetings/LocationFields';
 
 interface FieldProps {
   control: Control<EventFormValues, unknown, EventFields>;
@@ -46,32 +46,6 @@ function TimeFields({ control }: FieldProps): ReactElement {
               ? t('events.form.minutes', { minutes })
               : t('events.form.hours', { count: minutes / minutesInHour }),
         }))}
-      />
-    </Section>
-  );
-}
-
-function LocationFields({ control }: FieldProps): ReactElement {
-  const { t } = useTranslation();
-  const { field } = useController({ control, name: 'isOnline' });
-  const isOnline = field.value;
-  return (
-    <Section title={t('events.form.where')}>
-      <SegmentedControl
-        options={(['inPerson', 'online'] as const).map((value) => ({ value, label: t(`events.${value}`) }))}
-        value={isOnline ? 'online' : 'inPerson'}
-        onChange={(value) => field.onChange(value === 'online')}
-      />
-      <FormTextField
-        control={control}
-        name="location"
-        label={t(isOnline ? 'events.link' : 'events.address')}
-        hint={isOnline ? t('events.form.linkHint') : undefined}
-        characterLimit={MAX_EVENT_LOCATION_LENGTH}
-        inputMode={isOnline ? 'url' : 'text'}
-        autoCapitalize={isOnline ? 'none' : 'sentences'}
-        autoCorrect={!isOnline}
-        returnKeyType="done"
       />
     </Section>
   );
@@ -124,7 +98,11 @@ export function EventFormFields({
         isMultiline
       />
       <TimeFields control={control} />
-      <LocationFields control={control} />
+      <LocationFields
+        control={control}
+        characterLimit={MAX_EVENT_LOCATION_LENGTH}
+        linkHint={t('events.form.linkHint')}
+      />
       <CapacityField control={control} minCapacity={minCapacity} />
     </>
   );

@@ -1,25 +1,20 @@
+import type { CompanyEvent } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { useCompany } from '../../data/companies/useCompany';
 import { StoredCompanyLogo } from '../media/StoredCompanyLogo';
 
-/** Keeps its height while the company loads. */
-export function EventHost({ companyId, logoSize }: { companyId: string; logoSize: number }): ReactElement {
-  const company = useCompany(companyId).data;
-  const name = company?.name ?? '';
+export function EventHost({ event, logoSize }: { event: CompanyEvent; logoSize: number }): ReactElement {
+  const { companyId, companyName, companyLogoKey } = event;
   return (
-    <Row gap="sm" style={styles.host}>
-      <StoredCompanyLogo
-        companyId={companyId}
-        name={name}
-        logoKey={company?.logoKey ?? null}
-        size={logoSize}
-      />
-      <Text variant="label">{name}</Text>
+    <Row gap="sm" style={styles.shrinkable}>
+      <StoredCompanyLogo companyId={companyId} name={companyName} logoKey={companyLogoKey} size={logoSize} />
+      <Text variant="label" style={styles.shrinkable}>
+        {companyName}
+      </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ host: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

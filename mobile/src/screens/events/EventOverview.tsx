@@ -1,12 +1,10 @@
-import type { CompanyEvent } from '@engawa/core';
+import { type CompanyEvent, isEventUpcoming } from '@engawa/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -15,11 +13,13 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useCompany } from '../../data/companies/useCompany';
+import { useNow } from '../../hooks/useNow';
 import { useDateFormat } from '../../i18n/useDateFormat';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { LinkedText } from '../chat/LinkedText';
 import { StoredCompanyCover } from '../media/StoredCompanyCover';
 import { EventHost } from './EventHost';
+import { EventLocationRow } from './EventLocationRow';
 import { EventTags } from './EventTags';
 import { useEventTime } from './useEventTime';
 
@@ -32,30 +32,11 @@ interface EventOverviewProps {
   isLinkShown: boolean;
 }
 
-function LocationRow({ event, isLinkShown }: EventOverviewProps): ReactElement {
-  const { t } = useTranslation();
-  if (event.isOnline && !isLinkShown) {
-    return (
-      <ListRow icon="videocam-outline" title={t('events.online')} subtitle={t('events.linkAfterReserving')} />
-    );
-  }
-  return (
-    <Row gap="md" style={styles.location}>
-      <IconTile icon={event.isOnline ? 'videocam-outline' : 'location-outline'} />
-      <Column isFlexible>
-        <LinkedText selectable weight="medium" text={event.location} />
-        <Text variant="caption" color="muted">
-          {t(event.isOnline ? 'events.link' : 'events.address')}
-        </Text>
-      </Column>
-    </Row>
-  );
-}
-
 export function EventOverview({ event, isReserved, isLinkShown }: EventOverviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAs } = useDateFormat();
+  const nowMs = useNow().getTime();
   const timeRange = useEventTime(event);
   const { companyId, reservationCount, capacity } = event;
   const coverKey = useCompany(companyId).data?.coverKey ?? null;
@@ -73,7 +54,7 @@ export function EventOverview({ event, isReserved, isLinkShown }: EventOverviewP
       </Text>
       <Touchable onPress={() => navigation.navigate('CompanyDetail', { companyId })}>
         <Row gap="sm" justify="space-between" style={styles.host}>
-          <EventHost companyId={companyId} logoSize={32} />
+          <EventHost event={event} logoSize={32} />
           <Icon name="chevron-forward" size={16} color="muted" />
         </Row>
       </Touchable>
@@ -83,7 +64,15 @@ export function EventOverview({ event, isReserved, isLinkShown }: EventOverviewP
           title={formatAs(event.startsAt, 'dateWithWeekday')}
           subtitle={timeRange}
         />
-        <LocationRow event={event} isLinkShown={isLinkShown} />
+        {event.isOnline && !isLinkShown ? (
+          <ListRow
+            icon="videocam-outline"
+            title={t('events.online')}
+            subtitle={isEventUpcoming(event, nowMs) ? t('events.linkAfterReserving') : undefined}
+          />
+        ) : (
+          <EventLocationRow event={event} />
+        )}
         <ListRow
           icon="people-outline"
           title={t('events.seatsTaken', { reservationCount, capacity })}
@@ -99,7 +88,4 @@ export function EventOverview({ event, isReserved, isLinkShown }: EventOverviewP
   );
 }
 
-const styles = StyleSheet.create({
-  host: { minHeight: MIN_TOUCH_SIZE },
-  location: { paddingVertical: SPACING.md },
-});
+const styles = StyleSheet.create({ host: { minHeight: MIN_TOUCH_SIZE } });

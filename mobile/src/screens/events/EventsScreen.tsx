@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSession } from '../../data/auth/useSession';
 import { useUpcomingEvents } from '../../data/events/useEvents';
+import { useReservations } from '../../data/events/useReservations';
 import { useReservedEvents } from '../../data/events/useReservedEvents';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { EventCard } from './EventCard';
@@ -22,7 +23,12 @@ export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): Reac
   const isStudent = useSession().status === 'student';
   const [segment, setSegment] = useState<Segment>('upcoming');
   const upcomingList = useUpcomingEvents(companyId);
-  const { data: reservedEvents, error, refetch } = useReservedEvents({ includesCancelled: true });
+  const reservations = useReservations().data;
+  const {
+    data: reservedEvents,
+    error,
+    refetch,
+  } = useReservedEvents({ includesCancelled: true, isEnabled: segment === 'reserved' });
 
   const lists: Record<Segment, PagedListState<CompanyEvent>> = {
     upcoming: upcomingList,
@@ -47,8 +53,8 @@ export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): Reac
         header={isStudent && companyId === null ? segments : undefined}
         keyExtractor={(event) => event.id}
         renderItem={(event) => (
-          <EventCard event={event} isReserved={reservedEvents?.some(({ id }) => id === event.id)}>
-            <EventHost companyId={event.companyId} logoSize={20} />
+          <EventCard event={event} isReserved={reservations?.some(({ eventId }) => eventId === event.id)}>
+            <EventHost event={event} logoSize={20} />
           </EventCard>
         )}
         skeleton="card"

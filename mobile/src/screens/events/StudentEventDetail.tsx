@@ -6,6 +6,7 @@ import { Column } from '../../components/Column';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useEventLocation } from '../../data/events/useEventLocation';
 import { useReservation } from '../../data/events/useReservations';
 import { useNotificationPrompt } from '../../data/notifications/useNotificationPrompt';
 import { useCallable } from '../../data/useAction';
@@ -46,6 +47,7 @@ function ReserveButton({ event }: { event: CompanyEvent }): ReactElement {
 function ReservationActions({ event }: { event: CompanyEvent }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const location = useEventLocation(event).data;
   const cancelReservation = useCallable('cancelEventReservation', {
     onSuccess: () => showSuccess(t('events.cancelReservation.done')),
   });
@@ -63,7 +65,7 @@ function ReservationActions({ event }: { event: CompanyEvent }): ReactElement {
 
   return (
     <Column gap="xs">
-      <AddToCalendarButton entry={event} />
+      {location !== undefined && <AddToCalendarButton entry={{ ...event, location }} />}
       <Button
         variant="text"
         label={t('events.cancelReservation.action')}

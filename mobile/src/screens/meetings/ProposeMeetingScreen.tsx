@@ -7,24 +7,22 @@ import {
 } from '@engawa/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Column } from '../../components/Column';
 import { FormSelectField } from '../../components/FormSelectField';
-import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { useUpcomingMeetings } from '../../data/meetings/useUpcomingMeetings';
 import { useCallable } from '../../data/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { getDefaultDateTime } from './DateTimeField';
+import { LocationFields } from './LocationFields';
 import { ProposedTimesField } from './ProposedTimesField';
 
 function KindField({ control }: { control: Control<MeetingProposal> }): ReactElement {
@@ -45,33 +43,7 @@ function KindField({ control }: { control: Control<MeetingProposal> }): ReactEle
   );
 }
 
-function LocationFields({ control }: { control: Control<MeetingProposal> }): ReactElement {
-  const { t } = useTranslation();
-  const { field } = useController({ control, name: 'isOnline' });
-  const isOnline = field.value;
-  return (
-    <Section title={t('meetings.propose.format')}>
-      <SegmentedControl
-        options={(['online', 'inPerson'] as const).map((value) => ({ value, label: t(`meetings.${value}`) }))}
-        value={isOnline ? 'online' : 'inPerson'}
-        onChange={(value) => field.onChange(value === 'online')}
-      />
-      <FormTextField
-        control={control}
-        name="location"
-        label={t(isOnline ? 'meetings.propose.link' : 'meetings.propose.address')}
-        placeholder={isOnline ? t('meetings.propose.linkPlaceholder') : undefined}
-        characterLimit={MAX_MEETING_LOCATION_LENGTH}
-        inputMode={isOnline ? 'url' : 'text'}
-        autoCapitalize={isOnline ? 'none' : 'sentences'}
-        autoCorrect={!isOnline}
-        returnKeyType="done"
-      />
-    </Section>
-  );
-}
-
-export function ProposeMeetingScreen({ route, navigation }: ScreenProps<'ProposeMeeting'>): ReactElement {
+export function ProposeMeetingScreen({ route }: ScreenProps<'ProposeMeeting'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [meetingId] = useState(() => randomUUID());
@@ -88,17 +60,11 @@ export function ProposeMeetingScreen({ route, navigation }: ScreenProps<'Propose
     mode: 'all',
     defaultValues,
   });
-  const [isSent, setIsSent] = useState(false);
-  const proposeAction = useCallable('proposeMeeting', { onSuccess: () => setIsSent(true) });
+  const closeScreen = useGuardedClose(formState.isDirty);
+  const proposeAction = useCallable('proposeMeeting', { onSuccess: closeScreen });
   const submitProposal = handleSubmit((proposal) =>
     proposeAction.run({ ...proposal, meetingId, studentId: route.params.studentId }),
   );
-
-  useDiscardGuard(formState.isDirty && !isSent);
-  // Closes after the render that lifts the guard.
-  useEffect(() => {
-    if (isSent) navigation.goBack();
-  }, [isSent, navigation]);
 
   return (
     <Screen
@@ -122,7 +88,7 @@ export function ProposeMeetingScreen({ route, navigation }: ScreenProps<'Propose
           label: t('meetings.duration', { minutes }),
         }))}
       />
-      <LocationFields control={control} />
+      <LocationFields control={control} characterLimit={MAX_MEETING_LOCATION_LENGTH} />
       <ProposedTimesField control={control} />
     </Screen>
   );

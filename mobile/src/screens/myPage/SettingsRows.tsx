@@ -6,26 +6,15 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Spinner } from '../../components/Spinner';
-import { useLogOut } from '../../data/auth/useLogOut';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
-import { requestConfirmation } from '../../stores/feedbackStore';
 import { selectLanguage, useLanguageStore } from '../../stores/languageStore';
+import { useConfirmedLogOut } from '../auth/useConfirmedLogOut';
 
 /** The settings that both roles have. */
 export function SettingsRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const logOut = useLogOut();
-
-  async function confirmLogOut(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('myPage.logOutTitle'),
-      message: t('myPage.logOutMessage'),
-      confirmLabel: t('auth.logOut'),
-      isDestructive: true,
-    });
-    if (isConfirmed) logOut.run();
-  }
+  const { confirmLogOut, isPending: isLoggingOut } = useConfirmedLogOut();
 
   return (
     <ListGroup>
@@ -43,8 +32,8 @@ export function SettingsRows(): ReactElement {
       <ListRow
         icon="log-out-outline"
         title={t('auth.logOut')}
-        trailing={logOut.isPending ? <Spinner /> : null}
-        onPress={() => void confirmLogOut()}
+        trailing={isLoggingOut ? <Spinner /> : null}
+        onPress={confirmLogOut}
       />
     </ListGroup>
   );

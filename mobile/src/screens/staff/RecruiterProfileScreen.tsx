@@ -1,6 +1,5 @@
 import { type Recruiter, recruiterProfileSchema } from '@engawa/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { useRecruiterSession } from '../../data/auth/useSession';
 import { useRecruiter } from '../../data/staff/useRecruiters';
 import { useSaveRecruiterProfile } from '../../data/staff/useSaveRecruiterProfile';
 import { requireData } from '../../data/useLiveQuery';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { showSuccess } from '../../stores/feedbackStore';
 import { MediaField } from '../media/MediaField';
@@ -32,7 +31,6 @@ export function RecruiterProfileScreen(): ReactElement {
 
 function RecruiterProfileForm({ recruiter }: { recruiter: Recruiter }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [isUploading, setIsUploading] = useState(false);
   const { displayName, title, photoKey } = recruiter;
@@ -41,11 +39,11 @@ function RecruiterProfileForm({ recruiter }: { recruiter: Recruiter }): ReactEle
     mode: 'onTouched',
     defaultValues: { displayName, title, photoKey },
   });
+  const closeScreen = useGuardedClose(form.formState.isDirty || isUploading);
   const saveProfile = useSaveRecruiterProfile(() => {
     showSuccess(t('staff.profile.saved'));
-    navigation.goBack();
+    closeScreen();
   });
-  useDiscardGuard(form.formState.isDirty && !saveProfile.isPending);
 
   function handleSubmit(): void {
     void form.handleSubmit((profile) => saveProfile.run(profile))();
