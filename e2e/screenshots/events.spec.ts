@@ -1,7 +1,7 @@
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
 import { backendContext } from '../../test/support/backendContext';
 import { createCompany, createRecruiter, createStudent } from '../../test/support/creators';
-import { createEvent } from '../../test/support/events';
+import { createEvent, createReservation } from '../../test/support/events';
 import { captureScreen } from '../harness/captureScreen';
 import { expect, test } from '../harness/fixtures';
 
@@ -35,6 +35,20 @@ test('an open event', async ({ openApp, t }) => {
   await page.context().setOffline(true);
   await expect(page.getByText(t('events.reserve.offline'))).toBeVisible();
   await captureScreen(page, 'events-detail-offline');
+});
+
+test('a reserved online event', async ({ openApp, t }) => {
+  const [company, student] = await Promise.all([
+    createCompany(backendContext),
+    createStudent(backendContext),
+  ]);
+  const location = 'https://meet.example/open-office';
+  const event = await createEvent(backendContext, { companyId: company.id, isOnline: true, location });
+  await createReservation(backendContext, event, student);
+  const page = await openApp({ userId: student.id, path: `/events/${event.id}` });
+  await expect(page.getByRole('button', { name: t('meetings.addToCalendar') })).toBeVisible();
+  await page.getByRole('link', { name: location }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'events-detail-link');
 });
 
 test('a full event', async ({ openApp, t }) => {

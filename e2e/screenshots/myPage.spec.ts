@@ -8,6 +8,13 @@ test('up next', async ({ openApp, t }) => {
   const page = await openApp({ userId: DEMO_LOGINS.student, path: '/my-page' });
   await expect(page.getByText(t('myPage.upNext.deadlineDetail')).first()).toBeVisible();
   await captureScreen(page, 'my-page');
+
+  await page.getByRole('button', { name: t('auth.logOut') }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'my-page-settings');
+
+  await page.getByRole('button', { name: t('auth.logOut') }).click();
+  await expect(page.getByText(t('auth.logOutMessage.nothing'))).toBeVisible();
+  await captureScreen(page, 'my-page-log-out');
 });
 
 test('first steps', async ({ openApp, t }) => {

@@ -19,7 +19,6 @@ export const events = {
       message: 'An open office or a short online talk lets students meet you before they apply.',
     },
   },
-  timeRange: '{{start}}–{{end}}',
   online: 'Online',
   inPerson: 'In person',
   link: 'Link',

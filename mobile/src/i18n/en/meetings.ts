@@ -13,6 +13,7 @@ export const meetings = {
   online: 'Online',
   inPerson: 'In person',
   duration: '{{minutes}} min',
+  timeRange: '{{start}}–{{end}}',
   heading: {
     pick: 'Pick a time',
     waiting: 'Waiting for their pick',

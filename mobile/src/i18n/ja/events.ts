@@ -21,7 +21,6 @@ export const events: typeof english = {
       message: 'オフィス見学やオンライン座談会で、応募前の学生と出会えます。',
     },
   },
-  timeRange: '{{start}}〜{{end}}',
   online: 'オンライン',
   inPerson: '対面',
   link: '参加リンク',

@@ -15,6 +15,7 @@ export const meetings: typeof english = {
   online: 'オンライン',
   inPerson: '対面',
   duration: '{{minutes}}分',
+  timeRange: '{{start}}〜{{end}}',
   heading: {
     pick: '日時を選んでください',
     waiting: '返事を待っています',
@@ -26,8 +27,8 @@ export const meetings: typeof english = {
   },
   cancelledBy: { student: '学生がキャンセルしました', recruiter: '企業がキャンセルしました' },
   event: {
-    proposed_one: '候補日時を{{count}}件送りました',
-    proposed_other: '候補日時を{{count}}件送りました',
+    proposed_one: '面談の候補日時（{{count}}件）',
+    proposed_other: '面談の候補日時（{{count}}件）',
     confirmed: '{{time}}に決まりました',
     declined: '都合の合う日時がありませんでした',
     cancelled: '面談がキャンセルされました',

@@ -41,6 +41,6 @@ export function AuthStep({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl },
+  content: { gap: SPACING.lg },
   heading: { marginVertical: SPACING.sm },
 });

@@ -7,8 +7,8 @@ import { DateTile } from '../../components/DateTile';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useDateFormat } from '../../i18n/useDateFormat';
+import { useTimeRange } from '../meetings/useTimeRange';
 import { EventTags } from './EventTags';
-import { useEventTime } from './useEventTime';
 
 interface EventCardProps {
   event: CompanyEvent;
@@ -20,7 +20,7 @@ interface EventCardProps {
 export function EventCard({ event, isReserved, children }: EventCardProps): ReactElement {
   const navigation = useNavigation();
   const { formatAs } = useDateFormat();
-  const timeRange = useEventTime(event);
+  const timeRange = useTimeRange(event);
   return (
     <Card onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
       <Row gap="md" align="flex-start">

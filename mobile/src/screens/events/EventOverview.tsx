@@ -18,10 +18,10 @@ import { useDateFormat } from '../../i18n/useDateFormat';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { LinkedText } from '../chat/LinkedText';
 import { StoredCompanyCover } from '../media/StoredCompanyCover';
+import { useTimeRange } from '../meetings/useTimeRange';
 import { EventHost } from './EventHost';
 import { EventLocationRow } from './EventLocationRow';
 import { EventTags } from './EventTags';
-import { useEventTime } from './useEventTime';
 
 const COVER_HEIGHT = 104;
 
@@ -37,7 +37,7 @@ export function EventOverview({ event, isReserved, isLinkShown }: EventOverviewP
   const navigation = useNavigation();
   const { formatAs } = useDateFormat();
   const nowMs = useNow().getTime();
-  const timeRange = useEventTime(event);
+  const timeRange = useTimeRange(event);
   const { companyId, reservationCount, capacity } = event;
   const coverKey = useCompany(companyId).data?.coverKey ?? null;
   return (

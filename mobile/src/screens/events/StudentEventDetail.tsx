@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
+import { FooterNote } from '../../components/FooterNote';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useEventLocation } from '../../data/events/useEventLocation';
 import { useReservation } from '../../data/events/useReservations';
 import { useNotificationPrompt } from '../../data/notifications/useNotificationPrompt';
@@ -30,9 +30,7 @@ function ReserveButton({ event }: { event: CompanyEvent }): ReactElement {
   return (
     <Column gap="sm">
       {status === 'open' && (
-        <Text variant="caption" color="muted" align="center">
-          {t(isOnline ? 'events.reserve.disclosure' : 'events.reserve.offline')}
-        </Text>
+        <FooterNote message={t(isOnline ? 'events.reserve.disclosure' : 'events.reserve.offline')} />
       )}
       <Button
         label={status === 'open' ? t('events.reserve.action') : t(`events.status.${status}`)}

@@ -23,6 +23,7 @@ import { AddToCalendarButton } from './AddToCalendarButton';
 import { CancelMeetingButton } from './CancelMeetingButton';
 import { useCalendarEntry } from './useCalendarEntry';
 import { useMeetingText } from './useMeetingText';
+import { useTimeRange } from './useTimeRange';
 
 function UpcomingMeetingCard({ meeting }: { meeting: ConfirmedMeeting }): ReactElement {
   const { t } = useTranslation();
@@ -30,9 +31,10 @@ function UpcomingMeetingCard({ meeting }: { meeting: ConfirmedMeeting }): ReactE
   const { formatAs, formatRelativeDay } = useDateFormat();
   const { describeMeeting } = useMeetingText();
   const name = useCounterpartName()(meeting);
+  const timeRange = useTimeRange(meeting);
   const calendarEntry = useCalendarEntry()(meeting);
   const recruiter = useRecruiter(meeting.recruiterId).data;
-  const { startsAt, endsAt, companyId, studentId } = meeting;
+  const { startsAt, companyId, studentId } = meeting;
 
   return (
     <Card>
@@ -45,7 +47,7 @@ function UpcomingMeetingCard({ meeting }: { meeting: ConfirmedMeeting }): ReactE
           <Column isFlexible>
             <Text variant="heading">{name}</Text>
             <Text variant="label">
-              {formatRelativeDay(startsAt)} · {formatAs(startsAt, 'time')}–{formatAs(endsAt, 'time')}
+              {formatRelativeDay(startsAt)} · {timeRange}
             </Text>
           </Column>
           <Icon name="chevron-forward" size={18} color="muted" />

@@ -5,7 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
-import { QueryView } from '../../components/QueryView';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { Screen } from '../../components/Screen';
 import { useRecruiterSession } from '../../data/auth/useSession';
 import { useRecruiter } from '../../data/staff/useRecruiters';
@@ -20,13 +20,7 @@ export function RecruiterProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const recruiterQuery = requireData(useRecruiter(useRecruiterSession().userId));
   if (recruiterQuery.data) return <RecruiterProfileForm recruiter={recruiterQuery.data} />;
-  return (
-    <Screen title={t('staff.profile.title')}>
-      <QueryView query={recruiterQuery} skeleton="detail">
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
+  return <LoadingScreen title={t('staff.profile.title')} query={recruiterQuery} />;
 }
 
 function RecruiterProfileForm({ recruiter }: { recruiter: Recruiter }): ReactElement {
