@@ -3,16 +3,7 @@ import { registerAccountReset } from './createPersistedStore';
 
 /** What a guest tried to do. It titles the sign-up sheet. */
 export type GatedAction =
-  | 'apply'
-  | 'wantToTalk'
-  | 'bookmark'
-  | 'staff'
-  | 'events'
-  | 'report'
-  | 'offers'
-  | 'talk'
-  | 'resume'
-  | 'myPage';
+  'apply' | 'wantToTalk' | 'bookmark' | 'staff' | 'events' | 'offers' | 'talk' | 'resume' | 'myPage';
 
 export const useSignUpSheetStore = create<{ gatedAction: GatedAction | null }>(() => ({ gatedAction: null }));
 

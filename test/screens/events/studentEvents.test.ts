@@ -4,6 +4,7 @@ import { confirmAction, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { createCompany, createStudent } from '../../support/creators';
 import { createEvent, createReservation, readSeatCounts } from '../../support/events';
+import { createPairBlock } from '../../support/interests';
 import { setIsOnline } from '../../support/mocks/netInfo';
 import { renderApp } from '../../support/renderApp';
 
@@ -16,7 +17,7 @@ async function createScenario(overrides: Partial<CompanyEvent> = {}, { isReserve
   ]);
   const event = await createEvent(backendContext, { companyId: company.id, ...overrides });
   if (isReserved) await createReservation(backendContext, event, student);
-  return { event, student };
+  return { company, event, student };
 }
 
 async function openEvent(...scenario: Parameters<typeof createScenario>) {
@@ -115,6 +116,16 @@ describe('the list', () => {
     await renderApp({ userId: student.id, url: `engawa://events?companyId=${companyId}` });
 
     expect(await screen.findAllByText(/ tour$/)).toEqual([screen.getByText('Upcoming tour')]);
+  });
+
+  it('leaves out the events of a company that the student blocked', async () => {
+    const { company, event, student } = await createScenario();
+    await renderApp({ userId: student.id, url: `engawa://events?companyId=${company.id}` });
+    await screen.findByText(event.title);
+
+    await createPairBlock(backendContext, { company, student }, 'student');
+
+    expect(await screen.findByText('No events coming up')).toBeOnTheScreen();
   });
 
   it('keeps a cancelled event under Your seats, marked as cancelled', async () => {

@@ -117,7 +117,7 @@ export const account = {
     confirmClosureTitle: 'Close the company and delete your account?',
     confirmMessage: "Your profile, files and messages are erased, and you're logged out on every device.",
     confirm: 'Delete for good',
-    done: 'Your account has been deleted.',
+    done: 'Your account has been deleted',
     handover: {
       title: 'Hand over first',
       message: "You're your company's only admin. Make a colleague an admin, then come back here.",

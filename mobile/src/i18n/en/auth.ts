@@ -33,7 +33,7 @@ export const auth = {
     label: '6-digit code',
     resend: 'Send again',
     resendIn: 'Send again in {{remainingTime}}',
-    resent: 'We sent a new code.',
+    resent: 'We sent a new code',
     changeNumber: 'Change number',
   },
   accountName: {
@@ -56,7 +56,7 @@ export const auth = {
   },
   setup: {
     title: 'A little about you',
-    message: 'Three things for now. The rest can wait.',
+    message: 'Three things, and who can see them. The rest can wait.',
     fullName: 'Full name',
     school: 'School',
     gradYear: 'Graduation year',
@@ -70,7 +70,7 @@ export const auth = {
   changePhone: {
     title: 'Your new number',
     message: "We'll text a code to it. From then on, you log in with that number.",
-    done: 'Your number has been changed.',
+    done: 'Your number has been changed',
   },
   sheet: {
     message: "It takes about a minute. We'll bring you back here.",
@@ -84,7 +84,6 @@ export const auth = {
     bookmark: 'Sign up to save this',
     staff: 'Sign up to meet the team',
     events: 'Sign up to join events',
-    report: 'Sign up to report or block',
     offers: 'Sign up to get offers',
     talk: 'Sign up to chat',
     resume: 'Sign up to make your résumé',

@@ -8,8 +8,8 @@ export const staff = {
   displayNameHint: "Students see this on your company's page and in chat",
   jobTitle: 'Role',
   jobTitleExample: 'Recruiting',
-  roleChanged: "{{name}}'s role was changed.",
-  removed: '{{name}} was removed.',
+  roleChanged: "{{name}}'s role was changed",
+  removed: '{{name}} was removed',
   invitesRevoked: 'Unused invite codes stop working too.',
   promote: {
     action: 'Make admin',
@@ -36,13 +36,13 @@ export const staff = {
   profile: {
     title: 'Your profile',
     photo: 'Photo',
-    saved: 'Your profile was saved.',
+    saved: 'Your profile was saved',
   },
   invites: {
     title: 'Invite codes',
     explanation: 'Each code lets one colleague join, within {{dayCount}} days.',
     create: 'Create an invite code',
-    created: 'The code is ready to share.',
+    created: 'The code is ready to share',
     expires: 'Until {{expiry}}',
     shareCode: 'Share {{code}}',
     shareText:
@@ -51,6 +51,6 @@ export const staff = {
     revokeCode: 'Revoke {{code}}',
     revokeTitle: 'Revoke this code?',
     revokeMessage: 'Nobody will be able to join with {{code}}.',
-    revoked: 'The code was revoked.',
+    revoked: 'The code was revoked',
   },
 };

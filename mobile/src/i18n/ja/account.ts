@@ -119,7 +119,7 @@ export const account: typeof english = {
     confirmClosureTitle: '会社の利用を終了し、アカウントを削除しますか？',
     confirmMessage: 'プロフィール、ファイル、メッセージが消去され、すべての端末からログアウトします。',
     confirm: '完全に削除する',
-    done: 'アカウントを削除しました。',
+    done: 'アカウントを削除しました',
     handover: {
       title: '先に管理者を引き継いでください',
       message: '会社の管理者はあなただけです。他のメンバーを管理者にしてから、もう一度お試しください。',

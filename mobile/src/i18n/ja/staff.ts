@@ -10,8 +10,8 @@ export const staff: typeof english = {
   displayNameHint: '会社ページとトークで学生に表示されます',
   jobTitle: '担当・役職',
   jobTitleExample: '採用担当',
-  roleChanged: '{{name}}さんの権限を変更しました。',
-  removed: '{{name}}さんをメンバーから外しました。',
+  roleChanged: '{{name}}さんの権限を変更しました',
+  removed: '{{name}}さんをメンバーから外しました',
   invitesRevoked: '未使用の招待コードも無効になります。',
   promote: {
     action: '管理者にする',
@@ -38,13 +38,13 @@ export const staff: typeof english = {
   profile: {
     title: '自分のプロフィール',
     photo: '写真',
-    saved: 'プロフィールを保存しました。',
+    saved: 'プロフィールを保存しました',
   },
   invites: {
     title: '招待コード',
     explanation: 'コード1つにつき1人が参加できます。有効期間は{{dayCount}}日間です。',
     create: '招待コードを作る',
-    created: '招待コードを作りました。',
+    created: '招待コードを作りました',
     expires: '{{expiry}} まで',
     shareCode: '{{code}} を共有',
     shareText:
@@ -53,6 +53,6 @@ export const staff: typeof english = {
     revokeCode: '{{code}} を無効にする',
     revokeTitle: 'このコードを無効にしますか？',
     revokeMessage: '{{code}} では参加できなくなります。',
-    revoked: '招待コードを無効にしました。',
+    revoked: '招待コードを無効にしました',
   },
 };

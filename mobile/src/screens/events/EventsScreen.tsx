@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList, type PagedListState } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useBlockedCompanyIds } from '../../data/account/useBlocks';
 import { useSession } from '../../data/auth/useSession';
 import { useUpcomingEvents } from '../../data/events/useEvents';
 import { useReservations } from '../../data/events/useReservations';
@@ -23,6 +24,7 @@ export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): Reac
   const isStudent = useSession().status === 'student';
   const [segment, setSegment] = useState<Segment>('upcoming');
   const upcomingList = useUpcomingEvents(companyId);
+  const blockedCompanyIds = useBlockedCompanyIds();
   const reservations = useReservations().data;
   const {
     data: reservedEvents,
@@ -31,7 +33,10 @@ export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): Reac
   } = useReservedEvents({ includesCancelled: true, isEnabled: segment === 'reserved' });
 
   const lists: Record<Segment, PagedListState<CompanyEvent>> = {
-    upcoming: upcomingList,
+    upcoming: {
+      ...upcomingList,
+      items: upcomingList.items?.filter((event) => !blockedCompanyIds.includes(event.companyId)),
+    },
     reserved: { items: reservedEvents, error, refetch, isLoadingMore: false, loadMore: noop },
   };
   const emptyActions: Record<Segment, () => void> = {

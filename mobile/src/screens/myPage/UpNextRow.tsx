@@ -10,12 +10,13 @@ import { PostingStatusTag } from '../postings/PostingStatusTag';
 export function UpNextRow({ item }: { item: UpNextItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAs } = useDateFormat();
+  const { formatAs, formatRelativeDay } = useDateFormat();
   // A deadline is a calendar date, which must not shift with the device's time zone.
   const date = item.kind === 'deadline' ? item.posting.deadline : item.dueAt;
 
   function describeSchedule({ isOnline, location }: { isOnline: boolean; location: string }): string {
-    return `${formatAs(item.dueAt, 'dateTime')} · ${isOnline ? t('meetings.online') : location}`;
+    const start = `${formatRelativeDay(item.dueAt, 'shortDate')} ${formatAs(item.dueAt, 'time')}`;
+    return `${start} · ${isOnline ? t('meetings.online') : location}`;
   }
 
   function buildRowProps(): ComponentProps<typeof ListRow> {
