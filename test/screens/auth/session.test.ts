@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { resolveConfirmation } from '../../../mobile/src/stores/feedbackStore';
 import { setMessageDraft } from '../../../mobile/src/stores/messageDraftStore';
 import { backendContext } from '../../support/backendContext';
 import { generatePhoneNumber } from '../../support/builders';
@@ -34,6 +35,8 @@ it('leaves nothing of the account on the device after logging out', async () => 
 });
 
 describe('the logout confirmation', () => {
+  afterEach(() => resolveConfirmation(false));
+
   async function openMyPage() {
     await renderApp({ userId: (await createStudent(backendContext)).id, url: 'engawa://my-page' });
     await screen.findByRole('button', { name: 'Log out' });
