@@ -37,4 +37,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 90_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 90_000,
+  // A worker keeps much of each test file's copy of the app, so it is restarted before its heap fills.
+  workerIdleMemoryLimit: '2GB',
+};

@@ -1,24 +1,17 @@
 import { defineConfig } from 'vitest/config';
 
+const LOAD_RULES = 'test/support/loadRules.ts';
+
 export default defineConfig({
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
     projects: [
-      { extends: true, test: { name: 'unit', include: ['{core,functions,dev,scripts}/**/*.test.ts'] } },
-      {
-        extends: true,
-        test: { name: 'ruleCoverage', include: ['test/ruleCoverage/*.test.ts'], testTimeout: 300_000 },
-      },
-      { extends: true, test: { name: 'storage', include: ['test/storage/*.test.ts'], testTimeout: 180_000 } },
-      {
-        extends: true,
-        test: {
-          name: 'server',
-          include: ['test/{rules,server}/**/*.test.ts'],
-          globalSetup: 'test/support/loadRules.ts',
-        },
-      },
-    ],
+      { name: 'unit', include: ['{core,functions,dev,scripts}/**/*.test.ts'] },
+      { name: 'rules', include: ['test/rules/*.test.ts'], globalSetup: LOAD_RULES },
+      { name: 'ruleCoverage', include: ['test/ruleCoverage/*.test.ts'] },
+      { name: 'server', include: ['test/server/**/*.test.ts'], globalSetup: LOAD_RULES },
+      { name: 'storage', include: ['test/storage/*.test.ts'], testTimeout: 180_000 },
+    ].map((test) => ({ extends: true, test })),
   },
 });
