@@ -37,6 +37,14 @@ describe('launch', () => {
     expect(backend.auth.currentUser?.uid).toBe(student.id);
   });
 
+  it('ignores a deep link whose ID holds a slash', async () => {
+    const student = await createStudent(backendContext);
+
+    await renderApp({ userId: student.id, url: 'engawa://threads/a%2Fb' });
+
+    expect(await findSelectedTab(/^Search/)).toBeOnTheScreen();
+  });
+
   it('follows a deep link while it runs', async () => {
     const student = await createStudent(backendContext);
     await renderApp({ userId: student.id });

@@ -54,11 +54,11 @@ const ENGLISH_TEXT: NotificationTable<NotificationText> = {
 const JAPANESE_TEXT: NotificationTable<NotificationText> = {
   offer: ({ companyName }) => ({
     title: 'オファーが届きました',
-    body: `${companyName}があなたと話したがっています。`,
+    body: `${companyName}から「お話ししませんか」とお誘いです。`,
   }),
   want_to_talk: ({ studentName }) => ({
     title: '「話したい」が届きました',
-    body: `${studentName}さんが話を聞きたがっています。`,
+    body: `${studentName}さんが、お話を聞きたいそうです。`,
   }),
   match: ({ counterpartName }) => ({
     title: 'マッチしました',

@@ -17,6 +17,8 @@ export function buildLinking(status: Session['status']): LinkingOptions<RootStac
   const routePaths = listRoutes(status).flatMap(({ name, path }) => (path ? [[name, path] as const] : []));
   return {
     prefixes: ['engawa://', createURL('/')],
+    // An encoded slash in an ID would change the document path, on which the Firestore SDK throws.
+    filter: (url) => !/%2F/i.test(url),
     config: {
       initialRouteName: homeRouteName,
       screens: {

@@ -1,4 +1,3 @@
-import { compositeIdSchema, DomainError } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
@@ -43,19 +42,8 @@ function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
   );
 }
 
-export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactElement {
+export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const { threadId } = route.params;
-  // A deep link can hold any text, and the SDK throws on an invalid path.
-  if (!compositeIdSchema.safeParse(threadId).success) {
-    return (
-      <Screen>
-        <ErrorState
-          error={new DomainError('not_found', 'threadId is malformed')}
-          onRetry={() => navigation.goBack()}
-        />
-      </Screen>
-    );
-  }
   // A notification for another thread changes the params of this screen.
   return <ThreadScreen key={threadId} threadId={threadId} />;
 }
