@@ -18,7 +18,7 @@ function getMaxFontScale(element: Element): number {
   return Infinity;
 }
 
-function scaleText(element: HTMLElement, fontScale: number) {
+function scaleText(element: HTMLElement, fontScale: number): void {
   const { fontSize, lineHeight } = getComputedStyle(element);
   const parentText = element.parentElement?.closest('[data-is-scaled]');
   element.dataset.isScaled = 'true';
@@ -30,7 +30,9 @@ function scaleText(element: HTMLElement, fontScale: number) {
 
 /** Scales text in the browser as a phone's text size setting does: fonts and line heights, but no box. */
 export function simulateFontScale(fontScale: number): void {
-  const setWindowFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+  const setWindowFontScale = (): void => {
+    Object.assign(Dimensions.get('window'), { fontScale });
+  };
   setWindowFontScale();
   Dimensions.addEventListener('change', setWindowFontScale);
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyleHook } from '../theme/createStyleHook';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { Icon, type GlyphName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -29,7 +29,7 @@ export function Chip({ label, onPress, isSelected, trailingIcon, onClear }: Chip
         onPress={() => onPress()}
         style={[styles.target, styles.content, onClear && styles.contentBeforeClear]}
       >
-        <Text variant="label" color={color} numberOfLines={1}>
+        <Text variant="label" color={color}>
           {label}
         </Text>
         {trailingIcon && !onClear && <Icon name={trailingIcon} size={15} color={color} />}
@@ -58,7 +58,8 @@ const useStyles = createStyleHook((colors) => ({
     right: 0,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: RADIUS.pill,
+    // Round on one line, and a rounded box when a long label wraps.
+    borderRadius: 18,
   },
   selectedPill: { borderColor: colors.accent, backgroundColor: colors.tones.accent.background },
   target: {

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useFeedbackStore } from '../stores/feedbackStore';
 import { ConfirmationDialog } from './ConfirmationDialog';
+import { FadeInView } from './FadeInView';
 import { FeedbackSnackbar } from './FeedbackSnackbar';
 
 /** Render once, inside ThemeProvider. */
@@ -10,7 +12,11 @@ export function FeedbackHost(): ReactElement {
   return (
     <Portal>
       {snackbar && <FeedbackSnackbar key={snackbar.id} snackbar={snackbar} />}
-      {confirmation && <ConfirmationDialog request={confirmation} />}
+      {confirmation && (
+        <FadeInView style={StyleSheet.absoluteFill}>
+          <ConfirmationDialog request={confirmation} />
+        </FadeInView>
+      )}
     </Portal>
   );
 }

@@ -2,6 +2,9 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMaxBottomBarHeight } from '../stores/bottomBarStore';
 import { dismissSnackbar, useFeedbackStore, type SnackbarMessage } from '../stores/feedbackStore';
 import { DARK_COLORS, LIGHT_COLORS } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../theme/tokens';
@@ -9,9 +12,6 @@ import { useColors } from '../theme/useColors';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
-
-// The height of a screen's footer, which exceeds that of the tab bar.
-const BOTTOM_BAR_CLEARANCE = 74;
 
 const PRESENTATIONS = {
   success: { icon: 'checkmark-circle', tone: 'success', durationMs: 3000 },
@@ -22,6 +22,9 @@ export function FeedbackSnackbar({ snackbar }: { snackbar: SnackbarMessage }): R
   const { kind, message, action } = snackbar;
   const inverseColors = useColors().isDark ? LIGHT_COLORS : DARK_COLORS;
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottomInset = useSafeAreaInsets().bottom;
+  const bottomBarHeight = useMaxBottomBarHeight();
+  const isMotionReduced = useReducedMotion();
   const { icon, tone, durationMs } = PRESENTATIONS[kind];
 
   // Paper marks the snackbar as a live region, which VoiceOver ignores.
@@ -45,7 +48,9 @@ export function FeedbackSnackbar({ snackbar }: { snackbar: SnackbarMessage }): R
           contentStyle: styles.action,
         }
       }
-      wrapperStyle={{ bottom: keyboardHeight + BOTTOM_BAR_CLEARANCE }}
+      // PaperProvider ignores Reduce Motion when it is given a theme.
+      theme={{ animation: { scale: isMotionReduced ? 0 : 1 } }}
+      wrapperStyle={{ paddingBottom: Math.max(keyboardHeight, bottomInset) + bottomBarHeight }}
       style={styles.snackbar}
     >
       <Row gap="sm">

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { SPACING } from '../theme/tokens';
+import { FadeInView } from './FadeInView';
 import { Notice } from './Notice';
 
 export function OfflineBanner(): ReactElement | null {
@@ -10,9 +11,9 @@ export function OfflineBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   if (isOnline) return null;
   return (
-    <View style={styles.banner}>
+    <FadeInView style={styles.banner}>
       <Notice tone="warning" icon="cloud-offline-outline" message={t('common.offlineBanner')} />
-    </View>
+    </FadeInView>
   );
 }
 

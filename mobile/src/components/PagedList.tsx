@@ -6,6 +6,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useErrorMessage } from '../i18n/useErrorMessage';
 import { SPACING, type SpacingName } from '../theme/tokens';
 import { Column } from './Column';
+import { FadeInView } from './FadeInView';
 import { Notice } from './Notice';
 import { QueryView } from './QueryView';
 import type { SkeletonShape } from './Skeleton';
@@ -49,7 +50,7 @@ export function PagedList<T>({
     <FlashList
       data={list.items}
       keyExtractor={keyExtractor}
-      renderItem={({ item }) => <View style={itemStyle}>{renderItem(item)}</View>}
+      renderItem={({ item }) => <FadeInView style={itemStyle}>{renderItem(item)}</FadeInView>}
       ListHeaderComponent={
         header && (
           <Column gap="md" style={styles.header}>

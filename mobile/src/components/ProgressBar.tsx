@@ -1,10 +1,13 @@
 import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { ToneName } from '../theme/colors';
 import { createStyleHook } from '../theme/createStyleHook';
-import { RADIUS } from '../theme/tokens';
+import { RADIUS, TRANSITION_DURATION_MS } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+
+const WIDTH_TRANSITION = { transitionProperty: 'width', transitionDuration: TRANSITION_DURATION_MS } as const;
 
 interface ProgressBarProps {
   /** From 0 to 1; values outside that range are clamped. */
@@ -16,6 +19,7 @@ interface ProgressBarProps {
 export function ProgressBar({ progress, label, tone = 'accent' }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isMotionReduced = useReducedMotion();
   const percentage = Math.round(clamp(progress, 0, 1) * 100);
   return (
     <View
@@ -27,8 +31,12 @@ export function ProgressBar({ progress, label, tone = 'accent' }: ProgressBarPro
       aria-valuenow={percentage}
       style={styles.track}
     >
-      <View
-        style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors.tones[tone].foreground }]}
+      <Animated.View
+        style={[
+          styles.fill,
+          !isMotionReduced && WIDTH_TRANSITION,
+          { width: `${percentage}%`, backgroundColor: colors.tones[tone].foreground },
+        ]}
       />
     </View>
   );

@@ -1,10 +1,11 @@
 import { DomainError } from '@engawa/core';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, renderHook, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { renderComponent } from '../../../test/components/renderComponent';
 import { setIsOnline } from '../../../test/support/mocks/netInfo';
+import { useMaxBottomBarHeight } from '../stores/bottomBarStore';
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
 import { Text } from './Text';
@@ -20,6 +21,15 @@ function renderPushedScreen(element: ReactElement) {
       </Stack.Navigator>
     </NavigationContainer>,
   );
+}
+
+function renderScreenWithFooter(footerHeight: number) {
+  renderPushedScreen(<Screen footer={<Text>Save</Text>}>{null}</Screen>);
+  fireEvent(screen.getByText('Save'), 'layout', { nativeEvent: { layout: { height: footerHeight } } });
+}
+
+function readSnackbarClearance() {
+  return renderHook(useMaxBottomBarHeight).result.current;
 }
 
 describe('Screen', () => {
@@ -48,6 +58,20 @@ describe('Screen', () => {
 
     expect(onBack).toHaveBeenCalledTimes(1);
     expect(screen.getByText('Posting')).toBeOnTheScreen();
+  });
+
+  it('keeps the snackbar above its footer', () => {
+    renderScreenWithFooter(140);
+
+    expect(readSnackbarClearance()).toBe(140);
+  });
+
+  it('releases the clearance of its footer when it closes', () => {
+    renderScreenWithFooter(140);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(readSnackbarClearance()).toBe(0);
   });
 
   it('has no Back button in the tab variant', () => {

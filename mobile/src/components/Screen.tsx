@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -11,6 +12,7 @@ import { SPACING } from '../theme/tokens';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
+import { useSnackbarClearance } from './useSnackbarClearance';
 
 // Leaves room under the focused field for its error message and character counter.
 const FOCUSED_FIELD_CLEARANCE = 48;
@@ -42,7 +44,10 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  useSnackbarClearance(footerHeight + (tabBarHeight ? tabBarHeight - insets.bottom : 0));
   // On a tab screen the tab bar already covers the bottom inset.
   const bottomInset = headerProps.variant === 'tab' ? 0 : insets.bottom;
   const safeAreaPadding = {
@@ -65,7 +70,7 @@ export function Screen({
         {hasTopInset && <OfflineBanner />}
         {isScrollable ? (
           <KeyboardAwareScrollView
-            bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
+            bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             style={styles.fill}

@@ -7,6 +7,7 @@ import { createStyleHook } from '../theme/createStyleHook';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { SheetBackdrop } from './SheetBackdrop';
 import { Text } from './Text';
+import { useSnackbarClearance } from './useSnackbarClearance';
 
 interface SheetProps {
   isOpen: boolean;
@@ -40,6 +41,7 @@ function PresentedSheet({ onClose, title, children, footer }: Omit<SheetProps, '
   const isPresentedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = Math.max(insets.bottom, SPACING.lg);
+  useSnackbarClearance(footerHeight - insets.bottom);
 
   const handleHardwareBack = useEffectEvent(() => {
     onClose();

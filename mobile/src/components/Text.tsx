@@ -22,6 +22,8 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      // Avoids a last line of one word or character.
+      lineBreakStrategyIOS="standard"
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

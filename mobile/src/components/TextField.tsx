@@ -44,6 +44,8 @@ export function TextField({
         aria-label={label}
         accessibilityHint={errorMessage ?? hint}
         multiline={isMultiline}
+        // A blur before the next field takes the focus would close and reopen the keyboard.
+        submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         {...inputProps}

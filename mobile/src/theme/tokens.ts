@@ -7,6 +7,8 @@ export const RADIUS = { tag: 8, tile: 10, field: 12, button: 14, card: 16, sheet
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const TRANSITION_DURATION_MS = 200;
+
 export const FONT_WEIGHTS = { regular: '400', medium: '500', bold: '700' } as const;
 
 export const TYPOGRAPHY = {

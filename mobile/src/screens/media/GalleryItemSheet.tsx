@@ -1,15 +1,13 @@
 import type { MediaItem } from '@engawa/core';
 import { compact } from 'es-toolkit';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { useStudentSession } from '../../data/auth/useSession';
 import { deleteGalleryItem, moveGalleryItem } from '../../data/media/galleryActions';
 import { useAction } from '../../data/useAction';
 import { useServices } from '../../services/useServices';
 import { requestConfirmation, showSuccess } from '../../stores/feedbackStore';
-
-type SheetAction = ComponentProps<typeof ActionSheet>['actions'][number];
 
 interface GalleryItemSheetProps {
   media: readonly MediaItem[];
@@ -48,7 +46,12 @@ export function GalleryItemSheet({
   const index = media.findIndex(({ id }) => id === itemId);
   const item = media[index];
   if (!item) return null;
-  const moveTo = (targetIndex: number): void => moveItem.run({ itemId: item.id, targetIndex });
+  const buildMoveAction = (icon: SheetAction['icon'], label: string, targetIndex: number): SheetAction => ({
+    icon,
+    label,
+    needsNetwork: true,
+    onPress: () => moveItem.run({ itemId: item.id, targetIndex }),
+  });
 
   return (
     <ActionSheet
@@ -57,18 +60,15 @@ export function GalleryItemSheet({
       title={t(`media.itemLabel.${item.kind}`, { position: index + 1 })}
       actions={compact<SheetAction | false>([
         { icon: 'expand-outline', label: t('media.view'), onPress: () => onView(index) },
-        index > 1 && { icon: 'star-outline', label: t('media.moveFirst'), onPress: () => moveTo(0) },
-        index > 0 && { icon: 'arrow-back', label: t('media.moveEarlier'), onPress: () => moveTo(index - 1) },
-        index < media.length - 1 && {
-          icon: 'arrow-forward',
-          label: t('media.moveLater'),
-          onPress: () => moveTo(index + 1),
-        },
+        index > 1 && buildMoveAction('star-outline', t('media.moveFirst'), 0),
+        index > 0 && buildMoveAction('arrow-back', t('media.moveEarlier'), index - 1),
+        index < media.length - 1 && buildMoveAction('arrow-forward', t('media.moveLater'), index + 1),
         {
           icon: 'trash-outline',
           label: t('common.delete'),
           onPress: () => void confirmDeletion(item),
           isDestructive: true,
+          needsNetwork: true,
         },
       ])}
     />

@@ -2,6 +2,7 @@ import { buildResumeHtml, getJapanDate, type PrintableResume, type ResumeSnapsho
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { Notice } from '../../components/Notice';
@@ -64,14 +65,14 @@ export function ResumePdfPreview(props: ResumePdfPreviewProps): ReactElement {
       <View style={styles.pages}>
         <HtmlPreview html={html} label={t('resumePdf.previewLabel')} />
       </View>
-      <View style={styles.bar}>
+      <BottomBar style={styles.bar}>
         <Button
           label={t('resumePdf.export')}
           icon="share-outline"
           isLoading={exportPdf.isPending || photoQuery.isFetching}
           onPress={() => void handleExport()}
         />
-      </View>
+      </BottomBar>
     </Column>
   );
 }
