@@ -102,6 +102,11 @@ test('a draft that is offline, in conflict and refused', async ({ openApp, t }) 
   await page.context().setOffline(false);
   await expect(page.getByText(t('resume.drafts.conflict'))).toBeVisible();
   await captureScreen(page, 'resume-draft-conflict');
+  await getButton(page, t('resume.drafts.showStored')).click();
+  await expect(page.getByText('Written on a tablet')).toBeVisible();
+  await captureScreen(page, 'resume-draft-other-version');
+  await getButton(page, t('resume.drafts.useStored.label')).click();
+  await getButton(page, t('common.cancel')).click();
 
   // The rules refuse every update of a profile whose photo is under another student's prefix.
   await profileReference.update({ photoKey: 'students/other/photo.jpg' });

@@ -5,7 +5,7 @@ import type { ServerContext } from '../runtime/ServerContext';
 import { deleteUnreferencedFiles } from './deleteUnreferencedFiles';
 import { groupKeysByOwner } from './groupKeysByOwner';
 
-/** Until then, an unsaved draft or an unsent message on a device may still attach the file. */
+/** Until then, an open form or an unsent message on a device may still attach the file. */
 const GRACE_PERIOD_DAYS = 7;
 const CONCURRENT_OWNER_COUNT = 20;
 

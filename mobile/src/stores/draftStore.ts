@@ -19,8 +19,8 @@ const draftSchema = z.object({
   failureReason: z.enum(ERROR_REASONS).optional(),
   /** The revision that another device stored. */
   conflictRevision: z.int().optional(),
-  /** The fields of the last save that was sent. It may have committed although no response came. */
-  sentFields: fieldsSchema.optional(),
+  /** The fields of each save that got no response. Any of them may have committed. */
+  unconfirmedSaves: z.array(fieldsSchema).optional(),
 });
 export type Draft = z.output<typeof draftSchema>;
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../support/appSteps';
+import { confirmAction, pressButton } from '../../support/appSteps';
 import { generateId } from '../../support/builders';
 import { generateStorageKey } from '../../support/media';
 import { listStudentFiles } from '../../support/mediaSteps';
@@ -25,10 +25,11 @@ it('passes the key of the uploaded file to its form', async () => {
   await waitForProfile(studentId, { photoKey, media: [] });
 });
 
-it('clears the key on Remove', async () => {
+it('clears the key on a confirmed Remove', async () => {
   const studentId = await openPhotoField({ hasPhoto: true });
 
   await pressButton('Remove');
+  await confirmAction('Remove your photo?', 'Delete');
 
   await waitForProfile(studentId, { photoKey: null });
 });

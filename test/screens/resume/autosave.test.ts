@@ -152,6 +152,14 @@ describe('an edit from another device', () => {
     expect((await readProfile(student.id)).selfPr).toBe('From the other device');
   });
 
+  it('can be read before the student chooses', async () => {
+    await createConflict();
+
+    await pressText('See the other version');
+
+    expect(await screen.findByText('From the other device')).toBeOnTheScreen();
+  });
+
   it('is replaced when the student keeps this version', async () => {
     const student = await createConflict();
 
@@ -164,6 +172,7 @@ describe('an edit from another device', () => {
   it('replaces the draft when the student chooses it', async () => {
     await createConflict();
 
+    await pressText('See the other version');
     await pressText("Use the other device's version");
     await pressText('Replace');
 
@@ -174,7 +183,9 @@ describe('an edit from another device', () => {
     const student = await openSelfPr();
     setIsOnline(false);
     await fillField(FIELD_LABEL, 'Sent, then extended');
-    updateDraft('resume:selfPr', { sentFields: { selfPr: 'Sent' } });
+    updateDraft('resume:selfPr', {
+      unconfirmedSaves: [{ selfPr: 'Sent' }, { selfPr: 'Sent, never received' }],
+    });
     await saveFromOtherDevice(student.id, 'Sent');
 
     setIsOnline(true);

@@ -13,11 +13,8 @@ export interface CommitResult {
   revision: number;
 }
 
-function hasFields(snapshot: DocumentSnapshot, fields: DraftFields | undefined): boolean {
-  return (
-    fields !== undefined &&
-    Object.entries(fields).every(([name, value]) => isEqual(snapshot.get(name), value))
-  );
+function hasFields(snapshot: DocumentSnapshot, fields: DraftFields): boolean {
+  return Object.entries(fields).every(([name, value]) => isEqual(snapshot.get(name), value));
 }
 
 /** Writes the draft's own fields, unless another device has saved different ones since `baseRevision`. */
@@ -29,7 +26,8 @@ export function commitDraft(backend: Backend, draft: SavableDraft): Promise<Comm
     if (!snapshot.exists()) throw new DomainError('not_found', `draft target ${path} is missing`);
     const storedRevision = Number(snapshot.get(revisionField) ?? 0);
     if (hasFields(snapshot, draft.fields)) return { isConflict: false, revision: storedRevision };
-    if (storedRevision !== draft.baseRevision && !hasFields(snapshot, draft.sentFields)) {
+    const isOwnSave = draft.unconfirmedSaves?.some((fields) => hasFields(snapshot, fields));
+    if (storedRevision !== draft.baseRevision && !isOwnSave) {
       return { isConflict: true, revision: storedRevision };
     }
     const revision = storedRevision + 1;

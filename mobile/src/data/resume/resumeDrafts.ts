@@ -2,28 +2,25 @@ import type { ResumeSectionName, StudentProfile } from '@engawa/core';
 import type { DraftFields } from '../../stores/draftStore';
 import type { DraftSource } from '../drafts/draftSource';
 
-/** The photo is saved apart from basic info, so that an invalid field does not hold back a finished upload. */
-export type ResumePart = ResumeSectionName | 'photo';
-
-export function buildResumeDraftKey(part: ResumePart): string {
-  return `resume:${part}`;
+export function buildResumeDraftKey(section: ResumeSectionName): string {
+  return `resume:${section}`;
 }
 
-export function getStoredRevision(profile: StudentProfile, part: ResumePart): number {
-  return profile.revisions[part] ?? 0;
+export function getStoredRevision(profile: StudentProfile, section: ResumeSectionName): number {
+  return profile.revisions[section] ?? 0;
 }
 
-/** Where a part of `profile` is drafted and saved. */
+/** Where a section of `profile` is drafted and saved. */
 export function buildResumeDraftTarget(
   profile: StudentProfile,
-  part: ResumePart,
+  section: ResumeSectionName,
 ): Pick<DraftSource<DraftFields, DraftFields>, 'draftKey' | 'autosave'> {
   return {
-    draftKey: buildResumeDraftKey(part),
+    draftKey: buildResumeDraftKey(section),
     autosave: {
       path: `studentProfiles/${profile.id}`,
-      revisionField: `revisions.${part}`,
-      revision: getStoredRevision(profile, part),
+      revisionField: `revisions.${section}`,
+      revision: getStoredRevision(profile, section),
     },
   };
 }

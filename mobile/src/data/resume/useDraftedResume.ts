@@ -3,9 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { noop } from 'es-toolkit/function';
 import { useMemo, useSyncExternalStore } from 'react';
 import { selectCurrentDraft, useDraftStore } from '../../stores/draftStore';
-import { buildResumeDraftKey, getStoredRevision, type ResumePart } from './resumeDrafts';
-
-const RESUME_PARTS: ResumePart[] = [...RESUME_SECTIONS, 'photo'];
+import { buildResumeDraftKey, getStoredRevision } from './resumeDrafts';
 
 function subscribeToNothing(): () => void {
   return noop;
@@ -18,8 +16,11 @@ export function useDraftedResume(profile: StudentProfile): StudentProfile {
   const { drafts } = useSyncExternalStore(subscribe, useDraftStore.getState);
   return useMemo(
     () =>
-      RESUME_PARTS.reduce((resume, part) => {
-        const draft = selectCurrentDraft(drafts[buildResumeDraftKey(part)], getStoredRevision(profile, part));
+      RESUME_SECTIONS.reduce((resume, section) => {
+        const draft = selectCurrentDraft(
+          drafts[buildResumeDraftKey(section)],
+          getStoredRevision(profile, section),
+        );
         return { ...resume, ...draft?.fields };
       }, profile),
     [profile, drafts],

@@ -161,6 +161,7 @@ export const resume = {
     ownPlaceholder: 'For example, near the sea',
     add: 'Add',
   },
+  photoRemoval: { title: 'Remove your photo?', message: 'Applications that you have sent keep it.' },
   drafts: {
     saved: 'Saved',
     saving: 'Saving',
@@ -169,6 +170,9 @@ export const resume = {
     failed: "We couldn't save this.",
     keptOnDevice: 'What you wrote is still on this phone.',
     conflict: 'This was also changed on another device. Which version do you want to keep?',
+    showStored: 'See the other version',
+    storedTitle: 'On the other device',
+    storedEmpty: 'Nothing is entered there.',
     replace: 'Replace',
     keepDraft: {
       label: 'Keep this version',

@@ -161,6 +161,7 @@ export const resume: typeof english = {
     ownPlaceholder: '例：海の近くで働ける',
     add: '追加',
   },
+  photoRemoval: { title: '証明写真を削除しますか？', message: '提出済みの応募には影響しません。' },
   drafts: {
     saved: '保存済み',
     saving: '保存中',
@@ -169,6 +170,9 @@ export const resume: typeof english = {
     failed: '保存できませんでした。',
     keptOnDevice: '入力した内容はこの端末に残っています。',
     conflict: '別の端末でも変更されています。残す内容を選んでください。',
+    showStored: '別の端末の内容を見る',
+    storedTitle: '別の端末の内容',
+    storedEmpty: '何も入力されていません。',
     replace: '置き換える',
     keepDraft: {
       label: 'この端末の内容を残す',

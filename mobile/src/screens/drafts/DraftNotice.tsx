@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useSaveState } from '../../data/drafts/useSaveState';
 import { requeueDraft, useDraftStore } from '../../stores/draftStore';
-import { ConflictCard } from './ConflictCard';
+import { ConflictCard, type ConflictCardProps } from './ConflictCard';
 
 /** Says why a draft is not saved. Invalid values get no notice here, because their fields are marked. */
-export function DraftNotice({ draftKey }: { draftKey: string }): ReactElement | null {
+export function DraftNotice({ draftKey, storedVersion }: ConflictCardProps): ReactElement | null {
   const { t } = useTranslation();
   const saveState = useSaveState(draftKey);
   const failureReason = useDraftStore(({ drafts }) => drafts[draftKey]?.failureReason);
 
-  if (saveState === 'conflict') return <ConflictCard draftKey={draftKey} />;
+  if (saveState === 'conflict') return <ConflictCard draftKey={draftKey} storedVersion={storedVersion} />;
   if (saveState === 'offline') {
     return <Notice tone="neutral" icon="phone-portrait-outline" message={t('resume.drafts.offline')} />;
   }

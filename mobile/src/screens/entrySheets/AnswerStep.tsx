@@ -15,6 +15,7 @@ import { WritingHints } from '../guidance/WritingHints';
 import { AnswerField } from './AnswerField';
 import { AnswerTools } from './AnswerTools';
 import { EditorHeader } from './EditorHeader';
+import { EntrySheetDetails } from './EntrySheetDetails';
 import { StepButtons } from './StepButtons';
 import type { StepProps } from './StepProps';
 import { useEditorScroll } from './useEditorScroll';
@@ -57,7 +58,10 @@ export function AnswerStep({
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       >
-        <DraftNotice draftKey={source.draftKey} />
+        <DraftNotice
+          draftKey={source.draftKey}
+          storedVersion={<EntrySheetDetails entrySheet={source.savedValues} />}
+        />
         <Column>
           <Row gap="sm" justify="space-between" isWrapping>
             <Text variant="caption" weight="bold" color="accent">

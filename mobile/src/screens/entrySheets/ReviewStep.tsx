@@ -7,6 +7,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { DraftNotice } from '../drafts/DraftNotice';
 import { EditorHeader } from './EditorHeader';
+import { EntrySheetDetails } from './EntrySheetDetails';
 import { NameFields } from './NameFields';
 import { QuestionList } from './QuestionList';
 import type { StepProps } from './StepProps';
@@ -20,7 +21,10 @@ export function ReviewStep(stepProps: StepProps): ReactElement {
       header={<EditorHeader control={control} source={source} />}
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
-      <DraftNotice draftKey={source.draftKey} />
+      <DraftNotice
+        draftKey={source.draftKey}
+        storedVersion={<EntrySheetDetails entrySheet={source.savedValues} />}
+      />
       <Text variant="title" role="heading">
         {t('entrySheets.reviewTitle')}
       </Text>

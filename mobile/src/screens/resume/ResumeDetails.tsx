@@ -1,4 +1,4 @@
-import type { CompanyProfileView, ResumeSnapshot } from '@engawa/core';
+import type { CompanyProfileView, Resume, ResumeSnapshot } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/Column';
@@ -20,13 +20,17 @@ function TextSection({ title, text }: { title: string; text: string }): ReactEle
 }
 
 /** The filled sections of a résumé, read-only. The screen around it shows the name, photo and media. */
-export function ResumeDetails({ resume }: { resume: CompanyProfileView | ResumeSnapshot }): ReactElement {
+export function ResumeDetails({
+  resume,
+}: {
+  resume: CompanyProfileView | Resume | ResumeSnapshot;
+}): ReactElement {
   const { t } = useTranslation();
   const { getCriterionLabel } = useCatalog();
-  const snapshot = 'phone' in resume ? resume : null;
+  const fullResume = 'motivation' in resume ? resume : null;
   return (
     <Column gap="lg">
-      {snapshot && <PersonalDetails resume={snapshot} />}
+      {'phone' in resume && <PersonalDetails resume={resume} />}
       {resume.jobHuntStatus && (
         <Section title={t('resume.sections.jobHuntStatus.title')}>
           <Tag tone="accent" label={t(`catalog.jobHuntStatus.${resume.jobHuntStatus}`)} />
@@ -41,10 +45,10 @@ export function ResumeDetails({ resume }: { resume: CompanyProfileView | ResumeS
           </Row>
         </Section>
       )}
-      <TextSection title={t('resume.fields.motivation')} text={snapshot?.motivation ?? ''} />
+      <TextSection title={t('resume.fields.motivation')} text={fullResume?.motivation ?? ''} />
       <TextSection title={t('resume.sections.selfPr.title')} text={resume.selfPr} />
       <HistoryDetails resume={resume} />
-      <TextSection title={t('resume.fields.requests')} text={snapshot?.requests ?? ''} />
+      <TextSection title={t('resume.fields.requests')} text={fullResume?.requests ?? ''} />
     </Column>
   );
 }

@@ -30,12 +30,8 @@ interface SectionRowProps {
 function SectionMark({ section, resume }: SectionRowProps): ReactElement {
   const { t } = useTranslation();
   const saveState = useSaveState(buildResumeDraftKey(section));
-  const photoSaveState = useSaveState(buildResumeDraftKey('photo'));
-  const saveStates = section === 'basicInfo' ? [saveState, photoSaveState] : [saveState];
-  if (saveStates.some((state) => state !== 'saved' && state !== 'saving')) {
-    return (
-      <Tag label={t('resume.drafts.notSaved')} tone={saveStates.includes('failed') ? 'danger' : 'warning'} />
-    );
+  if (saveState !== 'saved' && saveState !== 'saving') {
+    return <Tag label={t('resume.drafts.notSaved')} tone={saveState === 'failed' ? 'danger' : 'warning'} />;
   }
   if (isSectionComplete(resume, section)) {
     return (

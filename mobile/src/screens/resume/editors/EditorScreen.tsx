@@ -10,6 +10,7 @@ import { buildResumeDraftKey } from '../../../data/resume/resumeDrafts';
 import { SPACING } from '../../../theme/tokens';
 import { DraftNotice } from '../../drafts/DraftNotice';
 import { DraftStatus } from '../../drafts/DraftStatus';
+import { StoredSection } from './StoredSection';
 
 export interface EditorProps {
   /** As the server has it. */
@@ -38,7 +39,7 @@ export function EditorScreen({ section, form, children }: EditorScreenProps): Re
       footer={<Button label={t('common.done')} onPress={() => void submitForm()} />}
       contentStyle={styles.content}
     >
-      <DraftNotice draftKey={draftKey} />
+      <DraftNotice draftKey={draftKey} storedVersion={<StoredSection section={section} />} />
       <Text color="muted">{t(`resume.sections.${section}.intro`)}</Text>
       {children}
     </Screen>

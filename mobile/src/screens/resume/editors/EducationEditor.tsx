@@ -17,7 +17,7 @@ import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { useDraftForm } from '../../../data/drafts/useDraftForm';
 import { buildResumeDraftTarget } from '../../../data/resume/resumeDrafts';
-import { useDraftedPart } from '../../../data/resume/useDraftedPart';
+import { useDraftedSection } from '../../../data/resume/useDraftedSection';
 import { ChipGroup } from './ChipGroup';
 import { type EditorProps, EditorScreen } from './EditorScreen';
 import { YearMonthField } from './YearMonthField';
@@ -37,7 +37,7 @@ export function EducationEditor({ profile }: EditorProps): ReactElement {
     value,
     label: t(`resume.education.outcomes.${value}`),
   }));
-  const basicInfo = useDraftedPart(profile, 'basicInfo');
+  const basicInfo = useDraftedSection(profile, 'basicInfo');
 
   function addRow(stage: SchoolStage): void {
     const row = suggestEducationRow(basicInfo, stage);

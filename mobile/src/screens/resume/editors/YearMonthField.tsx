@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FormTextField } from '../../../components/FormTextField';
+
+const MIN_WIDTH = 120;
 
 interface YearMonthFieldProps<Values extends FieldValues, Fields> {
   control: Control<Values, unknown, Fields>;
@@ -16,8 +18,9 @@ export function YearMonthField<Values extends FieldValues, Fields>(
   props: YearMonthFieldProps<Values, Fields>,
 ): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.field}>
+    <View style={{ flexGrow: 1, flexBasis: MIN_WIDTH * fontScale }}>
       <FormTextField
         {...props}
         placeholder={t('resume.rows.monthPlaceholder')}
@@ -27,5 +30,3 @@ export function YearMonthField<Values extends FieldValues, Fields>(
     </View>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 120 } });
