@@ -55,6 +55,20 @@ describe('PhoneAnswerEditor', () => {
     expect(input).toBeOnTheScreen();
   });
 
+  it.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+    'starts a new page with the typed text after %s',
+    async (eventName) => {
+      renderComponent(<ControlledEditor />);
+      const input = screen.getByLabelText('Answer');
+      await fireEventAsync.changeText(input, 'Typed');
+
+      fireEvent(input, eventName);
+
+      expect(input).not.toBeOnTheScreen();
+      expect(screen.getByLabelText('Answer')).toHaveDisplayValue('Typed');
+    },
+  );
+
   it('reports that it has the focus', () => {
     const props = buildProps('');
     renderComponent(<PhoneAnswerEditor {...props} />);

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { PAGE_SIZE } from '../../../mobile/src/data/useLiveList';
 import { confirmAction, fillField, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { createStudent } from '../../support/creators';
@@ -52,6 +53,37 @@ describe('the entry sheet list', () => {
 
     await screen.findByText('No entry sheets yet');
     await waitForStoredSheets(studentId, []);
+  });
+
+  it('opens a sheet offline that was only listed before', async () => {
+    await openList({ hasSheet: true });
+    setIsOnline(false);
+
+    fireEvent.press(screen.getByText('Spring sheet'));
+
+    expect(await screen.findByText('Question 1 of 1')).toBeOnTheScreen();
+  });
+
+  it('opens a link to a sheet that is older than the first page', async () => {
+    const { id: userId } = await createStudent(backendContext);
+    const oldestSheet = await createEntrySheet(backendContext, userId, {
+      title: 'Oldest sheet',
+      updatedAt: 0,
+    });
+    await Promise.all(Array.from({ length: PAGE_SIZE }, () => createEntrySheet(backendContext, userId)));
+
+    await renderApp({ userId, url: `engawa://entry-sheets/${oldestSheet.id}` });
+
+    expect(await screen.findByText('Oldest sheet')).toBeOnTheScreen();
+  });
+
+  it.each(['Duplicate', 'Delete'])('disables %s while offline', async (name) => {
+    await openList({ hasSheet: true });
+    setIsOnline(false);
+
+    await pressButton('Options for Spring sheet');
+
+    expect(await screen.findByRole('button', { name, disabled: true })).toBeOnTheScreen();
   });
 
   it('disables creating a sheet while offline', async () => {

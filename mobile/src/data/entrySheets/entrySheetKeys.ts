@@ -1,3 +1,5 @@
 export const entrySheetKeys = {
-  list: (userId: string) => ['entrySheets', userId] as const,
+  all: (userId: string) => ['entrySheets', userId, 'all'] as const,
+  list: (userId: string) => ['entrySheets', userId, 'list'] as const,
+  detail: (entrySheetId: string) => ['entrySheets', 'detail', entrySheetId] as const,
 };

@@ -30,11 +30,12 @@ export function useCreateEntrySheet(options?: ActionOptions<NewEntrySheet, strin
     await commitWrite(backend, (transaction) =>
       transaction.set(reference, { ...fields, updatedAt: serverTimestamp() }),
     );
-    // The listener lags behind the commit, and the editor opens at once.
+    // The listeners lag behind the commit, and the editor opens at once.
+    const entrySheet = { ...fields, id: reference.id, updatedAt: Date.now() };
+    queryClient.setQueryData(entrySheetKeys.detail(reference.id), entrySheet);
     queryClient.setQueryData<EntrySheet[]>(
-      entrySheetKeys.list(userId),
-      (sheets) =>
-        sheets && uniqBy([{ ...fields, id: reference.id, updatedAt: Date.now() }, ...sheets], ({ id }) => id),
+      entrySheetKeys.all(userId),
+      (sheets) => sheets && uniqBy([entrySheet, ...sheets], ({ id }) => id),
     );
     return reference.id;
   }, options);

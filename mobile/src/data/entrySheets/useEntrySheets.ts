@@ -1,47 +1,68 @@
 import { type EntrySheet, entrySheetSchema } from '@engawa/core';
 import { useIsFocused } from '@react-navigation/native';
+import { maxBy } from 'es-toolkit/array';
 import { collection, orderBy, query } from 'firebase/firestore';
 import { useShallow } from 'zustand/react/shallow';
+import type { PagedListState } from '../../components/PagedList';
 import { selectCurrentDraft, useDraftStore } from '../../stores/draftStore';
 import { useStudentSession } from '../auth/useSession';
-import { useLiveDocuments } from '../useLiveList';
+import { useLiveDocument } from '../useLiveDocument';
+import { useLiveDocuments, useLiveList } from '../useLiveList';
 import { type LiveQuery, requireData } from '../useLiveQuery';
 import { buildEntrySheetDraftKey, buildEntrySheetsPath } from './entrySheetDrafts';
 import { entrySheetKeys } from './entrySheetKeys';
 
-/** All of them, so that any sheet opens offline and any answer can be reused. Last edited first. */
-export function useStoredEntrySheets(): LiveQuery<EntrySheet[]> {
+function useListOptions(scope: 'all' | 'list'): Parameters<typeof useLiveList<EntrySheet>>[0] {
   const { userId } = useStudentSession();
-  return useLiveDocuments({
-    queryKey: entrySheetKeys.list(userId),
+  return {
+    queryKey: entrySheetKeys[scope](userId),
     buildQuery: (firestore) =>
       query(collection(firestore, buildEntrySheetsPath(userId)), orderBy('updatedAt', 'desc')),
     schema: entrySheetSchema,
     isPersisted: true,
-  });
-}
-
-/** Without the edits that are still only on this device. */
-export function useStoredEntrySheet(entrySheetId: string): LiveQuery<EntrySheet> {
-  const sheetsQuery = useStoredEntrySheets();
-  const data = sheetsQuery.data && (sheetsQuery.data.find(({ id }) => id === entrySheetId) ?? null);
-  return requireData({ ...sheetsQuery, data });
+  };
 }
 
 /** The sheets as the student last typed them. One that is not saved yet may be over a limit. */
-export function useEntrySheets(): LiveQuery<EntrySheet[]> {
-  const sheetsQuery = useStoredEntrySheets();
+function useDraftedSheets(storedSheets: EntrySheet[] | undefined): EntrySheet[] | undefined {
   // A screen behind the editor would otherwise render again on every keystroke.
-  const draftedSheets = useIsFocused() ? sheetsQuery.data : undefined;
+  const watchedSheets = useIsFocused() ? storedSheets : undefined;
   const draftedValues = useDraftStore(
     useShallow(({ drafts }) =>
-      draftedSheets?.map(
+      watchedSheets?.map(
         ({ id, revision }) => selectCurrentDraft(drafts[buildEntrySheetDraftKey(id)], revision)?.values,
       ),
     ),
   );
-  return {
-    ...sheetsQuery,
-    data: sheetsQuery.data?.map((sheet, index) => ({ ...sheet, ...draftedValues?.[index] })),
-  };
+  return storedSheets?.map((sheet, index) => ({ ...sheet, ...draftedValues?.[index] }));
+}
+
+/** Last edited first, without the edits that are still only on this device. */
+export function useStoredEntrySheetList(): PagedListState<EntrySheet> {
+  return useLiveList(useListOptions('list'));
+}
+
+/** A sheet on the list's first page opens at once, and offline. */
+export function useStoredEntrySheet(entrySheetId: string): LiveQuery<EntrySheet> {
+  const { userId } = useStudentSession();
+  const listedSheet = useStoredEntrySheetList().items?.find(({ id }) => id === entrySheetId);
+  const sheetQuery = useLiveDocument({
+    queryKey: entrySheetKeys.detail(entrySheetId),
+    path: `${buildEntrySheetsPath(userId)}/${entrySheetId}`,
+    schema: entrySheetSchema,
+  });
+  const copies = [sheetQuery.data, listedSheet].filter((sheet) => !!sheet);
+  const data = sheetQuery.data === null ? null : maxBy(copies, ({ revision }) => revision);
+  return requireData({ ...sheetQuery, data });
+}
+
+export function useEntrySheetList(): PagedListState<EntrySheet> {
+  const list = useStoredEntrySheetList();
+  return { ...list, items: useDraftedSheets(list.items) };
+}
+
+/** Unpaged, for choosing among all of the student's sheets or answers. */
+export function useEntrySheets(): LiveQuery<EntrySheet[]> {
+  const sheetsQuery = useLiveDocuments(useListOptions('all'));
+  return { ...sheetsQuery, data: useDraftedSheets(sheetsQuery.data) };
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { useStudentSession } from '../../data/auth/useSession';
 import { buildEntrySheetSource, type EntrySheetSource } from '../../data/entrySheets/entrySheetDrafts';
 import { useStoredEntrySheet } from '../../data/entrySheets/useEntrySheets';
@@ -18,11 +17,5 @@ export function EntrySheetLoader({ entrySheetId, children }: EntrySheetLoaderPro
   const { userId } = useStudentSession();
   const sheetQuery = useStoredEntrySheet(entrySheetId);
   if (sheetQuery.data) return children(buildEntrySheetSource(userId, sheetQuery.data));
-  return (
-    <Screen title={t('entrySheets.untitled')}>
-      <QueryView query={sheetQuery} skeleton="detail">
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
+  return <LoadingScreen title={t('entrySheets.untitled')} query={sheetQuery} />;
 }

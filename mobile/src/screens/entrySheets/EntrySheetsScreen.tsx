@@ -5,18 +5,19 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
-import { QueryView } from '../../components/QueryView';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { useEntrySheets } from '../../data/entrySheets/useEntrySheets';
+import { useEntrySheetList } from '../../data/entrySheets/useEntrySheets';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { EntrySheetCard } from './EntrySheetCard';
+import { formatSheetTitle } from './formatSheetTitle';
 import { useEntrySheetActions } from './useEntrySheetActions';
 
 export function EntrySheetsScreen({ navigation }: ScreenProps<'EntrySheets'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const sheetsQuery = useEntrySheets();
+  const list = useEntrySheetList();
   const { duplicateSheet, deleteSheet } = useEntrySheetActions();
   const [actionTarget, setActionTarget] = useState<EntrySheet | null>(null);
 
@@ -30,43 +31,44 @@ export function EntrySheetsScreen({ navigation }: ScreenProps<'EntrySheets'>): R
   );
 
   return (
-    <Screen title={t('entrySheets.title')} footer={footer} onRefresh={sheetsQuery.refetch}>
-      {!isOnline && <Notice tone="neutral" message={t('entrySheets.needsConnection')} />}
-      <QueryView query={sheetsQuery} skeleton="row">
-        {(entrySheets) =>
-          entrySheets.length === 0 ? (
-            <EmptyState
-              icon="document-text"
-              title={t('entrySheets.emptyTitle')}
-              message={t('entrySheets.emptyMessage')}
-            />
-          ) : (
-            entrySheets.map((entrySheet) => (
-              <EntrySheetCard
-                key={entrySheet.id}
-                entrySheet={entrySheet}
-                onOpen={() => navigation.navigate('EntrySheet', { entrySheetId: entrySheet.id })}
-                onOpenActions={() => setActionTarget(entrySheet)}
-              />
-            ))
-          )
+    <Screen title={t('entrySheets.title')} footer={footer} isScrollable={false}>
+      <PagedList
+        list={list}
+        skeleton="row"
+        header={isOnline ? undefined : <Notice tone="neutral" message={t('entrySheets.needsConnection')} />}
+        keyExtractor={({ id }) => id}
+        renderItem={(entrySheet) => (
+          <EntrySheetCard
+            entrySheet={entrySheet}
+            onOpen={() => navigation.navigate('EntrySheet', { entrySheetId: entrySheet.id })}
+            onOpenActions={() => setActionTarget(entrySheet)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="document-text"
+            title={t('entrySheets.emptyTitle')}
+            message={t('entrySheets.emptyMessage')}
+          />
         }
-      </QueryView>
+      />
       {actionTarget && (
         <ActionSheet
           isOpen
           onClose={() => setActionTarget(null)}
-          title={actionTarget.title}
+          title={formatSheetTitle(t, actionTarget.title)}
           actions={[
             {
               icon: 'copy-outline',
               label: t('entrySheets.duplicate'),
+              needsNetwork: true,
               onPress: () => duplicateSheet(actionTarget),
             },
             {
               icon: 'trash-outline',
               label: t('common.delete'),
               isDestructive: true,
+              needsNetwork: true,
               onPress: () => void deleteSheet(actionTarget),
             },
           ]}

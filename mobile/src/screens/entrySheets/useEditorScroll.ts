@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 import { type RefObject, useEffect, useRef, useState } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 
 const MIN_BOX_HEIGHT = 120;
@@ -18,8 +18,9 @@ interface EditorScroll {
 export function useEditorScroll(isFocused: boolean): EditorScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const { fontScale } = useWindowDimensions();
   const [boxTop, setBoxTop] = useState(0);
-  const boxHeight = clamp(viewportHeight - 2 * SPACING.sm, MIN_BOX_HEIGHT, MAX_BOX_HEIGHT);
+  const boxHeight = clamp(viewportHeight - 2 * SPACING.sm, MIN_BOX_HEIGHT, MAX_BOX_HEIGHT * fontScale);
   const hiddenHeight = boxTop + boxHeight + SPACING.sm - viewportHeight;
 
   useEffect(() => {

@@ -1,13 +1,15 @@
 import { type AnsweredQuestion, countCharacters, listReusableAnswers } from '@engawa/core';
+import { uniqBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useEntrySheets } from '../../data/entrySheets/useEntrySheets';
+import { useEntrySheetList, useEntrySheets } from '../../data/entrySheets/useEntrySheets';
 import { useSelfPrDraft } from '../../data/resume/useSelfPrDraft';
 import { getSheetTitle } from '../entrySheets/getSheetTitle';
+import { formatSheetTitle } from '../entrySheets/formatSheetTitle';
 import { confirmReplacement } from './confirmReplacement';
 
 interface ReuseAnswerSheetProps {
@@ -19,7 +21,9 @@ interface ReuseAnswerSheetProps {
 
 export function ReuseAnswerSheet({ question, onSelect, onClose }: ReuseAnswerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const entrySheets = useEntrySheets().data ?? [];
+  const firstPage = useEntrySheetList().items;
+  // The first page is on the device, so it shows offline and while the rest loads.
+  const entrySheets = uniqBy([...(firstPage ?? []), ...(useEntrySheets().data ?? [])], ({ id }) => id);
   const { selfPr } = useSelfPrDraft();
   const resumeAsSheet = {
     title: t('guidance.reuse.resume'),

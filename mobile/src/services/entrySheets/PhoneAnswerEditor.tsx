@@ -31,9 +31,10 @@ function WebViewEditor({
   value,
   label,
   css,
+  onProcessExit,
   onChangeText,
   onFocusChange,
-}: AnswerEditorProps & { css: string }): ReactElement {
+}: AnswerEditorProps & { css: string; onProcessExit: () => void }): ReactElement {
   // No bridge for formatting: companies count characters, and pasted styles are dropped.
   const bridgeExtensions = useMemo(
     () => [CoreBridge.configureCSS(css), HardBreakBridge, HistoryBridge],
@@ -56,7 +57,16 @@ function WebViewEditor({
   useEffect(() => onFocusChange(isFocused), [isFocused, onFocusChange]);
 
   // The CSS applies the font scale on both platforms, so Android must not apply it again.
-  return <RichText editor={editor} aria-label={label} textZoom={100} nestedScrollEnabled />;
+  return (
+    <RichText
+      editor={editor}
+      aria-label={label}
+      textZoom={100}
+      nestedScrollEnabled
+      onContentProcessDidTerminate={onProcessExit}
+      onRenderProcessGone={onProcessExit}
+    />
+  );
 }
 
 /** The WebView reads its content and its CSS once, so it is replaced when either changes from outside. */
@@ -76,6 +86,8 @@ export function PhoneAnswerEditor({ value, onChangeText, ...editorProps }: Answe
       {...editorProps}
       value={value}
       css={css}
+      // The system can end a WebView's process in the background, which leaves it blank.
+      onProcessExit={() => setContent({ ...content, loadCount: content.loadCount + 1 })}
       onChangeText={handleChangeText}
     />
   );
