@@ -9,16 +9,19 @@ import { useServices } from '../services/useServices';
 export function useConnectivitySync(): void {
   const { firestore } = useServices().backend;
 
-  useEffect(
-    () =>
-      NetInfo.addEventListener(({ isConnected }) => {
-        const isOnline = isConnected !== false;
-        // Left alone, Firestore notices a restored connection only after a backoff of up to a minute.
-        void (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
-        onlineManager.setOnline(isOnline);
-      }),
-    [firestore],
-  );
+  useEffect(() => {
+    let wasOnline = onlineManager.isOnline();
+    return NetInfo.addEventListener(({ isConnected }) => {
+      const isOnline = isConnected !== false;
+      // Left alone, Firestore notices a restored connection only after a backoff of up to a minute.
+      if (!isOnline) void disableNetwork(firestore);
+      // NetInfo also reports a switch from Wi-Fi to mobile data. `enableNetwork` on an enabled client with a
+      // pending write opens a second stream, and the SDK then fails an assertion and stops for good.
+      else if (!wasOnline) void enableNetwork(firestore);
+      wasOnline = isOnline;
+      onlineManager.setOnline(isOnline);
+    });
+  }, [firestore]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>
