@@ -6,17 +6,22 @@ import {
   getErrorReason,
 } from '@engawa/core';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../i18n/useErrorMessage';
 import { useServices } from '../services/useServices';
-import { showFailure } from '../stores/feedbackStore';
+import { dismissSnackbar, showFailure } from '../stores/feedbackStore';
+import { useSessionStore } from '../stores/sessionStore';
 import { callFunction } from './callFunction';
 
 const RETRYABLE_REASONS: ErrorReason[] = ['unknown', 'offline', 'unavailable', 'sms_failed', 'upload_failed'];
 
 export function isRetryableError(error: unknown): boolean {
   return RETRYABLE_REASONS.includes(getErrorReason(error));
+}
+
+function getLogoutCount(): number {
+  return useSessionStore.getState().logoutCount;
 }
 
 export interface ActionOptions<Input, Result> {
@@ -45,11 +50,14 @@ export function useAction<Input = void, Result = unknown>(
   const getErrorMessage = useErrorMessage();
   // Two taps can arrive before isPending is rendered.
   const isRunningRef = useRef(false);
+  // A request and its Retry outlive the screen, and must not reach the next account.
+  const [logoutCount] = useState(getLogoutCount);
 
   const mutation = useMutation({
     mutationFn: (input: Input) => performAction(input),
     onSuccess: (result, input) => options.onSuccess?.(result, input),
     onError: (error, input) => {
+      if (getLogoutCount() !== logoutCount) return;
       options.onError?.(error, input);
       if (options.showsErrorInline) return;
       const retryAction = { label: t('common.retry'), onPress: () => runAction(input) };
@@ -61,7 +69,9 @@ export function useAction<Input = void, Result = unknown>(
   });
 
   function runAction(input: Input): void {
-    if (isRunningRef.current) return;
+    if (isRunningRef.current || getLogoutCount() !== logoutCount) return;
+    // Its Retry would repeat the older input.
+    if (mutation.isError) dismissSnackbar();
     isRunningRef.current = true;
     mutation.mutate(input);
   }

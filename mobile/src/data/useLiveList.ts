@@ -43,6 +43,7 @@ export function useLiveList<Item>({
   const { firestore } = useServices().backend;
   const listId = hashKey(queryKey);
   const [extension, setExtension] = useState({ listId, itemLimit: PAGE_SIZE });
+  if (extension.listId !== listId) setExtension({ listId, itemLimit: PAGE_SIZE });
   const itemLimit = extension.listId === listId ? extension.itemLimit : PAGE_SIZE;
   const isFirstPage = itemLimit === PAGE_SIZE;
 

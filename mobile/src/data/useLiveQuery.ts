@@ -2,6 +2,7 @@ import { DomainError, getErrorReason } from '@engawa/core';
 import {
   hashKey,
   keepPreviousData,
+  onlineManager,
   type QueryKey,
   skipToken,
   useQuery,
@@ -34,6 +35,21 @@ interface ListenerOptions<Data> extends LiveQueryOptions {
 
 const OFFLINE_ERROR = createOfflineError();
 
+/** Counts only while the device is online, and anew after each reconnection. Returns the function that cancels it. */
+function startOnlineTimeout(onTimeout: () => void): () => void {
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  function restartTimer(isOnline: boolean): void {
+    clearTimeout(timeoutId);
+    if (isOnline) timeoutId = setTimeout(onTimeout, REQUEST_TIMEOUT_MS);
+  }
+  restartTimer(onlineManager.isOnline());
+  const unsubscribe = onlineManager.subscribe(restartTimer);
+  return () => {
+    unsubscribe();
+    clearTimeout(timeoutId);
+  };
+}
+
 /** Writes a listener's results into the query cache for as long as the component is mounted. */
 export function useLiveQuery<Data>(options: ListenerOptions<Data>): LiveQuery<Data> {
   const { queryKey, isEnabled = true, isPersisted = false, keepsPreviousData = false } = options;
@@ -43,7 +59,7 @@ export function useLiveQuery<Data>(options: ListenerOptions<Data>): LiveQuery<Da
   const [failure, setFailure] = useState<{ listenerId: string; error: unknown } | null>(null);
   const listenerId = hashKey([queryKey, attemptIndex]);
 
-  const { data } = useQuery<Data>({
+  const { data, isPlaceholderData } = useQuery<Data>({
     queryKey,
     queryFn: skipToken,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
@@ -59,24 +75,27 @@ export function useLiveQuery<Data>(options: ListenerOptions<Data>): LiveQuery<Da
     if (!isEnabled) return;
     const { queryKey: listenerKey, listen } = optionsRef.current;
     // The listener goes on after the timeout, so a late result still replaces the error.
-    const timeoutId = setTimeout(
-      () => setFailure({ listenerId, error: createTimeoutError(REQUEST_TIMEOUT_MS) }),
-      REQUEST_TIMEOUT_MS,
+    const cancelTimeout = startOnlineTimeout(() =>
+      setFailure({ listenerId, error: createTimeoutError(REQUEST_TIMEOUT_MS) }),
     );
     const stopListening = listen(
       (listenerData) => {
-        clearTimeout(timeoutId);
+        cancelTimeout();
         queryClient.setQueryData(listenerKey, listenerData);
         setFailure(null);
       },
       (error) => {
-        clearTimeout(timeoutId);
+        cancelTimeout();
+        // Otherwise it would show again during a retry, and stay saved on the device.
+        if (getErrorReason(error) === 'forbidden')
+          queryClient.removeQueries({ queryKey: listenerKey, exact: true });
         setFailure({ listenerId, error });
       },
     );
     return () => {
-      clearTimeout(timeoutId);
+      cancelTimeout();
       stopListening();
+      setFailure(null);
     };
   }, [isEnabled, listenerId, queryClient]);
 
@@ -85,7 +104,8 @@ export function useLiveQuery<Data>(options: ListenerOptions<Data>): LiveQuery<Da
   if (!isEnabled) return { data: undefined, error: null, refetch };
   const error = failure?.listenerId === listenerId ? failure.error : null;
   if (getErrorReason(error) === 'forbidden') return { data: undefined, error, refetch };
-  return { data, error: data === undefined && !isOnline ? OFFLINE_ERROR : error, refetch };
+  const isLoading = data === undefined || isPlaceholderData;
+  return { data, error: isLoading && !isOnline ? OFFLINE_ERROR : error, refetch };
 }
 
 const NOT_FOUND_ERROR = new DomainError('not_found', 'document is missing or malformed');
