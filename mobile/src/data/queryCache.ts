@@ -58,13 +58,21 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'engawa.queries',
+  serialize: serializeCache,
+});
+
+/** Also empties the saved copy at once: the next save is throttled, and the app may close before it. */
+export function clearQueryCache(queryClient: QueryClient): void {
+  queryClient.clear();
+  void persister.removeClient();
+}
+
 export function createPersistOptions(): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
-      key: 'engawa.queries',
-      serialize: serializeCache,
-    }),
+    persister,
     buster: CACHE_VERSION,
     maxAge: MAX_SAVED_AGE_MS,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
