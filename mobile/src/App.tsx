@@ -3,19 +3,17 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useFonts } from 'expo-font';
 import { type ReactElement, useEffect, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashScreen } from './components/CrashScreen';
 import { FeedbackHost } from './components/FeedbackHost';
 import { SessionProvider } from './data/auth/SessionProvider';
+import { CrashBoundary } from './data/CrashBoundary';
 import { createPersistOptions, createQueryClient } from './data/queryCache';
 import { useConnectivitySync } from './data/useConnectivitySync';
 import { useLanguageSync } from './i18n/useLanguageSync';
 import { NavigationRoot } from './navigation/NavigationRoot';
-import { reportError } from './services/reportError';
 import type { Services } from './services/Services';
 import { ServicesContext } from './services/useServices';
 import { hydrateStores } from './stores/createPersistedStore';
@@ -34,14 +32,9 @@ export function App({ services }: { services: Services }): ReactElement {
           <ServicesContext value={services}>
             <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
               <ThemeProvider>
-                <ErrorBoundary
-                  fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRestart={resetErrorBoundary} />}
-                  onError={(error) => reportError(services.crashReporter, error)}
-                  // Cached data may be what caused the crash.
-                  onReset={() => queryClient.clear()}
-                >
+                <CrashBoundary>
                   <RestoredApp />
-                </ErrorBoundary>
+                </CrashBoundary>
               </ThemeProvider>
             </PersistQueryClientProvider>
           </ServicesContext>

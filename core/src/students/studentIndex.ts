@@ -27,7 +27,7 @@ export type StudentSummary = z.output<typeof studentSummarySchema>;
 export const studentIndexEntrySchema = studentSummarySchema.extend({
   searchTexts: z.array(z.string()),
   /** A number, so that a page cursor holds it exactly. */
-  updatedAtMs: z.number(),
+  updatedAtMs: z.number().max(Number.MAX_SAFE_INTEGER),
 });
 export type StudentIndexEntry = z.output<typeof studentIndexEntrySchema>;
 

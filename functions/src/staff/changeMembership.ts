@@ -27,8 +27,12 @@ export async function changeMembership(
     const member = members.find(({ id }) => id === userId);
     // Two admins may be removing each other at this moment.
     if (!adminIds.includes(callerId)) throw new DomainError('forbidden', `user ${callerId} is not an admin`);
-    if (member === undefined)
+    if (member === undefined) {
+      // Repeating a removal succeeds, so that a retry is harmless.
+      const recruiter = await transaction.get(firestore.doc(`recruiters/${userId}`));
+      if (membership === 'removed' && recruiter.get('companyId') === null) return;
       throw new DomainError('not_found', `user ${userId} is not in company ${companyId}`);
+    }
 
     const isAdmin = membership === 'admin';
     if (member.isAdmin && !isAdmin) {

@@ -7,5 +7,10 @@ declare module 'firebase/auth' {
 
 /** Keeps the login across restarts on a phone. */
 export function createDevicePersistence(storage: ReactNativeAsyncStorage): Persistence {
-  return getReactNativePersistence(storage);
+  return getReactNativePersistence({
+    getItem: (key) => storage.getItem(key),
+    // A full storage would fail the SDK's test write at launch, and log the user out with their drafts.
+    setItem: (key, value) => storage.setItem(key, value).catch(() => undefined),
+    removeItem: (key) => storage.removeItem(key),
+  });
 }

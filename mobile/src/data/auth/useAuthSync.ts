@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../services/useServices';
 import { resetAccountStores } from '../../stores/createPersistedStore';
 import { useSessionStore } from '../../stores/sessionStore';
+import { clearQueryCache } from '../queryCache';
 
 /** Keeps the session store equal to Firebase Auth, and clears an account's data when its login ends. */
 export function useAuthSync(): void {
@@ -18,7 +19,7 @@ export function useAuthSync(): void {
       if (previousUserId === null) return useSessionStore.setState({ userId });
       useSessionStore.setState({ userId, claimedRole: null, logoutCount: logoutCount + 1 });
       resetAccountStores();
-      queryClient.clear();
+      clearQueryCache(queryClient);
     }
 
     async function updateClaimedRole(authUser: AuthUser): Promise<void> {

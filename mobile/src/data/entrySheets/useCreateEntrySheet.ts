@@ -1,7 +1,9 @@
 import { DomainError, type EntrySheet, entrySheetFieldsSchema, type Question } from '@engawa/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import { collection, doc, serverTimestamp } from 'firebase/firestore';
+import { useRef } from 'react';
 import { useServices } from '../../services/useServices';
 import { useStudentSession } from '../auth/useSession';
 import { commitWrite } from '../documents';
@@ -18,6 +20,8 @@ export function useCreateEntrySheet(options?: ActionOptions<NewEntrySheet, strin
   const { backend } = useServices();
   const { userId } = useStudentSession();
   const queryClient = useQueryClient();
+  // A failed attempt may have been stored, so repeating it reuses its ID.
+  const lastAttemptRef = useRef<{ fields: object; id: string } | null>(null);
 
   return useAction(async ({ postingId, questions, ...names }: NewEntrySheet) => {
     const { data } = entrySheetFieldsSchema.safeParse({
@@ -26,10 +30,16 @@ export function useCreateEntrySheet(options?: ActionOptions<NewEntrySheet, strin
     });
     if (!data) throw new DomainError('invalid_request', 'new entry sheet has a field over its limit');
     const fields = { ...data, postingId, revision: 0 };
-    const reference = doc(collection(backend.firestore, buildEntrySheetsPath(userId)));
-    await commitWrite(backend, (transaction) =>
-      transaction.set(reference, { ...fields, updatedAt: serverTimestamp() }),
-    );
+    const entrySheets = collection(backend.firestore, buildEntrySheetsPath(userId));
+    const lastAttempt = lastAttemptRef.current;
+    const isRepeat = lastAttempt !== null && isEqual(lastAttempt.fields, fields);
+    const reference = isRepeat ? doc(entrySheets, lastAttempt.id) : doc(entrySheets);
+    lastAttemptRef.current = { fields, id: reference.id };
+    await commitWrite(backend, async (transaction) => {
+      if (isRepeat && (await transaction.get(reference)).exists()) return;
+      transaction.set(reference, { ...fields, updatedAt: serverTimestamp() });
+    });
+    lastAttemptRef.current = null;
     // The listeners lag behind the commit, and the editor opens at once.
     const entrySheet = { ...fields, id: reference.id, updatedAt: Date.now() };
     queryClient.setQueryData(entrySheetKeys.detail(reference.id), entrySheet);

@@ -1,9 +1,15 @@
-import type { offerFormSchema, wantToTalkFormSchema } from '@engawa/core';
+import {
+  type ErrorReason,
+  getErrorReason,
+  type offerFormSchema,
+  type wantToTalkFormSchema,
+} from '@engawa/core';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import type { Control } from 'react-hook-form';
 import { useDraftForm } from '../../data/drafts/useDraftForm';
 import { useNotificationPrompt } from '../../data/notifications/useNotificationPrompt';
-import { useAction } from '../../data/useAction';
+import { isRetryableError, useAction } from '../../data/useAction';
 import { discardDraft } from '../../stores/draftStore';
 import { showSuccess } from '../../stores/feedbackStore';
 
@@ -22,6 +28,7 @@ export interface InterestForm {
 }
 
 const EMPTY_VALUES = { message: '' };
+const ALREADY_SENT_REASONS: ErrorReason[] = ['interest_duplicate', 'already_matched'];
 
 /** The message stays on the device until it is sent. Sending it closes the screen. */
 export function useInterestForm({
@@ -35,7 +42,21 @@ export function useInterestForm({
   const draftKey = `interest:${recipientId}`;
   const { control, handleSubmit } = useDraftForm({ draftKey, schema, savedValues: EMPTY_VALUES });
 
-  const { run, isPending, error } = useAction(sendInterest, {
+  const unansweredMessageRef = useRef<string | null>(null);
+
+  /** When only the response was lost, the server refuses the repeat of a message that it has sent. */
+  async function sendOnce(message: string): Promise<void> {
+    try {
+      await sendInterest(message);
+    } catch (error) {
+      if (isRetryableError(error)) unansweredMessageRef.current = message;
+      const isSent =
+        unansweredMessageRef.current === message && ALREADY_SENT_REASONS.includes(getErrorReason(error));
+      if (!isSent) throw error;
+    }
+  }
+
+  const { run, isPending, error } = useAction(sendOnce, {
     showsErrorInline: true,
     onSuccess: () => {
       // The user may have left while it was being sent.
