@@ -6,7 +6,7 @@ type Target = Firestore.Query | Firestore.DocumentReference;
 type Snapshot = Firestore.QuerySnapshot | Firestore.DocumentSnapshot;
 
 const firestore = jest.requireActual('firebase/firestore');
-const activeListeners = new Set<{ target: Target }>();
+const openSubscriptions = new Set<{ target: Target }>();
 
 /** Firestore bills one read for a query without results. */
 function countReads(snapshot: Snapshot) {
@@ -15,14 +15,19 @@ function countReads(snapshot: Snapshot) {
 
 function isListenedTo(target: Target) {
   const isEqual = target.type === 'document' ? firestore.refEqual : firestore.queryEqual;
-  return [...activeListeners].some((listener) => isEqual(listener.target, target));
+  return [...openSubscriptions].some((listener) => isEqual(listener.target, target));
 }
 
-function onSnapshot(target: Target, options: object, onNext: (snapshot: Snapshot) => void, onError: unknown) {
+function recordListener(
+  target: Target,
+  options: object,
+  onNext: (snapshot: Snapshot) => void,
+  onError: unknown,
+) {
   // The SDK serves equal listeners with one request.
   const recordResponse = isListenedTo(target) ? undefined : recordRequest();
   const listener = { target };
-  activeListeners.add(listener);
+  openSubscriptions.add(listener);
   function handleSnapshot(snapshot: Snapshot) {
     if (!snapshot.metadata.fromCache) recordResponse?.(countReads(snapshot));
     onNext(snapshot);
@@ -30,7 +35,7 @@ function onSnapshot(target: Target, options: object, onNext: (snapshot: Snapshot
   const stopListening = firestore.onSnapshot(target, options, handleSnapshot, onError);
   return () => {
     recordResponse?.(0);
-    activeListeners.delete(listener);
+    openSubscriptions.delete(listener);
     stopListening();
   };
 }
@@ -46,12 +51,12 @@ function recordReads(fetchSnapshot: (target: Target) => Promise<Snapshot>) {
 
 export const firestoreProbe = {
   ...firestore,
-  onSnapshot,
+  onSnapshot: recordListener,
   getDocFromServer: recordReads(firestore.getDocFromServer),
   getDocsFromServer: recordReads(firestore.getDocsFromServer),
   setDoc: jest.fn(firestore.setDoc),
 };
 
 export function getListenerCount() {
-  return activeListeners.size;
+  return openSubscriptions.size;
 }
