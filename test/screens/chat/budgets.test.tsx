@@ -1,16 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
-import { range, uniq } from 'es-toolkit';
-import {
-  type DocumentSnapshot,
-  getDocsFromServer,
-  onSnapshot,
-  type QuerySnapshot,
-  setDoc,
-} from 'firebase/firestore';
+import { range } from 'es-toolkit';
+import { getDocsFromServer, setDoc } from 'firebase/firestore';
 import type { ReactNode } from 'react';
 import { handleMessageCreated } from '../../../functions/src/chat/handleMessageCreated';
-import { Text } from '../../../mobile/src/components/Text';
 import { buildPageQuery, parsePage } from '../../../mobile/src/data/chat/messagePage';
 import {
   MAX_LOADED_PAGE_COUNT,
@@ -24,43 +17,15 @@ import { fillField, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { createChat, createMessage, createMessages, createReadState } from '../../support/chat';
 import { createTestContext } from '../../support/createTestContext';
+import { getListenerCount } from '../../support/mocks/firestoreProbe';
 import { renderApp } from '../../support/renderApp';
+import { clearRenders, listRenderedMessages, listRenderedTexts } from '../../support/renderProbe';
+import { clearRequests, summarizeRequests } from '../../support/requestLog';
 import { findMessageList } from './chatSteps';
 
 const MESSAGE_COUNT = 10_000;
 
-jest.mock('firebase/firestore', () => {
-  const firestore = jest.requireActual('firebase/firestore');
-  return {
-    ...firestore,
-    onSnapshot: jest.fn(),
-    getDocsFromServer: jest.fn(firestore.getDocsFromServer),
-    setDoc: jest.fn(firestore.setDoc),
-  };
-});
-
-const openSubscriptions = new Set<object>();
-const readPaths = new Set<string>();
-
-(onSnapshot as jest.Mock).mockImplementation((target, options, onNext, onError) => {
-  function recordSnapshot(snapshot: DocumentSnapshot | QuerySnapshot) {
-    for (const { ref } of 'docs' in snapshot ? snapshot.docs : [snapshot]) readPaths.add(ref.path);
-    onNext(snapshot);
-  }
-  const stopListening = jest
-    .requireActual('firebase/firestore')
-    .onSnapshot(target, options, recordSnapshot, onError);
-  openSubscriptions.add(recordSnapshot);
-  return () => {
-    openSubscriptions.delete(recordSnapshot);
-    stopListening();
-  };
-});
-
-// Every row draws its content with Text, so the calls show which rows rendered.
-jest.mock('../../../mobile/src/components/Text', () => ({
-  Text: jest.fn(jest.requireActual('../../../mobile/src/components/Text').Text),
-}));
+jest.mock('firebase/firestore', () => require('../../support/mocks/firestoreProbe').firestoreProbe);
 
 // A project without triggers, which would otherwise run once for each seeded message.
 const context = { ...createTestContext(), auth: backendContext.auth };
@@ -88,22 +53,16 @@ async function openThread() {
   return messageList;
 }
 
-function listRenderedMessages() {
-  const texts = jest.mocked(Text).mock.calls.map(([{ children }]) => [children].flat()[0]);
-  return uniq(texts.filter((text) => typeof text === 'string' && text.startsWith('Message ')));
-}
-
 describe('a thread of 10,000 messages', () => {
   it('opens with at most 25 document reads', async () => {
     await openTalk();
-    readPaths.clear();
-    jest.mocked(getDocsFromServer).mockClear();
+    clearRequests();
 
     await openThread();
 
-    expect(getDocsFromServer).not.toHaveBeenCalled();
-    expect(readPaths.size).toBeGreaterThan(RECENT_PAGE_SIZE);
-    expect(readPaths.size).toBeLessThanOrEqual(25);
+    await waitFor(() => expect(summarizeRequests().pendingCount).toBe(0));
+    expect(summarizeRequests().readCount).toBeGreaterThan(RECENT_PAGE_SIZE);
+    expect(summarizeRequests().readCount).toBeLessThanOrEqual(25);
   });
 
   it('shows an own message in the first render after the tap', async () => {
@@ -121,29 +80,29 @@ describe('a thread of 10,000 messages', () => {
     await openTalk();
     await openThread();
     const input = screen.getByLabelText('Message');
-    jest.mocked(Text).mockClear();
+    clearRenders();
 
     fireEvent.changeText(input, 'a');
 
     expect(input).toHaveDisplayValue('a');
-    expect(Text).not.toHaveBeenCalled();
+    expect(listRenderedTexts()).toEqual([]);
   });
 
   it('leaves no listener after going back', async () => {
     await openTalk();
-    const talkListeners = [...openSubscriptions];
+    const talkListenerCount = getListenerCount();
     await openThread();
-    expect(openSubscriptions.size).toBeGreaterThan(talkListeners.length);
+    expect(getListenerCount()).toBeGreaterThan(talkListenerCount);
 
     await pressButton('Back');
 
-    await waitFor(() => expect(openSubscriptions.size).toBe(talkListeners.length));
+    await waitFor(() => expect(getListenerCount()).toBe(talkListenerCount));
   });
 
   it('re-renders at most 3 rows for an incoming message', async () => {
     await openTalk();
     const messageList = await openThread();
-    jest.mocked(Text).mockClear();
+    clearRenders();
 
     const { id } = await createMessage(context, chat.thread, chat.recruiter, { body: 'Message incoming' });
     await handleMessageCreated(context, chat.thread.id, id);

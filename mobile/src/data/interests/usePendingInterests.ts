@@ -1,4 +1,5 @@
 import { getInterestStatus, type Interest, interestSchema, RECEIVED_DIRECTIONS } from '@engawa/core';
+import { startOfHour } from 'date-fns/startOfHour';
 import { collection, limit, query, where } from 'firebase/firestore';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../auth/useSession';
@@ -24,7 +25,8 @@ export function usePendingInterests(): LiveQuery<Interest[]> {
           ? [buildPartyFilter(member), where('direction', '==', RECEIVED_DIRECTIONS[member.status])]
           : []),
         where('status', '==', 'pending'),
-        where('expiresAt', '>', new Date()),
+        // The bound holds for an hour, so that the SDK serves every caller with one set of reads.
+        where('expiresAt', '>', startOfHour(new Date())),
         limit(MAX_PENDING_COUNT),
       ),
     schema: interestSchema,

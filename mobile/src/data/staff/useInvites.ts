@@ -4,11 +4,12 @@ import { useLiveDocuments } from '../useLiveList';
 import type { LiveQuery } from '../useLiveQuery';
 import { staffKeys } from './staffKeys';
 
-/** For an admin. Includes expired invites until the clean-up deletes them. */
-export function useInvites(companyId: string): LiveQuery<Invite[]> {
+/** `data` stays undefined unless `isAdmin`. Includes expired invites until the clean-up deletes them. */
+export function useInvites(companyId: string, isAdmin: boolean): LiveQuery<Invite[]> {
   return useLiveDocuments({
     queryKey: staffKeys.invites(companyId),
     buildQuery: (firestore) => query(collection(firestore, 'invites'), where('companyId', '==', companyId)),
     schema: inviteSchema,
+    isEnabled: isAdmin,
   });
 }

@@ -11,20 +11,18 @@ import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { useRecruiterSession } from '../../data/auth/useSession';
 import { useCompany } from '../../data/companies/useCompany';
-import { useInvites } from '../../data/staff/useInvites';
 import { useAction, useCallable } from '../../data/useAction';
+import type { LiveQuery } from '../../data/useLiveQuery';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { requestConfirmation, showSuccess } from '../../stores/feedbackStore';
 
-export function InvitesSection(): ReactElement {
+export function InvitesSection({ invitesQuery }: { invitesQuery: LiveQuery<Invite[]> }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const nowMs = useNow().getTime();
-  const invitesQuery = useInvites(useRecruiterSession().companyId);
   const createInvite = useCallable('createInvite', {
     onSuccess: () => showSuccess(t('staff.invites.created')),
   });

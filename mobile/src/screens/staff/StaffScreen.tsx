@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useRecruiterSession } from '../../data/auth/useSession';
+import { useInvites } from '../../data/staff/useInvites';
 import { useCompanyRecruiters } from '../../data/staff/useRecruiters';
 import { InvitesSection } from './InvitesSection';
 import { StaffRow } from './StaffRow';
@@ -13,6 +14,7 @@ export function StaffScreen(): ReactElement {
   const { t } = useTranslation();
   const { companyId, isAdmin } = useRecruiterSession();
   const recruitersQuery = useCompanyRecruiters(companyId);
+  const invitesQuery = useInvites(companyId, isAdmin);
   return (
     <Screen title={t('staff.title')} onRefresh={recruitersQuery.refetch}>
       <QueryView query={recruitersQuery} skeleton="row">
@@ -24,7 +26,7 @@ export function StaffScreen(): ReactElement {
               ))}
             </ListGroup>
             {isAdmin ? (
-              <InvitesSection />
+              <InvitesSection invitesQuery={invitesQuery} />
             ) : (
               <Notice tone="neutral" icon="information-circle-outline" message={t('staff.adminsOnly')} />
             )}
