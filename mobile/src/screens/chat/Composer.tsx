@@ -2,7 +2,8 @@ import { isWithinCharacterLimit, MAX_MESSAGE_LENGTH, type Thread } from '@engawa
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
+import { BottomBar } from '../../components/BottomBar';
 import { CharacterCounter } from '../../components/CharacterCounter';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -72,7 +73,7 @@ export function Composer({ thread, recentPage, onSend }: ComposerProps): ReactEl
   return (
     <>
       {draft === '' && <SuggestedQuestions recentPage={recentPage} onSelect={fillDraft} />}
-      <View style={styles.bar}>
+      <BottomBar style={styles.bar}>
         {!isWithinCharacterLimit(draft, COUNTER_THRESHOLD) && (
           <CharacterCounter text={draft.trim()} limit={MAX_MESSAGE_LENGTH} />
         )}
@@ -114,7 +115,7 @@ export function Composer({ thread, recentPage, onSend }: ComposerProps): ReactEl
             onPress={sendDraft}
           />
         </Row>
-      </View>
+      </BottomBar>
       {pickerSheet}
     </>
   );

@@ -1,6 +1,7 @@
 import { getSideReadAt, type ReadState, type Thread } from '@engawa/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { BottomBar } from '../../components/BottomBar';
 import { useMemberSession } from '../../data/auth/useSession';
 import type { MessagePage } from '../../data/chat/messagePage';
 import { useMessageWindow } from '../../data/chat/useMessageWindow';
@@ -59,11 +60,11 @@ export function Conversation({ thread, recentPage, readStates }: ConversationPro
       {thread.isOpen ? (
         <Composer thread={thread} recentPage={recentPage} onSend={anchor.scrollToLatest} />
       ) : (
-        <View style={styles.closure}>
+        <BottomBar style={styles.closure}>
           <BlockGuard companyId={thread.companyId} studentId={thread.studentId}>
             <ClosureNotice closureReason={thread.closureReason} />
           </BlockGuard>
-        </View>
+        </BottomBar>
       )}
     </>
   );

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useApplicationSummary } from '../../data/applications/useApplicationSummary';
 import { useDraftedResume } from '../../data/resume/useDraftedResume';
 import { useLoadedProfile } from '../../data/resume/useLoadedProfile';
-import { SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { StoredAvatar } from '../media/StoredAvatar';
 import { VisibilitySwitchRow } from '../qr/VisibilitySwitchRow';
 import { SettingsRows } from './SettingsRows';
@@ -33,12 +33,11 @@ export function MyPageScreen(): ReactElement {
           <Text variant="caption" color="muted">
             {[school, gradYear && t('catalog.gradYear', { year: gradYear })].filter(Boolean).join(' · ')}
           </Text>
-          <Button
-            variant="text"
-            label={t('myPage.previewProfile')}
-            onPress={() => navigation.navigate('ProfilePreview')}
-            style={styles.previewButton}
-          />
+          <Touchable onPress={() => navigation.navigate('ProfilePreview')} style={styles.previewButton}>
+            <Text variant="label" color="accent">
+              {t('myPage.previewProfile')}
+            </Text>
+          </Touchable>
         </Column>
       </Row>
       <UpNextSection profile={profile} />
@@ -61,4 +60,11 @@ export function MyPageScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ previewButton: { marginVertical: -SPACING.sm } });
+const styles = StyleSheet.create({
+  previewButton: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginVertical: -SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+});
