@@ -42,6 +42,14 @@ describe("the student's application", () => {
     expect(await screen.findByText('Minato University · 2028')).toBeOnTheScreen();
   });
 
+  it('explains that its company has closed', async () => {
+    const { company } = await openApplication();
+
+    await backendContext.firestore.doc(`companies/${company.id}`).update({ status: 'closed' });
+
+    expect(await screen.findByText(/^This ended because the company/)).toBeOnTheScreen();
+  });
+
   it('is withdrawn after a confirmation', async () => {
     const fixture = await openApplication({ status: 'interview' });
 

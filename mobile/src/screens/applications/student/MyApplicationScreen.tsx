@@ -14,7 +14,9 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useApplication } from '../../../data/applications/useApplication';
 import { useThread } from '../../../data/chat/useThread';
+import { useCompany } from '../../../data/companies/useCompany';
 import type { ScreenProps } from '../../../navigation/rootParams';
+import { ClosureNotice } from '../../account/ClosureNotice';
 import { ApplicantIdentity } from '../ApplicantIdentity';
 import { ApplicationDocuments } from '../ApplicationDocuments';
 import { PostingRow } from '../PostingRow';
@@ -37,6 +39,7 @@ function MyApplication({ application }: { application: Application }): ReactElem
   const getDecisionProps = useConfirmedDecision(application);
   const { id: applicationId, postingId, resume, entrySheet } = application;
   const thread = useThread(buildThreadId(application.companyId, application.studentId)).data;
+  const isCompanyClosed = useCompany(application.companyId).data?.status === 'closed';
   const stage = getApplicationStage(application);
 
   const footer = stage === 'offer' && (
@@ -48,6 +51,7 @@ function MyApplication({ application }: { application: Application }): ReactElem
 
   return (
     <Screen title={t('applications.detailTitle')} footer={footer}>
+      {isCompanyClosed && <ClosureNotice closureReason="company_closed" />}
       <Card>
         <PostingRow {...application} />
         <PipelineProgress status={application.status} />
