@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit/function';
-import { attempt } from 'es-toolkit/util';
 import { doc } from 'firebase/firestore';
 import type { z } from 'zod';
 import { useServices } from '../services/useServices';
@@ -20,12 +18,6 @@ export function useLiveDocument<Output>({
   const { firestore } = useServices().backend;
   return useLiveQuery({
     ...options,
-    listen(onData, onError) {
-      // An ID from a deep link can contain a slash, and such a path names no document.
-      const [, reference] = attempt(() => doc(firestore, path));
-      if (reference) return listenToDocument(reference, schema, onData, onError);
-      onData(null);
-      return noop;
-    },
+    listen: (onData, onError) => listenToDocument(doc(firestore, path), schema, onData, onError),
   });
 }
