@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
-import { createApplicationFixture, createHiringFixture } from '../../test/support/applications';
+import {
+  createApplication,
+  createApplicationFixture,
+  createHiringFixture,
+} from '../../test/support/applications';
 import { backendContext } from '../../test/support/backendContext';
 import { createStudent } from '../../test/support/creators';
 import { createEntrySheet } from '../../test/support/entrySheets';
@@ -56,6 +61,14 @@ test('Apply as a hidden student, with warnings', async ({ openApp, t }) => {
   await captureWhenVisible(page, t('applications.button.view'), 'applications-posting-applied');
 });
 
+test('Apply after applying on another device', async ({ openApp, t }) => {
+  const fixture = await createHiringFixture(backendContext);
+  const page = await openApp({ userId: fixture.student.id, path: `/postings/${fixture.posting.id}` });
+  await pressButton(page, t('applications.button.apply'));
+  await createApplication(backendContext, fixture);
+  await captureWhenVisible(page, t('applications.apply.alreadySentTitle'), 'applications-already-sent');
+});
+
 test("the student's applications", async ({ openApp, t }) => {
   const page = await openApp({ userId: DEMO_LOGINS.student, path: '/applications' });
   await captureWhenVisible(page, t('applications.studentStage.interview'), 'applications-mine');
@@ -99,6 +112,15 @@ test("the company's applications", async ({ openApp, t }) => {
   await page.getByRole('button', { name: /5-day data sprint/ }).click();
   await expect(page.getByRole('radio', { checked: true })).toBeInViewport();
   await captureScreen(page, 'applications-postings');
+});
+
+test("the company's applications while loading and busy", async ({ openApp, t }) => {
+  const page = await openApp({ userId: DEMO_LOGINS.recruiter });
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await page.route(/google\.firestore/, noop);
+  await page.getByRole('tab', { name: t('navigation.applications') }).click();
+  await captureScreen(page, 'applications-tab-loading');
+  await captureWhenVisible(page, t('errors.unavailable'), 'applications-tab-busy');
 });
 
 test("an application's detail and PDF", async ({ openApp, t }) => {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
 import { backendContext } from '../../test/support/backendContext';
 import { createInterest } from '../../test/support/creators';
@@ -37,6 +38,56 @@ test('no offers', async ({ openApp, t }) => {
   await page.getByRole('tab', { name: t('interests.segments.want_to_talk') }).click();
   await expect(page.getByText(t('interests.empty.sent.title'))).toBeVisible();
   await captureScreen(page, 'offers-empty-sent');
+});
+
+test('a visible student without offers', async ({ openApp, t }) => {
+  const { student } = await createParties(backendContext);
+  const page = await openApp({ userId: student.id, path: '/offers' });
+  await expect(page.getByText(t('interests.empty.received.title'))).toBeVisible();
+  await captureScreen(page, 'offers-empty');
+});
+
+test('offers while loading and busy', async ({ openApp, t }) => {
+  const page = await openApp({ userId: DEMO_LOGINS.student, path: '/offers' });
+  await expect(page.getByText(/ · .*Product planning/)).toBeVisible();
+  await page.route(/google\.firestore/, noop);
+  await page.getByRole('tab', { name: t('interests.segments.want_to_talk') }).click();
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await captureScreen(page, 'offers-loading');
+
+  await expect(page.getByText(t('errors.unavailable'))).toBeVisible();
+  await captureScreen(page, 'offers-busy');
+});
+
+test('offers that have ended', async ({ openApp, t }) => {
+  const { student } = await createParties(backendContext);
+  const endings = [
+    { status: 'declined' },
+    { status: 'expired' },
+    { status: 'expired', closureReason: 'blocked' },
+  ] as const;
+  for (const ending of endings) {
+    await createOffer(backendContext, { ...(await createParties(backendContext)), student }, ending);
+  }
+  const page = await openApp({ userId: student.id, path: '/offers' });
+  await expect(page.getByText(t('interests.status.expired')).first()).toBeVisible();
+  await captureScreen(page, 'offers-ended');
+});
+
+test("Company detail's main button", async ({ openApp, t }) => {
+  const parties = await createParties(backendContext);
+  const page = await openApp({ userId: parties.student.id, path: `/companies/${parties.company.id}` });
+  await createInterest(backendContext, parties);
+  await expect(page.getByText(t('interests.wantToTalk.sentNote'))).toBeVisible();
+  await captureScreen(page, 'company-detail-sent');
+
+  await createInterest(backendContext, parties, { status: 'declined' });
+  await expect(page.getByText(t('interests.wantToTalk.declinedNote'))).toBeVisible();
+  await captureScreen(page, 'company-detail-declined');
+
+  await createOffer(backendContext, parties);
+  await expect(page.getByRole('button', { name: t('interests.seeOffer') })).toBeVisible();
+  await captureScreen(page, 'company-detail-offer');
 });
 
 test('a match', async ({ openApp, t }) => {

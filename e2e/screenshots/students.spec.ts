@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
 import { backendContext } from '../../test/support/backendContext';
 import { createInterest } from '../../test/support/creators';
@@ -31,6 +32,33 @@ test('a busy server', async ({ openApp, t }) => {
   await page.getByRole('tab', { name: t('students.discover') }).click();
   await expect(page.getByText(t('errors.unavailable'))).toBeVisible();
   await captureScreen(page, 'students-busy');
+});
+
+test('students while loading', async ({ openApp, t }) => {
+  const page = await openApp({ userId: DEMO_LOGINS.recruiter, path: '/students?segment=offer' });
+  await page.route('**/searchStudents', noop);
+  await page.getByRole('tab', { name: t('students.discover') }).click();
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await captureScreen(page, 'students-loading');
+});
+
+test('a company without interests', async ({ openApp, t }) => {
+  const { recruiter } = await createParties(backendContext);
+  const page = await openApp({ userId: recruiter.id, path: '/students?segment=want_to_talk' });
+  await expect(page.getByText(t('students.empty.want_to_talk.title'))).toBeVisible();
+  await captureScreen(page, 'students-want-to-talk-empty');
+
+  await page.getByRole('tab', { name: t('students.sentOffers') }).click();
+  await expect(page.getByText(t('students.empty.offer.title'))).toBeVisible();
+  await captureScreen(page, 'students-sent-offers-empty');
+});
+
+test('the offer limit', async ({ openApp, t }) => {
+  const { company, recruiter, student } = await createParties(backendContext);
+  await backendContext.firestore.doc(`offerQuotas/${company.id}`).set({ monthlyLimit: 0 });
+  const page = await openApp({ userId: recruiter.id, path: `/students/${student.id}/offer` });
+  await expect(page.getByText(t('interests.offer.noneLeft'))).toBeVisible();
+  await captureScreen(page, 'send-offer-limit');
 });
 
 test("a matched student's profile", async ({ openApp, t }) => {
