@@ -2,7 +2,7 @@ import type { Applicant } from '@engawa/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
@@ -13,9 +13,13 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { ApplicantIdentity } from '../ApplicantIdentity';
 import { StatusControl } from './StatusControl';
 
+/** At normal text size. The status wraps below a name that would otherwise be narrower. */
+const MIN_IDENTITY_WIDTH = 135;
+
 export function ApplicantCard({ applicant }: { applicant: Applicant }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const { formatRelativeDay } = useDateFormat();
   const { id: applicationId, resume, entrySheet, createdAt } = applicant;
   const documents = t(entrySheet ? 'applications.company.resumeAndEntrySheet' : 'applications.resume');
@@ -28,7 +32,10 @@ export function ApplicantCard({ applicant }: { applicant: Applicant }): ReactEle
   return (
     <Card isPadded={false} style={styles.card}>
       <Row gap="sm" isWrapping justify="flex-end">
-        <Touchable onPress={openReview} style={styles.identity}>
+        <Touchable
+          onPress={openReview}
+          style={[styles.identity, { flexBasis: MIN_IDENTITY_WIDTH * fontScale }]}
+        >
           <ApplicantIdentity resume={resume} />
         </Touchable>
         {/* The key keeps a pending change from following a recycled row. */}
@@ -46,8 +53,7 @@ export function ApplicantCard({ applicant }: { applicant: Applicant }): ReactEle
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  // The status wraps below the name instead of narrowing it past this basis.
-  identity: { flexGrow: 1, flexBasis: 135 },
+  identity: { flexGrow: 1, flexShrink: 1 },
   documents: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -19,7 +19,12 @@ export function PipelineProgress({ status }: { status: ApplicationStatus }): Rea
       {PIPELINE_STATUSES.map((pipelineStatus, index) => (
         <Column key={pipelineStatus} gap="xs" isFlexible>
           <View style={[styles.segment, index <= currentIndex && styles.reachedSegment]} />
-          <Text variant="micro" align="center" color={index === currentIndex ? 'accent' : 'muted'}>
+          <Text
+            variant="micro"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            color={index === currentIndex ? 'accent' : 'muted'}
+          >
             {t(`applications.studentStage.${pipelineStatus}`)}
           </Text>
         </Column>
