@@ -3,7 +3,7 @@ import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
 import { backendContext } from '../../test/support/backendContext';
 import { createStudent } from '../../test/support/creators';
 import { createEntrySheet } from '../../test/support/entrySheets';
-import { captureScreen } from '../harness/captureScreen';
+import { captureScreen, saveScreenshot } from '../harness/captureScreen';
 import { expect, test } from '../harness/fixtures';
 
 test('entry sheet list', async ({ openApp, t }) => {
@@ -15,6 +15,17 @@ test('entry sheet list', async ({ openApp, t }) => {
   await page.getByRole('button', { name: t('common.delete') }).click();
   await expect(page.getByText(t('entrySheets.deleteMessage'))).toBeVisible();
   await captureScreen(page, 'entry-sheets-delete');
+});
+
+test('entry sheet list after a duplication', async ({ openApp, t }) => {
+  const student = await createStudent(backendContext);
+  const { title } = await createEntrySheet(backendContext, student.id);
+  const page = await openApp({ userId: student.id, path: '/entry-sheets' });
+
+  await page.getByRole('button', { name: t('entrySheets.actions', { title }) }).click();
+  await page.getByRole('button', { name: t('entrySheets.duplicate') }).click();
+  await expect(page.getByText(t('entrySheets.duplicated'))).toBeVisible();
+  await saveScreenshot(page, 'entry-sheets-duplicated');
 });
 
 test('entry sheet editor', async ({ openApp, t }) => {

@@ -86,10 +86,7 @@ function PresentedSheet({ onClose, title, children, footer }: Omit<SheetProps, '
     >
       <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.body}>
         <BottomSheetScrollView
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: footer ? footerHeight + SPACING.md : bottomPadding },
-          ]}
+          contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }]}
         >
           {!!title && (
             <Text variant="title" role="heading">
@@ -97,6 +94,8 @@ function PresentedSheet({ onClose, title, children, footer }: Omit<SheetProps, '
             </Text>
           )}
           {children}
+          {/* Makes room for the footer, which overlays the end of the content. */}
+          {!!footer && <View style={{ height: footerHeight }} />}
         </BottomSheetScrollView>
         <View style={styles.handle}>
           <View style={styles.handleIndicator} />
