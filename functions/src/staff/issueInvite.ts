@@ -25,13 +25,11 @@ export async function issueInvite(
     (byte) => INVITE_CODE_ALPHABET[byte % INVITE_CODE_ALPHABET.length],
   ).join('');
   const createdAt = context.getNow();
-  await context.firestore
-    .doc(`invites/${inviteCode}`)
-    .set({
-      companyId,
-      isAdmin,
-      createdAt,
-      expiresAt: addDays(createdAt, INVITE_LIFETIME_DAYS),
-    } satisfies StoredFields<typeof inviteSchema>);
+  await context.firestore.doc(`invites/${inviteCode}`).set({
+    companyId,
+    isAdmin,
+    createdAt,
+    expiresAt: addDays(createdAt, INVITE_LIFETIME_DAYS),
+  } satisfies StoredFields<typeof inviteSchema>);
   return inviteCode;
 }
