@@ -7,8 +7,8 @@ export function useSnackbarClearance(height: number): void {
   const navigation = use(NavigationContext);
   const barId = useId();
   useEffect(() => {
-    const addBar = () => setBottomBarHeight(barId, height);
-    const removeBar = () => removeBottomBar(barId);
+    const addBar = (): void => setBottomBarHeight(barId, height);
+    const removeBar = (): void => removeBottomBar(barId);
     if (navigation?.isFocused() ?? true) addBar();
     const cleanups = [
       navigation?.addListener('focus', addBar),

@@ -16,4 +16,4 @@ export interface RouteDefinition {
   path?: string;
 }
 
-export type RouteTable<Params extends ParamListBase> = { [Name in keyof Params]?: RouteDefinition };
+export type RouteTable<Params extends ParamListBase> = Record<keyof Params, RouteDefinition>;

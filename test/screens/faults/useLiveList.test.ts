@@ -31,7 +31,7 @@ function renderLiveList() {
   const schema = z.object({ title: z.string() });
   const hook = renderDataHook(
     (key: string) => useLiveList({ queryKey: [key], buildQuery: () => ({}) as Query, schema }),
-    'first' as string,
+    'first',
   );
   return { ...hook, loadMore: () => runAndRender(hook.result.current.loadMore) };
 }

@@ -16,7 +16,7 @@ function renderLiveQuery() {
           return stop;
         },
       }),
-    'first' as string,
+    'first',
   );
   return {
     ...hook,

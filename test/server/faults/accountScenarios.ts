@@ -26,7 +26,7 @@ async function createInviteFixture() {
 /** The callables of `auth`, `account`, `staff` and `notifications`. */
 export const ACCOUNT_SCENARIOS = {
   requestCode: {
-    setUp: async () => ({ callerId: null, input: { phone: generatePhoneNumber() } }),
+    setUp: () => Promise.resolve({ callerId: null, input: { phone: generatePhoneNumber() } }),
     effects: ['create verificationCodes', 'send sms'],
     repeatRefusal: 'code_resend_too_soon',
   },

@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { DraftStatus } from '../drafts/DraftStatus';
-import { formatSheetTitle } from './formatSheetTitle';
 import { getSheetTitle } from './getSheetTitle';
 import type { StepProps } from './StepProps';
 

@@ -12,7 +12,6 @@ import { useSaveState } from '../../data/drafts/useSaveState';
 import { buildEntrySheetDraftKey } from '../../data/entrySheets/entrySheetDrafts';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { SPACING } from '../../theme/tokens';
-import { formatSheetTitle } from './formatSheetTitle';
 import { getSheetTitle } from './getSheetTitle';
 
 interface EntrySheetCardProps {

@@ -11,7 +11,7 @@ import { useEntrySheetList } from '../../data/entrySheets/useEntrySheets';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { EntrySheetCard } from './EntrySheetCard';
-import { formatSheetTitle } from './formatSheetTitle';
+import { getSheetTitle } from './getSheetTitle';
 import { useEntrySheetActions } from './useEntrySheetActions';
 
 export function EntrySheetsScreen({ navigation }: ScreenProps<'EntrySheets'>): ReactElement {
@@ -56,7 +56,7 @@ export function EntrySheetsScreen({ navigation }: ScreenProps<'EntrySheets'>): R
         <ActionSheet
           isOpen
           onClose={() => setActionTarget(null)}
-          title={formatSheetTitle(t, actionTarget.title)}
+          title={getSheetTitle(t, actionTarget.title)}
           actions={[
             {
               icon: 'copy-outline',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useCreateEntrySheet } from '../../data/entrySheets/useCreateEntrySheet';
 import { useDeleteEntrySheet } from '../../data/entrySheets/useDeleteEntrySheet';
 import { requestConfirmation, showSuccess } from '../../stores/feedbackStore';
-import { formatSheetTitle } from './formatSheetTitle';
 import { getSheetTitle } from './getSheetTitle';
 
 interface EntrySheetActions {

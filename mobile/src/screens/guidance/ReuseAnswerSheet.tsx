@@ -9,7 +9,6 @@ import { Text } from '../../components/Text';
 import { useEntrySheetList, useEntrySheets } from '../../data/entrySheets/useEntrySheets';
 import { useSelfPrDraft } from '../../data/resume/useSelfPrDraft';
 import { getSheetTitle } from '../entrySheets/getSheetTitle';
-import { formatSheetTitle } from '../entrySheets/formatSheetTitle';
 import { confirmReplacement } from './confirmReplacement';
 
 interface ReuseAnswerSheetProps {
