@@ -31,7 +31,7 @@ export function injectFault(channel: WriteChannel, fault: Fault) {
     return onFailure;
   }
   globalThis.fetch = async (url, options) => {
-    if (!String(url).endsWith(`/${channel}`)) return realFetch(url, options);
+    if (typeof url !== 'string' || !url.endsWith(`/${channel}`)) return realFetch(url, options);
     if (fault === 'response_lost') await realFetch(url, options);
     onFailure();
     if (fault === 'status_503') return new Response('Service Unavailable', { status: 503 });
