@@ -7,7 +7,7 @@ import { APPLICATION_STATUSES } from './application';
 const statusCountsSchema = z.record(z.enum(APPLICATION_STATUSES), z.int());
 export type StatusCounts = z.output<typeof statusCountsSchema>;
 
-const EMPTY_STATUS_COUNTS: StatusCounts = {
+export const EMPTY_STATUS_COUNTS: StatusCounts = {
   submitted: 0,
   reviewing: 0,
   interview: 0,
