@@ -2,6 +2,7 @@ import { ERROR_REASONS } from '@engawa/core';
 import { omit, omitBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import { createAccountStore } from './createPersistedStore';
+import { createLenientRecordSchema } from './lenientSchemas';
 
 const fieldsSchema = z.record(z.string(), z.unknown());
 export type DraftFields = z.output<typeof fieldsSchema>;
@@ -26,7 +27,7 @@ export type Draft = z.output<typeof draftSchema>;
 
 export const useDraftStore = createAccountStore<{ drafts: Record<string, Draft> }>({
   name: 'drafts',
-  schema: z.object({ drafts: z.record(z.string(), draftSchema) }),
+  schema: z.object({ drafts: createLenientRecordSchema(draftSchema) }),
   initialState: { drafts: {} },
 });
 

@@ -1,11 +1,12 @@
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { createAccountStore } from './createPersistedStore';
+import { createLenientRecordSchema } from './lenientSchemas';
 
 /** The composer's unsent text, by thread ID. */
 export const useMessageDraftStore = createAccountStore({
   name: 'messageDrafts',
-  schema: z.object({ drafts: z.record(z.string(), z.string()) }),
+  schema: z.object({ drafts: createLenientRecordSchema(z.string()) }),
   initialState: { drafts: {} },
 });
 

@@ -1,6 +1,7 @@
 import { MEDIA_KINDS } from '@engawa/core';
 import { z } from 'zod';
 import { createAccountStore } from './createPersistedStore';
+import { createLenientArraySchema } from './lenientSchemas';
 
 const imageFileSchema = z.object({
   uri: z.string(),
@@ -27,7 +28,7 @@ export type OutboxEntry = z.output<typeof outboxEntrySchema>;
 /** The messages that the server has not acknowledged, oldest first. */
 export const useOutboxStore = createAccountStore({
   name: 'outbox',
-  schema: z.object({ entries: z.array(outboxEntrySchema) }),
+  schema: z.object({ entries: createLenientArraySchema(outboxEntrySchema) }),
   initialState: { entries: [] },
 });
 
