@@ -24,7 +24,8 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
     path: `users/${userId}`,
     schema: userSchema,
     isEnabled: userId !== null,
-    isPersisted: true,
+    // Like the profile, the account is not saved while its copy would resume sign-up.
+    isPersisted: claimedRole !== null,
   });
   const user = userQuery.data;
   const profileQuery = useProfileDocument(user?.role === 'student' && !user.isSuspended ? user.id : null);

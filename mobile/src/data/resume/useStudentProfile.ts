@@ -1,4 +1,5 @@
 import { type StudentProfile, studentProfileSchema } from '@engawa/core';
+import { useQueryClient } from '@tanstack/react-query';
 import { useStudentSession } from '../auth/useSession';
 import { useLiveDocument } from '../useLiveDocument';
 import { type LiveQuery, requireData } from '../useLiveQuery';
@@ -6,13 +7,16 @@ import { resumeKeys } from './resumeKeys';
 
 /** Listens to nothing while `userId` is null. */
 export function useProfileDocument(userId: string | null): LiveQuery<StudentProfile> {
+  const queryKey = resumeKeys.profile(userId);
+  const cachedProfile = useQueryClient().getQueryData<StudentProfile | null>(queryKey);
   return requireData(
     useLiveDocument({
-      queryKey: resumeKeys.profile(userId),
+      queryKey,
       path: `studentProfiles/${userId}`,
       schema: studentProfileSchema,
       isEnabled: userId !== null,
-      isPersisted: true,
+      // A saved copy from before the end of sign-up would reopen it at launch, and drop the launch's link.
+      isPersisted: cachedProfile?.isSetupComplete === true,
     }),
   );
 }
