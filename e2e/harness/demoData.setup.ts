@@ -15,9 +15,9 @@ async function countUnindexedCompanies() {
 
 test('seeds the demo data and its search index', async () => {
   const demoUser = await firestore.doc(`users/${DEMO_LOGINS.student}`).get();
-  if (!demoUser.exists) {
-    await seedDemoData(backendContext, process.env.ENGAWA_DEMO_LANGUAGE === 'ja' ? 'ja' : 'en');
-  }
+  if (demoUser.exists) return;
+
+  await seedDemoData(backendContext, process.env.ENGAWA_DEMO_LANGUAGE === 'ja' ? 'ja' : 'en');
 
   await expect.poll(countUnindexedCompanies, { timeout: 60_000 }).toBe(0);
 });
