@@ -366,7 +366,7 @@ export const COMPANIES = {
     ],
     intro: [
       'Our feed uses peel that juice factories used to burn. The laboratory is on the quay, and lunch is very fresh.',
-      'えさには、ジュース工場で捨てられていた皮を使っています。研究室は港のすぐそば。社員食堂の魚は自慢です。',
+      'えさには、ジュース工場で捨てられていた皮を使っています。研究室は港のすぐそば。社員食堂の魚料理が自慢です。',
     ],
     logoPath: 'M1 12c4-7 11-7 16-2l6-4v12l-6-4c-5 5-12 5-16-2ZM7 10a1.2 1.2 0 1 0 0 2.4A1.2 1.2 0 0 0 7 10Z',
   },

@@ -45,7 +45,7 @@ export const CONVERSATIONS: DemoConversation[] = [
         sentAt: { day: -3, time: '13:40' },
         body: [
           'Thanks for accepting! Ask me anything, small questions too.',
-          '承諾ありがとうございます！小さなことでも、何でも聞いてくださいね。',
+          'ご承諾ありがとうございます！小さなことでも、何でも聞いてくださいね。',
         ],
       },
       {

@@ -248,7 +248,7 @@ export const INTERESTS: DemoInterest[] = [
     sentAt: { day: -1, time: '16:30' },
     message: [
       'Our water gauges run on tiny solar panels, and we think that you would enjoy them. Shall we talk?',
-      '私たちの水位計は小さな太陽光パネルで動いています。きっと面白がっていただけると思います。お話ししませんか？',
+      '私たちの水位計は小さな太陽光パネルで動いています。きっと興味を持っていただけると思います。お話ししませんか？',
     ],
   },
   {

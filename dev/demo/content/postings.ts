@@ -376,7 +376,7 @@ export const POSTINGS = {
     title: ['Trade operations intern', '貿易事務の長期インターン'],
     summary: [
       'Prepare the papers that take a box of chisels from Kobe to Hamburg.',
-      '神戸からハンブルクまで、のみ1箱を届けるための書類をつくります。',
+      '神戸からハンブルクまで、大工道具のノミ1箱を届けるための書類をつくります。',
     ],
   },
   'tomoshibi-editor': {

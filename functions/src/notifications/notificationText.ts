@@ -54,15 +54,15 @@ const ENGLISH_TEXT: NotificationTable<NotificationText> = {
 const JAPANESE_TEXT: NotificationTable<NotificationText> = {
   offer: ({ companyName }) => ({
     title: 'オファーが届きました',
-    body: `${companyName}から「お話ししませんか」とお誘いです。`,
+    body: `${companyName}から、トークのお誘いが届いています。`,
   }),
   want_to_talk: ({ studentName }) => ({
     title: '「話したい」が届きました',
-    body: `${studentName}さんが、お話を聞きたいそうです。`,
+    body: `${studentName}さんがトークを希望しています。`,
   }),
   match: ({ counterpartName }) => ({
     title: 'マッチしました',
-    body: `${counterpartName}さんとトークできるようになりました。`,
+    body: `「${counterpartName}」とのトークが始まりました。`,
   }),
   application: ({ studentName, postingTitle, change }) => ({
     title: postingTitle,
@@ -83,7 +83,7 @@ const JAPANESE_TEXT: NotificationTable<NotificationText> = {
     body: {
       proposed: '面談の候補日時が届きました。都合のよい日時を選んでください。',
       confirmed: '面談の日時が決まりました。',
-      declined: '候補の日時では都合がつかないそうです。',
+      declined: '都合の合う候補日時がありませんでした。',
       cancelled: '面談がキャンセルされました。',
     }[change],
   }),

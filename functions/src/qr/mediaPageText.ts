@@ -20,8 +20,8 @@ const ENGLISH_TEXT = {
 export const MEDIA_PAGE_TEXT: Record<Language, typeof ENGLISH_TEXT> = {
   en: ENGLISH_TEXT,
   ja: {
-    title: '写真と動画',
-    introduction: '学生が履歴書に添えた写真と動画です。',
+    title: '写真・動画',
+    introduction: '学生が履歴書に添えた写真・動画です。',
     image: '写真',
     video: '動画',
     empty: {
@@ -30,7 +30,7 @@ export const MEDIA_PAGE_TEXT: Record<Language, typeof ENGLISH_TEXT> = {
     },
     unavailable: {
       title: 'このページは表示できません',
-      message: 'QRコードが更新されたか、非公開になっている可能性があります。ご本人にご確認ください。',
+      message: 'QRコードが再発行されたか、非公開になっている可能性があります。ご本人にご確認ください。',
     },
     busy: { title: 'ただいま混み合っています', message: '少し時間をおいて、もう一度お試しください。' },
     retry: '再試行',

@@ -88,7 +88,7 @@ export const applications = {
         action: 'Withdraw',
         title: 'Withdraw this application?',
         message:
-          '{{companyName}} will be told, and you will leave their selection. You can apply again while the posting is open.',
+          '{{companyName}} will be told, and you will no longer be considered. You can apply again while the posting is open.',
         done: 'Application withdrawn',
       },
       accepted: {

@@ -81,7 +81,7 @@ export const auth = {
   gate: {
     apply: 'Sign up to apply',
     wantToTalk: 'Sign up to talk',
-    bookmark: 'Sign up to save this',
+    bookmark: 'Sign up to bookmark this',
     staff: 'Sign up to meet the team',
     events: 'Sign up to join events',
     offers: 'Sign up to get offers',

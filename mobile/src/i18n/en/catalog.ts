@@ -64,7 +64,7 @@ export const catalog = {
     global: 'Global work',
     hometown: 'Near my hometown',
     stability: 'Stability',
-    fast_growth: 'Fast growth',
+    fast_growth: 'Early responsibility',
     good_pay: 'Good pay',
     no_relocation: 'No relocation',
   },

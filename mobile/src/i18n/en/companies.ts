@@ -8,7 +8,7 @@ export const companies = {
     websiteFailed: "The website couldn't be opened.",
     founded: 'Founded',
     foundedYear: '{{year}}',
-    people: 'People',
+    people: 'Staff size',
     employeeCount: '{{employees, number}}',
     headOffice: 'Head office',
     introduction: 'About us',

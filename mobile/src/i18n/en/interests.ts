@@ -32,7 +32,7 @@ export const interests = {
     },
     sent: {
       title: 'Nothing sent yet',
-      message: 'Tap Want to talk on a company that makes you curious.',
+      message: 'Tap Want to talk on a company that interests you.',
       action: 'Find companies',
     },
   },

@@ -30,7 +30,8 @@ export const media = {
   moveEarlier: 'Move earlier',
   moveLater: 'Move later',
   deleteTitle: { image: 'Delete this photo?', video: 'Delete this video?' },
-  deleteMessage: "It leaves your profile and your QR page. Applications you've already sent keep their copy.",
+  deleteMessage:
+    "It's removed from your profile and your QR page. Applications you've already sent keep their copy.",
   deleted: 'Deleted',
   loadFailed: "We couldn't load this file.",
 };

@@ -12,9 +12,9 @@ export const notifications = {
     want_to_talk: { title: 'Want to talk', subtitle: 'A student asks to talk' },
     match: { title: 'Matches', subtitle: 'A new chat opens' },
     application: { title: 'Applications', subtitle: 'A student applies, withdraws or answers' },
-    application_status: { title: 'Application updates', subtitle: 'Your application moves on' },
+    application_status: { title: 'Application updates', subtitle: 'Your application status changes' },
     message: { title: 'Messages', subtitle: 'Someone writes to you' },
     meeting: { title: 'Meetings', subtitle: 'A time is suggested or settled' },
-    event: { title: 'Events', subtitle: 'One you reserved changes' },
+    event: { title: 'Events', subtitle: 'A reserved event changes' },
   },
 };

@@ -77,7 +77,7 @@ export const postings = {
     deleted: 'Posting deleted',
     closeTitle: 'Close this posting?',
     closeMessage:
-      'It leaves Search and takes no new applications. You keep those you have, and can reopen it.',
+      'It disappears from Search and stops taking applications. You keep those you have, and can reopen it.',
     deleteTitle: 'Delete this posting?',
     deleteMessage: '“{{title}}” will be deleted for good.',
   },

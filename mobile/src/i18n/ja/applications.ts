@@ -35,7 +35,7 @@ export const applications: typeof english = {
     applyAgain: 'もう一度応募する',
     view: '応募内容を見る',
     applied: '選考状況：{{stage}}',
-    deadlinePassed: '応募の締切を過ぎました。',
+    deadlinePassed: '応募の受付は終了しました。',
   },
   apply: {
     title: '応募する',
@@ -60,7 +60,7 @@ export const applications: typeof english = {
       'プロフィールは非公開ですが、応募すると{{companyName}}には表示されます。他社には非公開のままです。',
     otherGradYear: '対象の卒業年と異なりますが、このまま応募することもできます。',
     questionsSkipped: 'この募集の設問への回答が添付されていません。',
-    overLimit: '文字数を超えている回答を短くすると、応募できます。',
+    overLimit: '文字数の上限を超えている回答があります。短くしてから応募してください。',
     submit: 'この内容で応募する',
     refused: 'この募集には応募できません。受付が終了した可能性があります。',
     alreadySentTitle: 'すでに応募済みです',
@@ -88,7 +88,7 @@ export const applications: typeof english = {
     decision: {
       withdrawn: {
         action: '応募を取り下げる',
-        title: '取り下げますか？',
+        title: '応募を取り下げますか？',
         message: '{{companyName}}に通知され、選考は終了します。募集中であれば、もう一度応募できます。',
         done: '応募を取り下げました',
       },
@@ -115,7 +115,7 @@ export const applications: typeof english = {
     applicationCount_one: '応募{{count}}件',
     applicationCount: '応募{{count}}件',
     noPostingsTitle: '公開した募集がありません',
-    noPostingsMessage: '公開した募集への応募が届きます。',
+    noPostingsMessage: '募集を公開すると、届いた応募がここに表示されます。',
     createPosting: '募集を作成する',
     emptyTitle: 'まだ応募はありません',
     emptyMessage: 'オファーを送って、この募集を学生に知らせましょう。',
@@ -142,7 +142,7 @@ export const applications: typeof english = {
     viewProfile: '現在のプロフィール',
     deletedContent: 'この学生は退会したため、履歴書とエントリーシートは削除されました。',
     malformedContent: 'この応募の書類は表示できません。',
-    exportCsv: 'CSVを書き出す',
+    exportCsv: 'CSVを出力',
     csvTitle: '応募者 {{title}}',
   },
   csvColumn: {

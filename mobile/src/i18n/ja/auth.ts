@@ -17,7 +17,7 @@ export const auth: typeof english = {
     subtitle: '履歴書ひとつで、気軽に話せます。',
     tryIt: 'のぞいてみる',
     invitation: '学園祭の動画、見ました！\n少しお話ししませんか？',
-    question: 'ぜひ！スーツですか？',
+    question: 'ぜひ！スーツは必要ですか？',
     answer: 'いつもの服でどうぞ。',
   },
   phone: {
@@ -61,11 +61,11 @@ export const auth: typeof english = {
     message: 'まずは3項目と公開設定だけ。\n残りはあとで大丈夫です。',
     fullName: '氏名',
     school: '学校名',
-    gradYear: '卒業予定年',
+    gradYear: '卒業年',
     visible: '企業に公開する',
     visibleDetail: 'オンにするとオファーが届きます',
     shownFields:
-      '企業に見えるのは、氏名・学校名・卒業予定年と、これから追加する経歴や自己PR、写真・動画です。',
+      '企業に表示されるのは、氏名・学校名・卒業年と、これから追加する経歴や自己PR、写真・動画です。',
     hiddenFields: '電話番号・メール・住所・生年月日・性別は、応募するまで公開されません。',
     finish: 'はじめる',
   },
@@ -77,14 +77,14 @@ export const auth: typeof english = {
   sheet: {
     message: '登録は1分ほど。終わったらこの画面に戻ります。',
     offersBenefit: '企業からオファーが届く',
-    chatBenefit: '採用担当と直接話せる',
+    chatBenefit: '採用担当者と直接話せる',
     resumeBenefit: 'スマホで履歴書PDFを作れる',
   },
   gate: {
     apply: '登録して応募しよう',
     wantToTalk: '登録して話してみよう',
-    bookmark: '登録して保存しよう',
-    staff: '登録して担当者を見よう',
+    bookmark: '登録してブックマーク',
+    staff: '登録して担当者を知ろう',
     events: '登録して参加しよう',
     offers: '登録してオファーを待とう',
     talk: '登録してトークしよう',
@@ -108,7 +108,7 @@ export const auth: typeof english = {
       message: '募集とトークはすべて終了しています。',
     },
     suspended: {
-      title: 'このアカウントは停止中です',
+      title: 'アカウントは利用停止中です',
       message: '停止が解除されるまでご利用いただけません。',
     },
     phone_reassigned: {

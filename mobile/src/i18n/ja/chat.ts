@@ -16,7 +16,7 @@ export const chat: typeof english = {
   deletedMessage: 'このメッセージは削除されました',
   draft: '下書き',
   notSent: '未送信',
-  ownPreview: 'あなた: {{preview}}',
+  ownPreview: 'あなた：{{preview}}',
   newMatch: 'マッチしました。あいさつしてみましょう',
   photo: '写真',
   unreadCount_one: '未読{{count}}件',
@@ -39,7 +39,7 @@ export const chat: typeof english = {
   originLabel: { offer: 'オファー', want_to_talk: '話したい' },
   read: '既読',
   sending: '送信中',
-  tryAgain: '再送する',
+  tryAgain: '再送信',
   deleteUnsent: {
     title: 'このメッセージを削除しますか？',
     message: 'まだ送信されていません。削除すると、書いた内容は元に戻せません。',

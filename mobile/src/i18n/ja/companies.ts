@@ -3,8 +3,8 @@ import type { companies as english } from '../en/companies';
 export const companies: typeof english = {
   peopleCount_one: '{{count, number}}名',
   peopleCount_other: '{{count, number}}名',
-  replyTime_one: '1日以内に返信',
-  replyTime_other: '{{count}}日以内に返信',
+  replyTime_one: '返信目安 1日以内',
+  replyTime_other: '返信目安 {{count}}日以内',
   detail: {
     playVideo: '紹介動画を再生',
     websiteFailed: 'Webサイトを開けませんでした。',
@@ -16,10 +16,10 @@ export const companies: typeof english = {
     introduction: '私たちについて',
     staff: '話せる人',
     noStaff: '採用担当者がここに表示されます。',
-    staffInvitation: '登録すると、話せる担当者を見られます。',
+    staffInvitation: '登録すると、どんな担当者と話せるかがわかります。',
     signUp: '新規登録',
     postings: '募集',
-    noPostings: '現在募集はありません。「話したい」はいつでも送れます。',
+    noPostings: '現在、募集はありません。「話したい」はいつでも送れます。',
     matchingCount: '{{openCount}}件中{{matchingCount}}件が条件に一致',
     showAll: '{{openCount}}件すべて見る',
     unavailable: 'この企業は掲載を終了しました。',
@@ -45,7 +45,7 @@ export const companies: typeof english = {
     firstPosting: '募集を公開すると、学生が応募できるようになります。',
   },
   draft: {
-    restored: '入力途中の内容です。',
+    restored: '入力途中の内容を復元しました。',
     discard: '破棄する',
     discardTitle: '入力内容を破棄しますか？',
     discardMessage: '最後に保存してから入力した内容は失われます。',

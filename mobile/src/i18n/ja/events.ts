@@ -13,7 +13,7 @@ export const events: typeof english = {
     },
     reserved: {
       title: '予約したイベントはありません',
-      message: 'イベントなら、応募の前に気軽に企業の人と会えます。',
+      message: 'イベントなら、応募の前に気軽に企業の担当者と会えます。',
       action: '開催予定を見る',
     },
     managed: {
@@ -43,7 +43,7 @@ export const events: typeof english = {
   cancelReservation: {
     action: '予約をキャンセル',
     title: '予約をキャンセルしますか？',
-    message: '席はほかの方が予約できるようになります。空きがあれば、もう一度予約できます。',
+    message: '予約した席はなくなります。空席があれば、もう一度予約できます。',
     confirm: 'キャンセルする',
     keep: '予約を残す',
     done: '予約をキャンセルしました',

@@ -5,7 +5,7 @@ export const guidance: typeof english = {
   usualLimit: '{{limit}}字以内が一般的です',
   showExample: '例文を見る',
   hideExample: '例文を閉じる',
-  startPrompts: '4つの質問で下書きをつくる',
+  startPrompts: '4つの質問で下書きを作る',
   promptsIntro: '1〜2文で大丈夫です。答えをつなげると下書きになります。',
   yourAnswer: 'あなたの答え',
   forExample: 'たとえば',
@@ -14,7 +14,7 @@ export const guidance: typeof english = {
   draftIntro: 'すべてあなた自身の言葉です。このあと自由に直せます。',
   draftEmpty: '質問にひとつ以上答えると、下書きができます。',
   useDraft: 'この下書きを使う',
-  selfPrAdded: '自己PRを履歴書に入れました',
+  selfPrAdded: '自己PRを履歴書に反映しました',
   replace: {
     title: '今の文章を置き換えますか？',
     message: '入力済みの文章は消えます。',
@@ -31,8 +31,8 @@ export const guidance: typeof english = {
     unanswered: 'まだ回答がありません。',
     overLimit_one: '{{count}}字オーバーしています。提出するには短くしてください。',
     overLimit_other: '{{count, number}}字オーバーしています。提出するには短くしてください。',
-    tooShort_one: '少し短めです。あと{{count}}字で文字数の8割になります。',
-    tooShort_other: '少し短めです。あと{{count, number}}字で文字数の8割になります。',
+    tooShort_one: '少し短めです。あと{{count}}字で上限の8割になります。',
+    tooShort_other: '少し短めです。あと{{count, number}}字で上限の8割になります。',
     otherCompany: '「{{companyName}}」の名前があります。ほかの企業向けの文章が残っていませんか？',
     spokenHonorific: '「御社」は話し言葉です。文章では「貴社」を使いましょう。',
   },
@@ -75,14 +75,14 @@ export const guidance: typeof english = {
       question: '学生時代に最も力を入れたことを教えてください。',
       point: {
         hint: '結論をひと言で',
-        prompt: '身近なことで、時間をかけたことは何ですか？',
+        prompt: '時間をかけたことは何ですか？身近なことで大丈夫です。',
         example: '私が最も力を入れたのは、カフェのアルバイトで昼の待ち時間を短くしたことです。',
       },
       background: {
         hint: 'ぶつかった課題',
         prompt: 'どんなことが大変でしたか？',
         example:
-          '店はオフィス街にあり、昼には10分ほどの行列ができて、あきらめて帰るお客さまもいました。スタッフ全員で作業を急いでみましたが、注文の間違いが増えるだけで、列は短くなりませんでした。',
+          '店はオフィス街にあり、昼には10分待ちの行列ができて、あきらめて帰るお客さまもいました。スタッフ全員で作業を急いでみましたが、注文の間違いが増えるだけで、列は短くなりませんでした。',
       },
       action: {
         hint: '自分で工夫したこと',
@@ -113,7 +113,7 @@ export const guidance: typeof english = {
       },
       action: {
         hint: 'ほかの会社ではない理由',
-        prompt: '見たり聞いたりして、ひかれた点はどこですか？',
+        prompt: '見たり聞いたりして、惹かれた点はどこですか？',
         example:
           'お店を支援する会社を調べるなかで、貴社の採用担当の方から、社員全員が月に1日お客さまの店頭に立つと伺いました。仕組みを売って終わりにせず、使う人と同じ場所で考える姿勢は他社にはないもので、私もそのように働きたいと思いました。',
       },
@@ -121,7 +121,7 @@ export const guidance: typeof english = {
         hint: '自分が貢献できること',
         prompt: 'あなたのどんなところを生かせそうですか？',
         example:
-          '2年間レジに立ち、忙しい時間帯の大変さを体で知っていることが私の強みです。店主の方の言葉にならない困りごとをくみ取り、無理なく続けられる提案につなげたいです。',
+          '2年間レジに立ち、忙しい時間帯の大変さを身をもって知っていることが私の強みです。店主の方の言葉にならない困りごとをくみ取り、無理なく続けられる提案につなげたいです。',
       },
     },
     studies: {
@@ -168,7 +168,7 @@ export const guidance: typeof english = {
         hint: '正直な短所をひとつ',
         prompt: '苦手なことは何ですか？',
         example:
-          '一方で短所は、細部が気になり、一人で作業すると時間をかけすぎてしまうことです。ゼミの資料づくりでは、締め切りの直前まで仲間を待たせたことがありました。',
+          '一方で短所は、細部が気になり、一人で作業すると時間をかけすぎてしまうことです。ゼミの資料作りでは、締切の直前まで仲間を待たせたことがありました。',
       },
       result: {
         hint: '短所への対処',
@@ -189,7 +189,7 @@ export const guidance: typeof english = {
       action: {
         hint: '具体的な内容や数字',
         prompt: 'どのくらい続けていますか？',
-        example: '毎週日曜に新しい料理をひとつ試しており、2年間でつくれる料理は80品になりました。',
+        example: '毎週日曜に新しい料理をひとつ試しており、2年間で作れる料理は80品になりました。',
       },
       result: {
         hint: '得られたもの',

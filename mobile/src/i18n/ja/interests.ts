@@ -16,11 +16,12 @@ export const interests: typeof english = {
   decline: {
     action: '見送る',
     title: { offer: 'このオファーを見送りますか？', want_to_talk: 'この「話したい」を見送りますか？' },
-    message: '{{name}}さんには「見送り」と表示され、再送はできなくなります。理由を伝える必要はありません。',
+    message:
+      '相手（{{name}}）には「見送り」と表示され、再送信はできなくなります。理由を伝える必要はありません。',
     confirm: '見送りにする',
     done: '見送りました',
   },
-  match: { title: 'マッチしました！', message: '{{name}}さんに、あいさつしてみましょう。' },
+  match: { title: 'マッチしました！', message: '「{{name}}」とのトークが始まりました。' },
   empty: {
     received: {
       title: 'オファーはまだありません',
@@ -41,21 +42,21 @@ export const interests: typeof english = {
   wantToTalk: {
     explanation: '応募ではありません。{{dayCount}}日以内に企業が承諾すると、トークが始まります。',
     visibleNotice: '企業にはプロフィールが表示されます。連絡先は伝わりません。',
-    hiddenNotice: '非公開のプロフィールが、送信すると{{name}}に表示されます（連絡先を除く）。',
+    hiddenNotice: 'プロフィールは非公開ですが、送信すると{{name}}には表示されます。連絡先は伝わりません。',
     sentNote: '企業が承諾すると、トークが始まります。',
     declinedNote: '募集には、引き続き応募できます。',
     preview: '確認',
-    placeholder: '例：ふだんの1日の過ごし方を聞いてみたいです。',
+    placeholder: '例：1日の仕事の流れを伺いたいです。',
     send: '送信する',
     done: '送信しました。マッチしたらお知らせします。',
   },
   offer: {
     title: 'オファーを作成',
     placeholder: 'プロフィールのどこに惹かれたか、どんな話ができるかを伝えましょう。',
-    explanation: '返答の期限は{{dayCount}}日間です。学生が承諾すると、トークが始まります。',
+    explanation: '返事の期限は{{dayCount}}日後です。学生が承諾すると、トークが始まります。',
     left_one: '今月はあと{{count}}通送れます',
     left: '今月はあと{{count}}通送れます',
-    noneLeft: '今月のオファーは使い切りました。毎月1日にリセットされます。',
+    noneLeft: '今月のオファー送信数が上限に達しました。毎月1日にリセットされます。',
     send: 'オファーを送る',
     done: 'オファーを送りました',
   },

@@ -1,10 +1,10 @@
 import type { media as english } from '../en/media';
 
 export const media: typeof english = {
-  title: '写真と動画',
+  title: '写真・動画',
   counts: '写真 {{imageCount}}/{{maxImageCount}}・動画 {{videoCount}}/{{maxVideoCount}}',
   galleryHint:
-    'サークルや作品など、文章では伝わらないあなたを見せましょう。QRコードから見てもらえます。動画は{{seconds}}秒・{{megabytes}}MBまでです。',
+    'サークルや作品など、文章では伝えきれない魅力をアピールしましょう。QRコードから見てもらえます。動画は{{seconds}}秒・{{megabytes}}MBまでです。',
   videoHint: '{{seconds}}秒・{{megabytes}}MBまで',
   offlineHint: '写真や動画の追加には、インターネット接続が必要です。',
   video: '動画',
@@ -32,7 +32,7 @@ export const media: typeof english = {
   moveEarlier: 'ひとつ前に移動',
   moveLater: 'ひとつ後ろに移動',
   deleteTitle: { image: 'この写真を削除しますか？', video: 'この動画を削除しますか？' },
-  deleteMessage: 'プロフィールとQRコードのページから消えます。提出済みの応募には残ります。',
+  deleteMessage: 'プロフィールとQRコードのページから消えます。提出済みの応募書類には残ります。',
   deleted: '削除しました',
   loadFailed: 'ファイルを読み込めませんでした。',
 };

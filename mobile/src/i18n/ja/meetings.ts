@@ -35,7 +35,7 @@ export const meetings: typeof english = {
   },
   clashes: '予定あり',
   interviewNotice: '選考に関わる面接です',
-  host: '担当: {{name}}',
+  host: '担当：{{name}}',
   openChat: 'トークを開きます',
   clashConfirmation: {
     title: 'この時間には別の予定があります',
@@ -60,7 +60,7 @@ export const meetings: typeof english = {
   calendarDenied: '設定でカレンダーへのアクセスを許可してください。',
   openSettings: '設定',
   calendarTitle: '{{kind}}（{{name}}）',
-  reminder: '{{time}}に始まります · {{location}}',
+  reminder: '{{time}}開始 · {{location}}',
   location: { title: '場所', online: '参加リンク', inPerson: '会場・住所' },
   propose: {
     title: '候補日時を送る',

@@ -13,7 +13,7 @@ export const notifications: typeof english = {
     offer: { title: 'オファー', subtitle: '企業から届いたとき' },
     want_to_talk: { title: '話したい', subtitle: '学生から届いたとき' },
     match: { title: 'マッチ', subtitle: 'トークが始まるとき' },
-    application: { title: '応募', subtitle: '応募や内定への返答' },
+    application: { title: '応募', subtitle: '応募や内定の返事など' },
     application_status: { title: '選考状況', subtitle: '更新があったとき' },
     message: { title: 'メッセージ', subtitle: '新着があったとき' },
     meeting: { title: '面談', subtitle: '日時の提案や確定' },

@@ -2,7 +2,7 @@ import type { qr as english } from '../en/qr';
 
 export const qr: typeof english = {
   title: 'マイQRコード',
-  codeLabel: 'あなたの写真と動画を開くQRコード',
+  codeLabel: 'あなたの写真・動画を開くQRコード',
   explanation: '読み取った人に表示されるのは、名前の頭文字と写真・動画だけです。',
   explanationWithoutMedia: '履歴書に写真や動画を追加すると、読み取った人に見てもらえます。',
   hiddenNotice:

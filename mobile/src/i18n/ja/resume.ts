@@ -12,8 +12,8 @@ export const resume: typeof english = {
   present: '現在',
   period: '{{from}}〜{{to}}',
   listSummary: '{{label}} ほか{{otherCount}}件',
-  characterCount_one: '{{count, number}}文字',
-  characterCount_other: '{{count, number}}文字',
+  characterCount_one: '{{count, number}}字',
+  characterCount_other: '{{count, number}}字',
   dateWithAge: '{{date}}生まれ（満{{age}}歳）',
   gradYearSuggestion: '生年月日から計算すると、4年制大学の卒業は{{year}}年3月です。',
   useSuggestion: '反映',
@@ -48,7 +48,7 @@ export const resume: typeof english = {
       title: '自己PR',
       empty: '未入力',
       nextStep: '次は自己PRです。4つの質問に答えると下書きができます。',
-      intro: '強みをひとつと、実際のエピソードがひとつあれば十分です。プロフィールで企業に表示されます。',
+      intro: '強みと実際のエピソードが、ひとつずつあれば十分です。プロフィールで企業に表示されます。',
     },
     jobHuntStatus: {
       title: '就活状況',
@@ -83,7 +83,7 @@ export const resume: typeof english = {
     gender: '性別',
     photo: '証明写真',
     selfPr: '自己PR文',
-    motivation: '志望の動機',
+    motivation: '志望動機',
     requests: '本人希望',
   },
   hints: {
@@ -96,7 +96,7 @@ export const resume: typeof english = {
   },
   contact: {
     title: '住所・連絡先',
-    privacy: '応募するまで、企業に見えるのは都道府県だけです。生年月日や電話番号も表示されません。',
+    privacy: '応募するまで、住所は都道府県だけが企業に表示されます。生年月日や電話番号は表示されません。',
   },
   postalLookup: {
     idle: '7桁を入力すると住所が自動で入ります',
@@ -150,9 +150,9 @@ export const resume: typeof english = {
   },
   statusDescriptions: {
     not_started: 'まずは様子を見ています',
-    searching: '気になる企業を探しています',
+    searching: '気になる企業をさがしています',
     interviewing: '応募して選考を受けています',
-    offer_received: 'ほかの企業も見ています',
+    offer_received: '内定後も就活を続けています',
     done: '進路を決めました',
   },
   criteria: {

@@ -29,7 +29,7 @@ export const students: typeof english = {
   },
   detailTitle: 'プロフィール',
   media: '写真・動画',
-  contactFootnote: '連絡先と生年月日は、応募があったときにのみ共有されます。',
+  contactFootnote: '連絡先と生年月日は、応募があったときにだけ共有されます。',
   notTakingOffers: 'オファーを受け付けていません',
   relationship: {
     matched: 'この学生とはマッチしています。',

@@ -8,7 +8,7 @@ export const validation: typeof english = {
   invite_code: '招待コードは12文字の英数字です',
   date: '「2005/4/1」のように年から入力してください',
   month: '「2024/4」のように年と月を入力してください',
-  date_order: '終了が開始より前になっています',
+  date_order: '終了は開始以降の日付にしてください',
   past_date: '過去の日時は指定できません',
   duplicate_time: 'この日時はすでに候補にあります',
   booked_time: 'この時間には別の面談があります',
