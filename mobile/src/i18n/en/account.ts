@@ -94,6 +94,8 @@ export const account = {
   deletion: {
     title: 'Delete account',
     introduction: "This can't be undone. You can sign up again with the same number, as a new account.",
+    suspendedIntroduction:
+      "This can't be undone. Because this account is suspended, we keep its number for 90 days, and it can't sign up again until then.",
     deletedHeading: 'What goes',
     keptHeading: 'What stays',
     student: {

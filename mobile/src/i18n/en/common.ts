@@ -23,6 +23,8 @@ export const common = {
   charactersOver: '{{excessCount, number}} over',
   stepProgress: 'Step {{currentStep}} of {{stepCount}}',
   offlineBanner: "You're offline. Showing what was saved.",
+  storageFull:
+    "Your phone's storage is full. Drafts and unsent messages will be lost if Engawa closes. Free up some space, then tap Retry.",
   goBack: 'Go back',
   nothingLost: 'Nothing you wrote was lost.',
   crashTitle: 'Something went wrong',

@@ -48,6 +48,13 @@ export const companies = {
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you typed since the last save will be lost.',
   },
+  editConflict: {
+    title: 'Someone else has just edited this',
+    message:
+      'They saved changes after you started. Saving yours replaces theirs. Until then, what you typed stays here.',
+    replace: 'Replace with mine',
+    keepEditing: 'Keep editing',
+  },
   media: {
     logoKey: 'Logo',
     coverKey: 'Cover image',

@@ -96,6 +96,8 @@ export const account: typeof english = {
   deletion: {
     title: 'アカウントを削除',
     introduction: '削除すると元に戻せません。同じ電話番号で新しく登録し直すことはできます。',
+    suspendedIntroduction:
+      '削除すると元に戻せません。利用停止中のアカウントのため、電話番号は90日間保存され、その間は再登録できません。',
     deletedHeading: '削除されるもの',
     keptHeading: '残るもの',
     student: {

@@ -25,6 +25,8 @@ export const common: typeof english = {
   charactersOver: '{{excessCount, number}}字オーバー',
   stepProgress: 'ステップ {{currentStep}} / {{stepCount}}',
   offlineBanner: 'オフラインです。保存済みの内容を表示しています。',
+  storageFull:
+    '端末の空き容量が不足しています。アプリを閉じると、下書きと未送信のメッセージが失われます。空き容量を増やしてから「再試行」をタップしてください。',
   goBack: '前の画面に戻る',
   nothingLost: '入力した内容は残っています。',
   crashTitle: '問題が発生しました',

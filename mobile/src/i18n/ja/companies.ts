@@ -50,6 +50,13 @@ export const companies: typeof english = {
     discardTitle: '入力内容を破棄しますか？',
     discardMessage: '最後に保存してから入力した内容は失われます。',
   },
+  editConflict: {
+    title: 'ほかのメンバーが更新しました',
+    message:
+      '編集中に、ほかのメンバーが変更を保存しました。上書きすると、その変更は失われます。入力した内容はこの画面に残っています。',
+    replace: '上書きする',
+    keepEditing: '編集を続ける',
+  },
   media: {
     logoKey: 'ロゴ',
     coverKey: 'カバー画像',
