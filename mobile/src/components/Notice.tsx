@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ToneName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
@@ -7,6 +7,9 @@ import { Icon, type GlyphName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** At normal text size. The action wraps below a message that would otherwise be narrower. */
+const MIN_CONTENT_WIDTH = 190;
 
 interface NoticeProps {
   tone: ToneName;
@@ -17,19 +20,21 @@ interface NoticeProps {
 
 export function Notice({ tone, message, icon, action }: NoticeProps): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row gap="sm" style={[styles.notice, { backgroundColor: colors.tones[tone].background }]}>
-      {icon && <Icon name={icon} size={18} color={tone} />}
-      <Text
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        variant="label"
-        weight="regular"
-        color={tone}
-        style={styles.message}
-      >
-        {message}
-      </Text>
+    <Row isWrapping style={[styles.notice, { backgroundColor: colors.tones[tone].background }]}>
+      <Row gap="sm" style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
+        {icon && <Icon name={icon} size={18} color={tone} />}
+        <Text
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          variant="label"
+          weight="regular"
+          color={tone}
+        >
+          {message}
+        </Text>
+      </Row>
       {action && (
         <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
           <Text variant="label" weight="bold" color={tone} align="center">
@@ -42,7 +47,16 @@ export function Notice({ tone, message, icon, action }: NoticeProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.field },
-  message: { flex: 1, paddingVertical: SPACING.md },
-  action: { minWidth: MIN_TOUCH_SIZE, maxWidth: '40%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  notice: { columnGap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.field },
+  content: { flexGrow: 1, flexShrink: 1 },
+  // The touch target extends into the notice's padding.
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginLeft: 'auto',
+    marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
+  },
 });

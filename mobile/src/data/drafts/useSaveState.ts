@@ -16,3 +16,8 @@ export function useSaveState(draftKey: string): SaveState {
   const isOnline = useIsOnline();
   return useDraftStore(({ drafts }) => getSaveState(drafts[draftKey], isOnline));
 }
+
+/** True when the server lacks the draft and no save is in progress. */
+export function isUnsaved(saveState: SaveState): boolean {
+  return saveState !== 'saved' && saveState !== 'saving';
+}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Column } from '../../components/Column';
 import { LogoMark } from '../../components/LogoMark';
 import { Pattern } from '../../components/Pattern';
@@ -45,25 +46,23 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           </Text>
           <Text color="muted">{t('auth.welcome.subtitle')}</Text>
         </Column>
-        <Column gap="md">
+        <Column gap="sm">
           <Button
             label={t('auth.signUp')}
             onPress={() => navigation.navigate('SignUp', { intent: 'signUp' })}
           />
-          <Row gap="md" align="stretch">
+          <ButtonRow>
             <Button
               variant="secondary"
               label={t('auth.logIn')}
               onPress={() => navigation.navigate('SignUp', { intent: 'logIn' })}
-              style={styles.half}
             />
             <Button
               variant="secondary"
               label={t('auth.welcome.tryIt')}
               onPress={() => navigation.navigate('StudentTabs')}
-              style={styles.half}
             />
-          </Row>
+          </ButtonRow>
         </Column>
       </Column>
     </ScrollView>
@@ -87,5 +86,4 @@ const useStyles = createStyleHook((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },
-  half: { flex: 1 },
 }));

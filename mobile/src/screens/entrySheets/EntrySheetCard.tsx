@@ -8,10 +8,11 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
-import { useSaveState } from '../../data/drafts/useSaveState';
+import { isUnsaved, useSaveState } from '../../data/drafts/useSaveState';
 import { buildEntrySheetDraftKey } from '../../data/entrySheets/entrySheetDrafts';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { SPACING } from '../../theme/tokens';
+import { getSheetProgress } from './getSheetProgress';
 import { getSheetTitle } from './getSheetTitle';
 
 interface EntrySheetCardProps {
@@ -25,23 +26,20 @@ export function EntrySheetCard({ entrySheet, onOpen, onOpenActions }: EntrySheet
   const { formatRelativeDay } = useDateFormat();
   const saveState = useSaveState(buildEntrySheetDraftKey(entrySheet.id));
   const title = getSheetTitle(t, entrySheet.title);
-  const questionCount = entrySheet.questions.length;
-  const answeredCount = entrySheet.questions.filter(({ a }) => a.trim() !== '').length;
-  const isUnsaved = saveState !== 'saved' && saveState !== 'saving';
+  const { answeredCount, questionCount } = getSheetProgress(entrySheet);
+  const isComplete = questionCount > 0 && answeredCount === questionCount;
 
   return (
     <Card isPadded={false} style={styles.card}>
       <Row>
         <Column isFlexible>
           <ListRow
-            icon={
-              questionCount > 0 && answeredCount === questionCount
-                ? 'document-text-outline'
-                : 'create-outline'
-            }
+            icon={isComplete ? 'document-text-outline' : 'create-outline'}
             title={title}
             subtitle={`${t('entrySheets.progress', { answeredCount, questionCount })} · ${formatRelativeDay(entrySheet.updatedAt)}`}
-            trailing={isUnsaved ? <Tag tone="warning" label={t('resume.drafts.notSaved')} /> : null}
+            trailing={
+              isUnsaved(saveState) ? <Tag tone="warning" label={t('resume.drafts.notSaved')} /> : null
+            }
             onPress={onOpen}
           />
         </Column>

@@ -4,18 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { FormTextField } from '../../components/FormTextField';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { readDraftValues } from '../../data/drafts/draftSource';
 import { type EntrySheetSource, updateQuestions } from '../../data/entrySheets/entrySheetDrafts';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/rootParams';
-import { SPACING } from '../../theme/tokens';
 import { EntrySheetLoader } from './EntrySheetLoader';
 import { useCommonQuestions } from './useCommonQuestions';
 
@@ -79,7 +77,7 @@ function QuestionForm({
       />
       {!initialQuestion && (
         <Section title={t('entrySheets.suggestedQuestions')}>
-          <Row isWrapping style={styles.chips}>
+          <ChipGroup>
             {commonQuestions.map(({ name, question }) => (
               <Chip
                 key={name}
@@ -87,7 +85,7 @@ function QuestionForm({
                 onPress={() => reset(buildFormValues(question), { keepDefaultValues: true })}
               />
             ))}
-          </Row>
+          </ChipGroup>
         </Section>
       )}
     </Screen>
@@ -102,5 +100,3 @@ export function QuestionScreen({ route }: ScreenProps<'EntrySheetQuestion'>): Re
     </EntrySheetLoader>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: SPACING.sm } });

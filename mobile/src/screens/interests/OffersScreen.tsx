@@ -11,6 +11,12 @@ import { PermissionPrompt } from '../notifications/PermissionPrompt';
 import { InterestList } from './InterestList';
 import { SegmentBar } from './SegmentBar';
 
+const EMPTY_STATES = {
+  sent: { icon: 'chatbubble-ellipses', tone: 'accent', tabName: 'Search' },
+  hidden: { icon: 'eye-off', tone: 'offer', tabName: 'MyPage' },
+  received: { icon: 'mail', tone: 'offer', tabName: 'Resume' },
+} as const;
+
 export function OffersScreen({
   navigation,
   route,
@@ -20,16 +26,13 @@ export function OffersScreen({
   const segment = route.params?.segment === 'want_to_talk' ? 'want_to_talk' : 'offer';
 
   function renderEmptyState(): ReactElement {
-    const [cause, icon, tabName] =
-      segment === 'want_to_talk'
-        ? (['sent', 'chatbubble-ellipses', 'Search'] as const)
-        : isHidden
-          ? (['hidden', 'eye-off', 'MyPage'] as const)
-          : (['received', 'mail', 'Resume'] as const);
+    const offerCause = isHidden ? 'hidden' : 'received';
+    const cause = segment === 'want_to_talk' ? 'sent' : offerCause;
+    const { icon, tone, tabName } = EMPTY_STATES[cause];
     return (
       <EmptyState
         icon={icon}
-        tone={segment === 'offer' ? 'offer' : 'accent'}
+        tone={tone}
         title={t(`interests.empty.${cause}.title`)}
         message={t(`interests.empty.${cause}.message`)}
         action={{ label: t(`interests.empty.${cause}.action`), onPress: () => navigation.navigate(tabName) }}

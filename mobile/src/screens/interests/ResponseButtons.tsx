@@ -1,9 +1,8 @@
 import type { Interest } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Row';
+import { ButtonRow } from '../../components/ButtonRow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { InterestResponder } from './useInterestResponse';
 
@@ -24,24 +23,22 @@ export function ResponseButtons({ interest, responder, size }: ResponseButtonsPr
   }
 
   return (
-    <Row gap="sm" align="stretch" isWrapping>
+    <ButtonRow>
       <Button
         variant="secondary"
         size={size}
         label={t('interests.decline.action')}
         onPress={() => void declineInterest(interest)}
-        style={styles.button}
+
         {...getButtonState('declined')}
       />
       <Button
         size={size}
         label={t('interests.accept')}
         onPress={() => acceptInterest(interest)}
-        style={styles.button}
+
         {...getButtonState('accepted')}
       />
-    </Row>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

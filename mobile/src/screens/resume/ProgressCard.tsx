@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../theme/tokens';
@@ -35,13 +35,12 @@ export function ProgressCard({ resume }: { resume: Resume }): ReactElement {
           <Text variant="caption">{nextStep}</Text>
         </Column>
       </Touchable>
-      <Row gap="sm" isWrapping>
+      <ButtonRow>
         <Button
           label={t('resumePdf.export')}
           icon="share-outline"
           size="medium"
           onPress={() => navigation.navigate('ResumePreview')}
-          style={styles.button}
         />
         <Button
           label={t('resume.showQr')}
@@ -49,14 +48,12 @@ export function ProgressCard({ resume }: { resume: Resume }): ReactElement {
           variant="secondary"
           size="medium"
           onPress={() => navigation.navigate('ShowQr')}
-          style={styles.button}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  button: { flexGrow: 1, maxWidth: '100%' },
 });

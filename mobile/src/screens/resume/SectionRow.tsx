@@ -7,7 +7,7 @@ import { type GlyphName, Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { useSaveState } from '../../data/drafts/useSaveState';
+import { isUnsaved, useSaveState } from '../../data/drafts/useSaveState';
 import { buildResumeDraftKey } from '../../data/resume/resumeDrafts';
 import { useSectionSummary } from './useSectionSummary';
 
@@ -30,7 +30,7 @@ interface SectionRowProps {
 function SectionMark({ section, resume }: SectionRowProps): ReactElement {
   const { t } = useTranslation();
   const saveState = useSaveState(buildResumeDraftKey(section));
-  if (saveState !== 'saved' && saveState !== 'saving') {
+  if (isUnsaved(saveState)) {
     return <Tag label={t('resume.drafts.notSaved')} tone={saveState === 'failed' ? 'danger' : 'warning'} />;
   }
   if (isSectionComplete(resume, section)) {

@@ -12,6 +12,8 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useCreateEntrySheet } from '../../../data/entrySheets/useCreateEntrySheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { getSheetProgress } from '../../entrySheets/getSheetProgress';
+import { getSheetTitle } from '../../entrySheets/getSheetTitle';
 import { useCommonQuestions } from '../../entrySheets/useCommonQuestions';
 
 const COLLAPSED_SHEET_COUNT = 3;
@@ -70,6 +72,7 @@ export function EntrySheetChoice({
         <Card variant="accent">
           <Text>{t('applications.apply.companyQuestions', { companyName, count: questions.length })}</Text>
           <Button
+            variant="secondary"
             size="medium"
             icon="create-outline"
             label={t('applications.apply.answerQuestions')}
@@ -81,11 +84,8 @@ export function EntrySheetChoice({
         {listedSheets.map((sheet) => (
           <Column key={sheet.id}>
             <ChoiceRow
-              title={sheet.title || t('entrySheets.untitled')}
-              subtitle={t('entrySheets.progress', {
-                answeredCount: sheet.questions.filter(({ a }) => a.trim() !== '').length,
-                questionCount: sheet.questions.length,
-              })}
+              title={getSheetTitle(t, sheet.title)}
+              subtitle={t('entrySheets.progress', getSheetProgress(sheet))}
               isSelected={sheet === selectedSheet}
               onPress={() => field.onChange(sheet.id)}
             />

@@ -2,13 +2,12 @@ import { type Application, buildThreadId, canWithdrawApplication, getApplication
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { LoadingScreen } from '../../../components/LoadingScreen';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
@@ -43,10 +42,10 @@ function MyApplication({ application }: { application: Application }): ReactElem
   const stage = getApplicationStage(application);
 
   const footer = stage === 'offer' && (
-    <Row gap="sm">
-      <Button variant="secondary" style={styles.response} {...getDecisionProps('declined')} />
-      <Button style={styles.response} {...getDecisionProps('accepted')} />
-    </Row>
+    <ButtonRow>
+      <Button variant="secondary" {...getDecisionProps('declined')} />
+      <Button {...getDecisionProps('accepted')} />
+    </ButtonRow>
   );
 
   return (
@@ -78,7 +77,7 @@ function MyApplication({ application }: { application: Application }): ReactElem
         />
       </ListGroup>
       {canWithdrawApplication(application) && (
-        <Button variant="danger" size="medium" {...getDecisionProps('withdrawn')} />
+        <Button variant="secondary" size="medium" {...getDecisionProps('withdrawn')} />
       )}
       {resume && (
         <Section title={t('applications.mine.submittedContent')}>
@@ -89,5 +88,3 @@ function MyApplication({ application }: { application: Application }): ReactElem
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ response: { flex: 1 } });

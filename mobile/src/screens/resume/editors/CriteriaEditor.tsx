@@ -10,13 +10,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { FormTextField } from '../../../components/FormTextField';
 import { Section } from '../../../components/Section';
 import { useDraftForm } from '../../../data/drafts/useDraftForm';
 import { buildResumeDraftTarget } from '../../../data/resume/resumeDrafts';
 import { useCatalog } from '../../../i18n/useCatalog';
 import { showFailure } from '../../../stores/feedbackStore';
-import { ChipGroup } from './ChipGroup';
 import { type EditorProps, EditorScreen } from './EditorScreen';
 
 export function CriteriaEditor({ profile }: EditorProps): ReactElement {

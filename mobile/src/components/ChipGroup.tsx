@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '../../../components/Row';
-import { SPACING } from '../../../theme/tokens';
+import { Row } from './Row';
+import { SPACING } from '../theme/tokens';
 
 /** Wraps chips. Their touch targets already supply the gap between lines. */
 export function ChipGroup({ children }: { children: ReactNode }): ReactElement {

@@ -1,0 +1,16 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from './Row';
+
+/** Two buttons side by side. They stack when their labels do not fit on one line. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row gap="sm" isWrapping>
+      {Children.map(children, (button) => (
+        <View style={styles.cell}>{button}</View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });
