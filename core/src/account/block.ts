@@ -4,7 +4,7 @@ import { compositeIdSchema, idSchema, instantSchema } from '../schemas';
 
 /**
  * Why the server ended a thread, an interest or a meeting. `recruiter_unavailable` ends the offers and
- * meetings of one deleted or suspended recruiter, and never a thread.
+ * meetings of one deleted, suspended or removed recruiter, and never a thread.
  */
 export const CLOSURE_REASONS = [
   'blocked',

@@ -2,6 +2,7 @@ import { type CallableRequest, DomainError, userSchema } from '@engawa/core';
 import type { CallableHandler } from '../runtime/createCallable';
 import { requireDocument } from '../runtime/documents';
 import type { DatabaseContext } from '../runtime/ServerContext';
+import { revokeOpenInvites } from '../staff/revokeOpenInvites';
 import { getCompanyEffect } from './getCompanyEffect';
 
 /**
@@ -30,13 +31,8 @@ export async function markAccountDeleted(
       );
     }
 
-    if (user.isAdmin) {
-      // An admin has seen every open invite, and could use one to return.
-      const invites = await transaction.get(
-        firestore.collection('invites').where('companyId', '==', user.companyId),
-      );
-      invites.forEach((invite) => transaction.delete(invite.ref));
-    }
+    if (user.isAdmin && user.companyId !== null)
+      await revokeOpenInvites(context, transaction, user.companyId);
     if (companyEffect === 'closes_company') {
       transaction.update(firestore.doc(`companies/${user.companyId}`), { status: 'closed' });
     }

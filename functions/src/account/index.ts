@@ -3,10 +3,11 @@ import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebas
 import { onSchedule } from 'firebase-functions/scheduler';
 import { createCallable } from '../runtime/createCallable';
 import { parseDocument } from '../runtime/documents';
+import { hasChangedField } from '../runtime/hasChangedField';
 import type { FunctionTable, ServerContext } from '../runtime/ServerContext';
 import { createPageFunction } from '../web/createPageFunction';
 import { applyCompanyStatus } from './applyCompanyStatus';
-import { applyUserSuspension } from './applyUserSuspension';
+import { applyUserRestriction } from './applyUserRestriction';
 import { blockCounterpart } from './blockCounterpart';
 import { deleteAccount } from './deleteAccount';
 import { eraseAccountData } from './eraseAccountData';
@@ -32,18 +33,17 @@ function createTriggers(context: ServerContext): FunctionTable {
       const [companyId = '', studentId = ''] = params.blockId.split('_');
       return syncPairClosure(context, { companyId, studentId });
     }),
-    onUserSuspensionChanged: onDocumentUpdated(
+    onUserRestrictionChanged: onDocumentUpdated(
       { document: 'users/{userId}', ...LONG_TRIGGER_OPTIONS },
       async ({ data, params }) => {
-        if (data?.before.get('isSuspended') !== data?.after.get('isSuspended'))
-          await applyUserSuspension(context, params.userId);
+        if (hasChangedField(data, ['isSuspended', 'removalReason']))
+          await applyUserRestriction(context, params.userId);
       },
     ),
     onCompanyStatusChanged: onDocumentUpdated(
       { document: 'companies/{companyId}', ...LONG_TRIGGER_OPTIONS },
       async ({ data, params }) => {
-        if (data?.before.get('status') !== data?.after.get('status'))
-          await applyCompanyStatus(context, params.companyId);
+        if (hasChangedField(data, ['status'])) await applyCompanyStatus(context, params.companyId);
       },
     ),
     notifyMeetingClosure: onDocumentUpdated('meetings/{meetingId}', async ({ data }) => {

@@ -9,7 +9,8 @@ export const suspendedUserSchema = userSchema.extend({
 });
 type SuspendedUser = z.output<typeof suspendedUserSchema>;
 
-const companyStatusSchema = companySchema.pick({ name: true, status: true });
+/** No stricter than the rules, so that a company cannot escape a suspension with a malformed name. */
+const companyStatusSchema = companySchema.pick({ status: true }).extend({ name: z.string() });
 
 function buildSuspensionFields(
   isUserSuspended: boolean,

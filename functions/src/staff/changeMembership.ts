@@ -3,10 +3,12 @@ import type { Caller } from '../runtime/createCallable';
 import { listDocuments } from '../runtime/documents';
 import { requireAdmin } from '../runtime/requireCaller';
 import type { ServerContext } from '../runtime/ServerContext';
+import { isActiveMember } from './isActiveMember';
+import { revokeOpenInvites } from './revokeOpenInvites';
 
 type Membership = 'admin' | 'recruiter' | 'removed';
 
-/** Changes a colleague's standing in the calling admin's company, which always keeps an admin. */
+/** Changes a colleague's membership in the calling admin's company, which always keeps an admin. */
 export async function changeMembership(
   context: ServerContext,
   caller: Caller,
@@ -22,7 +24,7 @@ export async function changeMembership(
       transaction,
     );
     const adminIds = members
-      .filter((member) => member.isAdmin && !member.isSuspended)
+      .filter((member) => member.isAdmin && isActiveMember(member))
       .map((member) => member.id);
     const member = members.find(({ id }) => id === userId);
     // Two admins may be removing each other at this moment.
@@ -39,11 +41,7 @@ export async function changeMembership(
       if (adminIds.every((adminId) => adminId === userId)) {
         throw new DomainError('last_admin', `user ${userId} is the last admin of company ${companyId}`);
       }
-      // An admin has seen every open invite, and could use one to return.
-      const invites = await transaction.get(
-        firestore.collection('invites').where('companyId', '==', companyId),
-      );
-      invites.forEach((invite) => transaction.delete(invite.ref));
+      await revokeOpenInvites(context, transaction, companyId);
     }
 
     const isRemoved = membership === 'removed';

@@ -168,3 +168,18 @@ it('refuses a company that does not exist', async () => {
     reason: 'not_found',
   });
 });
+
+it.each([
+  { side: 'student', owner: 'company', collection: 'companies', fields: { name: ' ', industry: 'unknown' } },
+  { side: 'recruiter', owner: 'student', collection: 'studentProfiles', fields: { criteria: [1] } },
+] as const)(
+  'blocks a $owner whose own document is malformed',
+  async ({ side, owner, collection, fields }) => {
+    const chat = await createChat(context);
+    await context.firestore.doc(`${collection}/${chat[owner].id}`).update(fields);
+
+    await blockAs(side, chat);
+
+    expect(await readThread(context, chat.thread.id)).toMatchObject({ isOpen: false });
+  },
+);

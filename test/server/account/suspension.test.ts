@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { applyCompanyStatus } from '../../../functions/src/account/applyCompanyStatus';
-import { applyUserSuspension } from '../../../functions/src/account/applyUserSuspension';
+import { applyUserRestriction } from '../../../functions/src/account/applyUserRestriction';
+import { removeRecruiter } from '../../../functions/src/staff/removeRecruiter';
 import { SAFETY_COMMANDS } from '../../../scripts/safetyCommands';
 import { createUpcomingMeeting, readFields, readMeeting } from '../../support/account';
 import { createChat, readThread } from '../../support/chat';
-import { createTestContext } from '../../support/createTestContext';
-import { createPosting } from '../../support/creators';
+import { buildCaller, createTestContext } from '../../support/createTestContext';
+import { createPosting, createRecruiter } from '../../support/creators';
 import { createEvent } from '../../support/events';
 import { createOffer, createPairBlock, createParties, readInterest } from '../../support/interests';
 
@@ -14,7 +15,7 @@ const context = createTestContext();
 /** Runs the command, and then the handler of its trigger. */
 async function runUserCommand(name: 'suspend-user' | 'reinstate-user', userId: string) {
   await SAFETY_COMMANDS[name].run(context, ['--user', userId]);
-  await applyUserSuspension(context, userId);
+  await applyUserRestriction(context, userId);
 }
 
 async function runCompanyCommand(
@@ -81,6 +82,26 @@ it("cancels a suspended recruiter's meeting, and leaves the thread to their coll
 
   expect(await readMeeting(context, meeting.id)).toMatchObject({ closureReason: 'recruiter_unavailable' });
   expect(await readThread(context, chat.thread.id)).toMatchObject({ isOpen: true });
+});
+
+it("cancels a removed recruiter's meeting", async () => {
+  const chat = await createChat(context);
+  const meeting = await createUpcomingMeeting(context, chat);
+  const admin = await createRecruiter(context, { companyId: chat.company.id, isAdmin: true });
+
+  await removeRecruiter(context, buildCaller(admin.id), { userId: chat.recruiter.id });
+  await applyUserRestriction(context, chat.recruiter.id);
+
+  expect(await readMeeting(context, meeting.id)).toMatchObject({ closureReason: 'recruiter_unavailable' });
+});
+
+it('suspends a company whose name is malformed', async () => {
+  const { company } = await createParties(context);
+  await context.firestore.doc(`companies/${company.id}`).update({ name: ' ' });
+
+  await runCompanyCommand('suspend-company', company.id);
+
+  expect(await readFields(context, `companies/${company.id}`)).toMatchObject({ status: 'suspended' });
 });
 
 describe('a suspended company', () => {

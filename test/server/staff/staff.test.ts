@@ -159,6 +159,14 @@ describe('membership', () => {
     ).rejects.toMatchObject({ reason: 'last_admin' });
   });
 
+  it('does not count an admin whose number has passed to a new account', async () => {
+    await createRecruiter(context, { companyId: company.id, isAdmin: true }, { phone: null });
+
+    await expect(
+      setRecruiterAdmin(context, buildCaller(adminId), { userId: adminId, isAdmin: false }),
+    ).rejects.toMatchObject({ reason: 'last_admin' });
+  });
+
   it('keeps one admin when two remove each other at once', async () => {
     const otherAdminId = await createColleague({ isAdmin: true });
 
