@@ -4,6 +4,7 @@ import { resolveConfirmation } from '../../../mobile/src/stores/feedbackStore';
 import { setMessageDraft } from '../../../mobile/src/stores/messageDraftStore';
 import { backendContext } from '../../support/backendContext';
 import { generatePhoneNumber } from '../../support/builders';
+import { createChat } from '../../support/chat';
 import { createCompany, createRecruiter, createStudent } from '../../support/creators';
 import { renderApp } from '../../support/renderApp';
 import { confirmAction, findSelectedTab, pressButton, verifyPhoneNumber } from '../../support/appSteps';
@@ -79,6 +80,20 @@ it('tells a recruiter at once that they were removed', async () => {
     .doc(`users/${recruiter.id}`)
     .update({ companyId: null, removalReason: 'removed' });
 
+  expect(await screen.findByText('You were removed from your company')).toBeOnTheScreen();
+});
+
+it("leaves none of a company's chats or drafts on the device of a recruiter whom it removed", async () => {
+  const { recruiter, student, thread } = await createChat(backendContext);
+  await renderApp({ userId: recruiter.id, url: 'engawa://talk' });
+  await waitFor(async () => expect(await readDeviceStorage()).toContain(thread.id));
+  setMessageDraft(thread.id, 'Hello');
+
+  await backendContext.firestore
+    .doc(`users/${recruiter.id}`)
+    .update({ companyId: null, removalReason: 'removed' });
+
+  await waitFor(async () => expect(await readDeviceStorage()).not.toContain(student.id));
   expect(await screen.findByText('You were removed from your company')).toBeOnTheScreen();
 });
 

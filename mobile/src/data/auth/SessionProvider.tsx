@@ -12,6 +12,7 @@ import { useLiveDocument } from '../useLiveDocument';
 import { authKeys } from './authKeys';
 import { deriveSession } from './deriveSession';
 import { useAuthSync } from './useAuthSync';
+import { useCompanyChangeReset } from './useCompanyChangeReset';
 import { SessionContext, SessionFailureContext } from './useSession';
 
 export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
@@ -28,6 +29,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
     isPersisted: claimedRole !== null,
   });
   const user = userQuery.data;
+  useCompanyChangeReset(user);
   const profileQuery = useProfileDocument(user?.role === 'student' && !user.isSuspended ? user.id : null);
   const isSetupComplete = profileQuery.data?.isSetupComplete;
 

@@ -3,9 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { onIdTokenChanged, type User as AuthUser } from 'firebase/auth';
 import { useEffect } from 'react';
 import { useServices } from '../../services/useServices';
-import { resetAccountStores } from '../../stores/createPersistedStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { clearQueryCache } from '../queryCache';
+import { resetAccountState } from './resetAccountState';
 
 /** Keeps the session store equal to Firebase Auth, and clears an account's data when its login ends. */
 export function useAuthSync(): void {
@@ -14,12 +13,11 @@ export function useAuthSync(): void {
 
   useEffect(() => {
     function updateUserId(userId: string | null): void {
-      const { userId: previousUserId, logoutCount } = useSessionStore.getState();
+      const previousUserId = useSessionStore.getState().userId;
       if (userId === previousUserId) return;
       if (previousUserId === null) return useSessionStore.setState({ userId });
-      useSessionStore.setState({ userId, claimedRole: null, logoutCount: logoutCount + 1 });
-      resetAccountStores();
-      clearQueryCache(queryClient);
+      useSessionStore.setState({ userId, claimedRole: null });
+      resetAccountState(queryClient);
     }
 
     async function updateClaimedRole(authUser: AuthUser): Promise<void> {
