@@ -11,6 +11,7 @@ import { createStyleHook } from '../theme/createStyleHook';
 import { SPACING } from '../theme/tokens';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { StorageBanner } from './StorageBanner';
 import { useRefreshControl } from './useRefreshControl';
 import { useSnackbarClearance } from './useSnackbarClearance';
 
@@ -68,6 +69,7 @@ export function Screen({
       <View style={[styles.fill, safeAreaPadding]}>
         {header === undefined ? <ScreenHeader {...headerProps} /> : header}
         {hasTopInset && <OfflineBanner />}
+        {hasTopInset && <StorageBanner />}
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}

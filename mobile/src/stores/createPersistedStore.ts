@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { writeStorageItem } from './storageFailureStore';
 
 interface PersistedStoreOptions<State> {
   name: string;
@@ -16,8 +17,7 @@ const accountResetters: (() => void)[] = [];
 const storage = createJSONStorage(() => ({
   getItem: (key) => AsyncStorage.getItem(key),
   removeItem: (key) => AsyncStorage.removeItem(key),
-  // When the storage is full the state stays in memory, and the next change writes it again.
-  setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),
+  setItem: writeStorageItem,
 }));
 
 /** A store that survives a restart and a logout. It holds data only; its actions are functions beside it. */

@@ -9,6 +9,7 @@ import { renderApp, restartApp } from '../../support/renderApp';
 
 const TALK_URL = 'engawa://talk';
 const QUERY_CACHE_KEY = 'engawa.queries';
+const STORAGE_WARNING = /storage is full/;
 const getItem = jest.mocked(AsyncStorage.getItem);
 const setItem = jest.mocked(AsyncStorage.setItem);
 const readStoredItem = getItem.getMockImplementation()!;
@@ -109,6 +110,22 @@ describe('full storage', () => {
     await waitFor(async () =>
       expect(await listMessageBodies(backendContext, thread.id)).toEqual(['Still here']),
     );
+  });
+
+  it('warns that a draft is not stored, and stores it on Retry', async () => {
+    const { thread, student } = await createChat(backendContext);
+    await renderApp({ userId: student.id, url: `engawa://threads/${thread.id}` });
+    await screen.findByLabelText('Message');
+    setItem.mockRejectedValue(new Error('database or disk is full (code 13 SQLITE_FULL)'));
+
+    await fillField('Message', 'Half written');
+    await screen.findByText(STORAGE_WARNING);
+    setItem.mockImplementation(writeStoredItem);
+    await pressButton('Retry');
+    await waitFor(() => expect(screen.queryByText(STORAGE_WARNING)).toBeNull());
+
+    await restartApp({ url: `engawa://threads/${thread.id}` });
+    expect(await screen.findByDisplayValue('Half written')).toBeOnTheScreen();
   });
 });
 
