@@ -15,7 +15,7 @@ export function ConfirmationDialog({ request }: { request: ConfirmationRequest }
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Dialog visible onDismiss={() => resolveConfirmation(false)} style={styles.dialog}>
+    <Dialog visible onDismiss={() => resolveConfirmation('dismissed')} style={styles.dialog}>
       <ScrollView
         role="alertdialog"
         aria-label={title}
@@ -32,9 +32,9 @@ export function ConfirmationDialog({ request }: { request: ConfirmationRequest }
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
-            onPress={() => resolveConfirmation(true)}
+            onPress={() => resolveConfirmation('confirmed')}
           />
-          <Button variant="secondary" label={cancelLabel} onPress={() => resolveConfirmation(false)} />
+          <Button variant="secondary" label={cancelLabel} onPress={() => resolveConfirmation('declined')} />
         </Column>
       </ScrollView>
     </Dialog>

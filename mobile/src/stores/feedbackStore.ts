@@ -22,9 +22,12 @@ export interface ConfirmationRequest {
   isDestructive?: boolean;
 }
 
+/** A dialog is `dismissed` by a tap outside it, the back button or a later request. */
+type Decision = 'confirmed' | 'declined' | 'dismissed';
+
 interface FeedbackState {
   snackbar: SnackbarMessage | null;
-  confirmation: (ConfirmationRequest & { resolve: (isConfirmed: boolean) => void }) | null;
+  confirmation: (ConfirmationRequest & { resolve: (decision: Decision) => void }) | null;
 }
 
 export const useFeedbackStore = create<FeedbackState>(() => ({ snackbar: null, confirmation: null }));
@@ -46,13 +49,17 @@ export function dismissSnackbar(): void {
   useFeedbackStore.setState({ snackbar: null });
 }
 
-export function resolveConfirmation(isConfirmed: boolean): void {
-  useFeedbackStore.getState().confirmation?.resolve(isConfirmed);
+export function resolveConfirmation(decision: Decision): void {
+  useFeedbackStore.getState().confirmation?.resolve(decision);
   useFeedbackStore.setState({ confirmation: null });
 }
 
-/** Resolves to false when the dialog is cancelled, dismissed or replaced by a later request. */
-export function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
-  resolveConfirmation(false);
+/** For a dialog whose second button does something too. */
+export function requestDecision(request: ConfirmationRequest): Promise<Decision> {
+  resolveConfirmation('dismissed');
   return new Promise((resolve) => useFeedbackStore.setState({ confirmation: { ...request, resolve } }));
+}
+
+export async function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
+  return (await requestDecision(request)) === 'confirmed';
 }

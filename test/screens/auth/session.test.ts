@@ -36,7 +36,7 @@ it('leaves nothing of the account on the device after logging out', async () => 
 });
 
 describe('the logout confirmation', () => {
-  afterEach(() => resolveConfirmation(false));
+  afterEach(() => resolveConfirmation('dismissed'));
 
   async function openMyPage() {
     await renderApp({ userId: (await createStudent(backendContext)).id, url: 'engawa://my-page' });

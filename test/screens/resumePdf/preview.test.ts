@@ -135,6 +135,16 @@ describe('exporting while hidden', () => {
     await waitForProfile(student.id, { visible: true });
   });
 
+  it('exports nothing when the dialog is dismissed', async () => {
+    const { pdfPrinter } = await openPreview({ visible: false });
+    await pressText('Export PDF');
+
+    fireEvent.press(await screen.findByTestId('modal-backdrop', { includeHiddenElements: true }));
+
+    await waitFor(() => expect(screen.queryByText('Keep hidden')).toBeNull());
+    expect(pdfPrinter.printToFile).not.toHaveBeenCalled();
+  });
+
   it('exports and stays hidden when the student declines', async () => {
     const { student, fileSharer } = await openPreview({ visible: false });
     await pressText('Export PDF');

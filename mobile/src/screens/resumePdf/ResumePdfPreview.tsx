@@ -21,14 +21,14 @@ interface ResumePdfPreviewProps {
   /** The `YYYY-MM-DD` date that the résumé is printed as of. Defaults to today in Japan. */
   issueDate?: string;
   notice?: ReactNode;
-  /** The export waits for it. */
-  onBeforeExport?: () => Promise<void>;
+  /** Resolving to false cancels the export. */
+  confirmExport?: () => Promise<boolean>;
 }
 
 /** The pages with their style controls and the export button. It fills a `Screen` that is not scrollable. */
 export function ResumePdfPreview(props: ResumePdfPreviewProps): ReactElement {
   const today = getJapanDate(useNow());
-  const { resume, qrUrl, issueDate = today, notice, onBeforeExport } = props;
+  const { resume, qrUrl, issueDate = today, notice, confirmExport } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { HtmlPreview } = useServices();
@@ -44,8 +44,7 @@ export function ResumePdfPreview(props: ResumePdfPreviewProps): ReactElement {
   const html = useMemo(() => buildResumeHtml(document), [document]);
 
   async function handleExport(): Promise<void> {
-    await onBeforeExport?.();
-    exportPdf.run(document);
+    if (confirmExport === undefined || (await confirmExport())) exportPdf.run(document);
   }
 
   return (

@@ -7,7 +7,7 @@ import { useQrUrl } from '../../data/qr/useQrUrl';
 import { useSetVisibility } from '../../data/qr/useSetVisibility';
 import { useDraftedResume } from '../../data/resume/useDraftedResume';
 import { useLoadedProfile } from '../../data/resume/useLoadedProfile';
-import { requestConfirmation } from '../../stores/feedbackStore';
+import { requestDecision } from '../../stores/feedbackStore';
 import { MissingContentNotice } from './MissingContentNotice';
 import { ResumePdfPreview } from './ResumePdfPreview';
 
@@ -19,15 +19,16 @@ export function ResumePreviewScreen(): ReactElement {
   const qrUrl = useQrUrl();
   const setVisibility = useSetVisibility();
 
-  async function offerToUnhide(): Promise<void> {
-    if (profile.visible) return;
-    const isConfirmed = await requestConfirmation({
+  async function confirmExport(): Promise<boolean> {
+    if (profile.visible) return true;
+    const decision = await requestDecision({
       title: t('resumePdf.hidden.title'),
       message: t('resumePdf.hidden.message'),
       confirmLabel: t('resumePdf.hidden.confirm'),
       cancelLabel: t('resumePdf.hidden.cancel'),
     });
-    if (isConfirmed) setVisibility.run(true);
+    if (decision === 'confirmed') setVisibility.run(true);
+    return decision !== 'dismissed';
   }
 
   return (
@@ -36,7 +37,7 @@ export function ResumePreviewScreen(): ReactElement {
         resume={resume}
         qrUrl={qrUrl}
         notice={<MissingContentNotice resume={resume} />}
-        onBeforeExport={offerToUnhide}
+        confirmExport={confirmExport}
       />
     </Screen>
   );
