@@ -1,7 +1,8 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlayDismissal } from '../hooks/useOverlayDismissal';
 import { dismissSnackbar } from '../stores/feedbackStore';
 import { createStyleHook } from '../theme/createStyleHook';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -11,7 +12,7 @@ import { useSnackbarClearance } from './useSnackbarClearance';
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called when the user dismisses the sheet, not when `isOpen` turns false. */
+  /** Called when the user dismisses the sheet or leaves its screen, not when `isOpen` turns false. */
   onClose: () => void;
   title?: string;
   /** Rendered in a portal, outside the screen's navigation context: call `useNavigation` in the parent. */
@@ -42,11 +43,7 @@ function PresentedSheet({ onClose, title, children, footer }: Omit<SheetProps, '
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = Math.max(insets.bottom, SPACING.lg);
   useSnackbarClearance(footerHeight - insets.bottom);
-
-  const handleHardwareBack = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useOverlayDismissal(onClose);
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -55,9 +52,7 @@ function PresentedSheet({ onClose, title, children, footer }: Omit<SheetProps, '
     dismissSnackbar();
     modal?.present();
     isPresentedRef.current = true;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleHardwareBack());
     return () => {
-      subscription.remove();
       isPresentedRef.current = false;
       modal?.dismiss();
     };

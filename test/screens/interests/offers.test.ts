@@ -5,7 +5,7 @@ import { backendContext } from '../../support/backendContext';
 import { createInterest } from '../../support/creators';
 import { createOffer, createParties, readInterest } from '../../support/interests';
 import { setIsOnline } from '../../support/mocks/netInfo';
-import { renderApp } from '../../support/renderApp';
+import { openUrl, renderApp } from '../../support/renderApp';
 
 async function renderOffer(overrides: Partial<Interest> = {}) {
   const parties = await createParties(backendContext);
@@ -36,6 +36,17 @@ describe('Offers', () => {
     await pressButton('Accept');
 
     expect(await screen.findByText(`Say hello to ${company.name}.`)).toBeOnTheScreen();
+  });
+
+  it('leaves the student on the screen that they opened while accepting', async () => {
+    await renderOffer();
+    const acceptButton = await screen.findByRole('button', { name: 'Accept' });
+
+    fireEvent.press(acceptButton);
+    openUrl('engawa://bookmarks');
+
+    await screen.findByText("It's a match!");
+    expect(screen.queryByLabelText('Message')).toBeNull();
   });
 
   it('declines after one confirmation', async () => {

@@ -2,6 +2,7 @@ import { buildThreadUrl } from '@engawa/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listDeviceTokens } from '../../../functions/src/notifications/listDeviceTokens';
 import { logOut } from '../../../mobile/src/data/auth/authActions';
+import { requestConfirmation } from '../../../mobile/src/stores/feedbackStore';
 import { findSelectedTab, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { createThread } from '../../support/creators';
@@ -98,6 +99,37 @@ describe('a notification', () => {
     act(() => notifier.tapNotification('engawa://offers?segment=offer'));
 
     expect(await findSelectedTab(/^Offers/)).toBeOnTheScreen();
+  });
+
+  it('closes an open sheet when it is tapped', async () => {
+    const { notifier } = await renderStudentApp();
+    await pressButton('Industry');
+    await screen.findByRole('radio', { name: 'IT' });
+
+    act(() => notifier.tapNotification('engawa://applications'));
+
+    await screen.findByText('No applications yet');
+    expect(screen.queryByText('Manufacturing', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('cancels an open confirmation when it is tapped', async () => {
+    const { notifier } = await renderStudentApp();
+    const confirmation = requestConfirmation({ title: 'Title', message: 'Message', confirmLabel: 'Confirm' });
+
+    act(() => notifier.tapNotification('engawa://offers?segment=offer'));
+
+    expect(await confirmation).toBe(false);
+  });
+
+  it('returns to the tabs instead of stacking them again when it is tapped on another screen', async () => {
+    const { notifier } = await renderStudentApp();
+    await pressButton('Bookmarks');
+    await screen.findByText('No bookmarked companies');
+
+    act(() => notifier.tapNotification('engawa://offers?segment=offer'));
+
+    await findSelectedTab(/^Offers/);
+    expect(screen.queryByText('No bookmarked companies', { includeHiddenElements: true })).toBeNull();
   });
 
   it('leaves the screen as it is when its link has no route', async () => {

@@ -9,6 +9,7 @@ import { Pattern } from '../../components/Pattern';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useSession } from '../../data/auth/useSession';
+import { useOverlayDismissal } from '../../hooks/useOverlayDismissal';
 import { dismissMatchCelebration, useMatchStore } from '../../stores/matchStore';
 import { BRAND_COLORS } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
@@ -26,6 +27,7 @@ function MatchOverlay({ pair }: { pair: Pair }): ReactElement {
   const counterpartName = useSession().status === 'student' ? pair.companyName : pair.studentName;
   const title = t('interests.match.title');
   const message = t('interests.match.message', { name: counterpartName });
+  useOverlayDismissal(dismissMatchCelebration);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title} ${message}`);

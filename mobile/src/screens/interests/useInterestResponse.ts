@@ -33,6 +33,8 @@ export function useInterestResponse(): InterestResponder {
     {
       onSuccess: (_result, { interest, response }) => {
         if (response === 'declined') return showSuccess(t('interests.decline.done'));
+        // The user may have moved on while the response was being sent.
+        if (!navigation.isFocused()) return showSuccess(t('interests.match.title'));
         navigation.navigate('Chat', { threadId: buildThreadId(interest.companyId, interest.studentId) });
         showMatchCelebration(interest);
         promptForNotifications();

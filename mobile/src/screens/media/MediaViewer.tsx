@@ -9,6 +9,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useOverlayDismissal } from '../../hooks/useOverlayDismissal';
 import { DARK_COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { ColorsContext } from '../../theme/useColors';
@@ -30,6 +31,7 @@ export function MediaViewer({ storageKeys, initialIndex = 0, onClose }: MediaVie
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const lastIndex = storageKeys.length - 1;
   const [pageSize, setPageSize] = useState({ width: frame.width, height: frame.height });
+  useOverlayDismissal(onClose);
 
   function renderPage(storageKey: string, index: number): ReactElement | null {
     if (getKeyMediaKind(storageKey) === 'image') {

@@ -4,6 +4,7 @@ import { use, useEffect } from 'react';
 import type { ChatRouteParams } from '../../navigation/routes/chat';
 import { reportError } from '../../services/reportError';
 import { useServices } from '../../services/useServices';
+import { resolveConfirmation } from '../../stores/feedbackStore';
 
 /** Opens the screen of a tapped notification, and hides the notifications of the chat that is on screen. */
 export function useNotificationRouting(): void {
@@ -22,6 +23,8 @@ export function useNotificationRouting(): void {
   useEffect(
     () =>
       notifier.subscribeToTaps((url) => {
+        // An open dialog would ask about the previous screen, above the new one.
+        resolveConfirmation(false);
         try {
           linkTo(url.replace('engawa://', '/'));
         } catch (error) {

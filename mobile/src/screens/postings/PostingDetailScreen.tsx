@@ -14,6 +14,8 @@ export function PostingDetailScreen({ route }: ScreenProps<'PostingDetail'>): Re
   const isRecruiter = useSession().status === 'recruiter';
   return (
     <Screen
+      // A link to another posting reuses this screen, and must not inherit its scroll position.
+      key={route.params.postingId}
       headerRight={posting && <BookmarkButton kind="posting" targetId={posting.id} name={posting.title} />}
       footer={posting && !isRecruiter && <ApplyButton posting={posting} />}
     >

@@ -26,7 +26,8 @@ export function StatusControl({ applicant }: { applicant: Applicant }): ReactEle
   const name = resume?.fullName ?? '';
   const action = useCallable('setApplicationStatus', {
     onSuccess: ({ threadId }, { status }) => {
-      if (threadId !== null) navigation.navigate('Chat', { threadId });
+      // The user may have moved on while the change was being sent.
+      if (threadId !== null && navigation.isFocused()) navigation.navigate('Chat', { threadId });
       showSuccess(
         t('applications.company.statusChanged', { name, status: t(`applications.stage.${status}`) }),
       );
