@@ -12,7 +12,7 @@ import { TEST_BACKEND } from '../support/testBackend';
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-it('3. exports a PDF with the QR code after basic info is filled in and saved', async () => {
+it('check 3: saved basic info exports as a PDF with the QR code', async () => {
   // The native print engine is absent, so the "PDF" holds the HTML that it was asked to print.
   jest.mocked(printToFileAsync).mockImplementation((options) => {
     const file = new File(Paths.cache, 'printed.pdf');

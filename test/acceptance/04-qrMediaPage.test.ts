@@ -11,7 +11,7 @@ async function fetchEmbeddedFile(html: string, tagName: string) {
   return (await fetch(escapedUrl.replaceAll('&amp;', '&'))).text();
 }
 
-it('4. Scan QR of visible profile → media page shows uploaded images/videos', async () => {
+it("check 4: a visible profile's QR code opens its uploaded images and videos", async () => {
   const student = await createStudent(backendContext);
   await renderApp({ userId: student.id, url: 'engawa://resume' });
   await addFromLibrary(createImageAsset({ width: 800, height: 600 }), createVideoAsset(5_000));

@@ -5,7 +5,7 @@ import { createStudent } from '../support/creators';
 import { showQrCode } from '../support/qrSteps';
 import { openUrl, renderApp } from '../support/renderApp';
 
-it('5. Toggle profile hidden → scan same QR → "not available"', async () => {
+it('check 5: the same QR code shows "not available" once the profile is hidden', async () => {
   const student = await createStudent(backendContext);
   await renderApp({ userId: student.id, url: 'engawa://resume' });
   const qrUrl = await showQrCode();

@@ -5,7 +5,7 @@ import { renderApp } from '../support/renderApp';
 import { createListedCompany, generateKeyword } from '../support/search';
 import { enterKeyword, selectOption } from '../support/searchSteps';
 
-it('6. lists only matching postings for industry IT and type short internship', async () => {
+it('check 6: the filters IT and short internship list only matching postings', async () => {
   // Other tests share the backend, so a keyword narrows the list to these three companies.
   const tagline = generateKeyword();
   await Promise.all([

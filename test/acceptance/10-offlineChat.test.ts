@@ -7,7 +7,7 @@ import { setIsOnline } from '../support/mocks/netInfo';
 
 const BANNER_TEXT = "You're offline. Showing what was saved.";
 
-it('10. Airplane mode in chat → banner shown, send disabled; reconnect → enabled', async () => {
+it('check 10: an offline chat shows a banner and disables Send until it reconnects', async () => {
   const { student, thread } = await createChat(backendContext);
   await openChat(student.id, thread.id);
   await fillField('Message', 'Hello');

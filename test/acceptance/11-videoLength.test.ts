@@ -5,7 +5,7 @@ import { addFromLibrary } from '../support/mediaSteps';
 import { createVideoAsset } from '../support/mocks/expoImagePicker';
 import { renderApp } from '../support/renderApp';
 
-it('11. Upload 90 s video → rejected with length message', async () => {
+it('check 11: a 90-second video is rejected with the length message', async () => {
   const student = await createStudent(backendContext);
   const { mediaStore } = await renderApp({ userId: student.id, url: 'engawa://resume' });
   const uploadSpy = jest.spyOn(mediaStore, 'upload');
