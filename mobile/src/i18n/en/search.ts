@@ -28,6 +28,8 @@ export const search = {
     noPostings: 'No bookmarked postings',
     noCompaniesHint: 'Tap the bookmark on a company to keep it here. Only you can see it.',
     noPostingsHint: 'Bookmark a posting and its deadline shows up on My page. Only you can see it.',
+    usage: '{{usedCount}} of {{limit}} saved',
+    limitReached: 'You can keep up to {{limit}}. Remove a bookmark to add this one.',
     browse: 'Browse companies',
     unavailable: { company: 'A company that is no longer listed', posting: 'A posting that was removed' },
   },

@@ -3,6 +3,7 @@ export const staff = {
   admin: 'Admin',
   ownName: '{{name}} (you)',
   adminsOnly: 'Admins invite and remove staff.',
+  showMore: 'Show more staff',
   manage: 'Manage {{name}}',
   displayName: 'Your name',
   displayNameHint: "Students see this on your company's page and in chat",
@@ -24,7 +25,8 @@ export const staff = {
   remove: {
     action: 'Remove from company',
     title: 'Remove {{name}}?',
-    message: 'They lose access to students, applications and chats at once. Their messages stay.',
+    message:
+      'They lose access to students, applications and chats at once. Their pending offers and meetings are cancelled, and their messages stay.',
   },
   join: {
     title: 'Join your company',
@@ -47,6 +49,7 @@ export const staff = {
     shareCode: 'Share {{code}}',
     shareText:
       'Join {{companyName}} on Engawa. Sign up in the app, choose "I\'m a recruiter" and enter {{code}}. The code works once, until {{expiry}}.',
+    showMore: 'Show older codes',
     revoke: 'Revoke',
     revokeCode: 'Revoke {{code}}',
     revokeTitle: 'Revoke this code?',

@@ -30,6 +30,8 @@ export const search: typeof english = {
     noPostings: 'ブックマークした募集はありません',
     noCompaniesHint: '気になる企業をブックマークすると、ここに並びます。企業には知られません。',
     noPostingsHint: '募集をブックマークすると、締切がマイページに表示されます。企業には知られません。',
+    usage: '{{usedCount}} / {{limit}}件',
+    limitReached: 'ブックマークは{{limit}}件までです。追加するには、ほかのブックマークを外してください。',
     browse: '企業をさがす',
     unavailable: { company: '掲載を終了した企業', posting: '削除された募集' },
   },

@@ -5,6 +5,7 @@ export const staff: typeof english = {
   admin: '管理者',
   ownName: '{{name}}（自分）',
   adminsOnly: 'メンバーの招待と削除は管理者が行います。',
+  showMore: 'メンバーをもっと見る',
   manage: '{{name}}さんを管理',
   displayName: '名前',
   displayNameHint: '企業ページとトークで学生に表示されます',
@@ -26,7 +27,8 @@ export const staff: typeof english = {
   remove: {
     action: 'メンバーから外す',
     title: '{{name}}さんをメンバーから外しますか？',
-    message: '学生・応募・トークをすぐに見られなくなります。送信済みのメッセージは残ります。',
+    message:
+      '学生・応募・トークをすぐに見られなくなります。返事待ちのオファーと面談は取り消され、送信済みのメッセージは残ります。',
   },
   join: {
     title: '会社に参加する',
@@ -49,6 +51,7 @@ export const staff: typeof english = {
     shareCode: '{{code}} を共有',
     shareText:
       'Engawaの「{{companyName}}」に招待します。アプリで新規登録し、「採用担当者」を選んで {{code}} を入力してください。{{expiry}}まで、1回だけ使えます。',
+    showMore: '以前のコードを見る',
     revoke: '無効にする',
     revokeCode: '{{code}} を無効にする',
     revokeTitle: 'このコードを無効にしますか？',
