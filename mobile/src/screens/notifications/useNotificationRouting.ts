@@ -24,7 +24,7 @@ export function useNotificationRouting(): void {
     () =>
       notifier.subscribeToTaps((url) => {
         // An open dialog would ask about the previous screen, above the new one.
-        resolveConfirmation(false);
+        resolveConfirmation('dismissed');
         try {
           linkTo(url.replace('engawa://', '/'));
         } catch (error) {
