@@ -1,20 +1,39 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { doc, getDoc, setDoc } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, query, setDoc, where } from 'firebase/firestore';
 import { describe, it } from 'vitest';
 import { createRulesHarness } from '../support/createRulesHarness';
 
-const { clients, company } = await createRulesHarness();
+const { clients, company, student, seed } = await createRulesHarness();
 
-describe.each(Object.entries(clients))('%s', (_clientName, client) => {
-  it('reads a document that the rules make public', async () => {
-    await assertSucceeds(getDoc(doc(client, 'companies', company.id)));
-  });
+// Shows that the denials below come from the rules, and not from a broken client.
+it.each(Object.entries(clients))('allows %s to get a public document', async (_clientName, client) => {
+  await assertSucceeds(getDoc(doc(client, 'companies', company.id)));
+});
 
-  it('cannot read a collection that the rules do not name', async () => {
-    await assertFails(getDoc(doc(client, 'unknown/document')));
-  });
+describe.each([
+  'abuseReports',
+  'deletionJobs',
+  'deviceTokens',
+  'rateLimits',
+  'verificationCodes',
+  'unknownCollection',
+])('%s', async (collectionName) => {
+  const fields = { userId: student.id, reporterId: student.id };
+  await seed(`${collectionName}/${student.id}`, fields);
 
-  it('cannot write a collection that the rules do not name', async () => {
-    await assertFails(setDoc(doc(client, 'unknown/document'), {}));
+  describe.each(['guest', 'student', 'admin'] as const)('as %s', (clientName) => {
+    const documents = collection(clients[clientName], collectionName);
+
+    it('denies a get', async () => {
+      await assertFails(getDoc(doc(documents, student.id)));
+    });
+
+    it('denies a list', async () => {
+      await assertFails(getDocs(query(documents, where('userId', '==', student.id))));
+    });
+
+    it('denies a write', async () => {
+      await assertFails(setDoc(doc(documents, student.id), fields));
+    });
   });
 });

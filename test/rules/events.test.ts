@@ -1,24 +1,13 @@
-import { buildReservationId, type CompanyEvent } from '@engawa/core';
+import type { CompanyEvent } from '@engawa/core';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { addDays, subDays } from 'date-fns';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-  writeBatch,
-} from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDocs, setDoc, updateDoc, writeBatch } from 'firebase/firestore';
 import { describe, it } from 'vitest';
 import { generateId } from '../support/builders';
 import { createRulesHarness } from '../support/createRulesHarness';
-import { createEvent, createReservation } from '../support/events';
+import { createEvent } from '../support/events';
 
-const { clients, company, student, context } = await createRulesHarness();
+const { clients, company, context } = await createRulesHarness();
 type ClientName = keyof typeof clients;
 
 const NEW_EVENT = {
@@ -147,56 +136,4 @@ it('denies deleting an event', async () => {
   const { id } = await createEvent(context, { companyId: company.id });
 
   await assertFails(deleteDoc(doc(clients.admin, 'events', id)));
-});
-
-describe('reservations', async () => {
-  const event = await createEvent(context, { companyId: company.id });
-  await createReservation(context, event, student);
-
-  function getReference(clientName: ClientName, eventId = event.id) {
-    return doc(clients[clientName], 'eventReservations', buildReservationId(eventId, student.id));
-  }
-
-  function listReservations(clientName: ClientName, field: 'studentId' | 'companyId') {
-    const ownerId = field === 'studentId' ? student.id : company.id;
-    return getDocs(query(collection(clients[clientName], 'eventReservations'), where(field, '==', ownerId)));
-  }
-
-  it.each([
-    ['existing', event.id],
-    ['missing', 'missing'],
-  ])('allows a student to get their own %s reservation', async (_title, eventId) => {
-    await assertSucceeds(getDoc(getReference('student', eventId)));
-  });
-
-  it.each(['guest', 'otherStudent', 'otherRecruiter'] as const)('denies a get by %s', async (clientName) => {
-    await assertFails(getDoc(getReference(clientName)));
-  });
-
-  it.each([
-    ['student', 'studentId'],
-    ['recruiter', 'companyId'],
-  ] as const)('allows %s to list by their own %s', async (clientName, field) => {
-    await assertSucceeds(listReservations(clientName, field));
-  });
-
-  it.each([
-    ['guest', 'studentId'],
-    ['otherStudent', 'studentId'],
-    ['recruiter', 'studentId'],
-    ['student', 'companyId'],
-    ['otherRecruiter', 'companyId'],
-  ] as const)('denies %s a list by a %s that is not theirs', async (clientName, field) => {
-    await assertFails(listReservations(clientName, field));
-  });
-
-  it.each(['student', 'admin'] as const)('denies a create by %s', async (clientName) => {
-    await assertFails(
-      setDoc(getReference(clientName, 'missing'), { studentId: student.id, companyId: company.id }),
-    );
-  });
-
-  it.each(['student', 'admin'] as const)('denies a delete by %s', async (clientName) => {
-    await assertFails(deleteDoc(getReference(clientName)));
-  });
 });

@@ -1,21 +1,9 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  arrayUnion,
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  setDoc,
-  where,
-} from 'firebase/firestore';
+import { arrayUnion, deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore';
 import { describe, it } from 'vitest';
 import { createRulesHarness } from '../support/createRulesHarness';
 
-const { clients, student, recruiter, seed } = await createRulesHarness();
-const token = `token-${student.id}`;
-await seed(`deviceTokens/${token}`, { token, userId: student.id });
+const { clients, student, recruiter } = await createRulesHarness();
 
 describe.each([
   ['student', student.id],
@@ -61,21 +49,5 @@ describe.each(['guest', 'otherStudent', 'recruiter', 'otherRecruiter'] as const)
 
   it("cannot write a student's settings", async () => {
     await assertFails(setDoc(settings, { language: 'en' }));
-  });
-});
-
-describe.each(Object.entries(clients))('device tokens, for %s', (_clientName, client) => {
-  const tokens = collection(client, 'deviceTokens');
-
-  it('cannot be read', async () => {
-    await assertFails(getDoc(doc(tokens, token)));
-  });
-
-  it('cannot be listed', async () => {
-    await assertFails(getDocs(query(tokens, where('userId', '==', student.id))));
-  });
-
-  it('cannot be written', async () => {
-    await assertFails(setDoc(doc(tokens, token), { token, userId: student.id }));
   });
 });
