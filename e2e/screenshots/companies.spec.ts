@@ -32,6 +32,10 @@ test('Company detail for a guest', async ({ openApp, t }) => {
   await expect(page.getByText(t('companies.detail.staffInvitation'))).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await captureScreen(page, 'company-detail-guest');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('common.offlineBanner')).filter({ visible: true }).last()).toBeVisible();
+  await captureScreen(page, 'company-detail-offline');
 });
 
 test('a company that has closed', async ({ openApp, t }) => {

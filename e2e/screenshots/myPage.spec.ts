@@ -22,4 +22,8 @@ test('first steps', async ({ openApp, t }) => {
   const page = await openApp({ userId: student.id, path: '/my-page' });
   await expect(page.getByText(t('myPage.firstSteps.title'))).toBeVisible();
   await captureScreen(page, 'my-page-first-steps');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('common.offlineBanner'))).toBeVisible();
+  await captureScreen(page, 'my-page-offline');
 });

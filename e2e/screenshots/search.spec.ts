@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
 import { backendContext } from '../../test/support/backendContext';
 import { createStudent } from '../../test/support/creators';
+import { backdateFixtureCompanies } from '../harness/backdateFixtureCompanies';
 import { captureScreen } from '../harness/captureScreen';
 import { expect, test } from '../harness/fixtures';
 
@@ -18,6 +19,8 @@ async function selectFilter(page: Page, chipLabel: string, optionLabel: string) 
 function locateKeywordField(page: Page, t: TFunction) {
   return page.getByRole('searchbox', { name: t('search.placeholder') });
 }
+
+test.beforeAll(backdateFixtureCompanies);
 
 test('Search and its filters', async ({ openApp, t }) => {
   const page = await openApp({ userId: DEMO_LOGINS.student });

@@ -3,7 +3,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { TextColorName } from '../theme/colors';
 import { createStyleHook } from '../theme/createStyleHook';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
-import { Icon, type GlyphName } from './Icon';
+import { type GlyphName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -55,7 +56,7 @@ export function Button({
         style,
       ]}
     >
-      {isLoading ? <Spinner color={color} /> : icon && <Icon name={icon} size={18} color={color} />}
+      {isLoading ? <Spinner color={color} /> : icon && <InlineIcon name={icon} size={18} color={color} />}
       <Text variant="label" color={color} align="center" style={hasContainer && styles.label}>
         {label}
       </Text>
@@ -80,6 +81,6 @@ const useStyles = createStyleHook((colors) => ({
   secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   text: { gap: 6 },
   danger: { backgroundColor: colors.tones.danger.background },
-  disabled: { backgroundColor: colors.surface },
+  disabled: { borderColor: colors.surface, backgroundColor: colors.surface },
   label: { fontSize: 16, lineHeight: 22 },
 }));

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyleHook } from '../theme/createStyleHook';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
-import { Icon, type GlyphName } from './Icon';
+import { type GlyphName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,7 +33,7 @@ export function Chip({ label, onPress, isSelected, trailingIcon, onClear }: Chip
         <Text variant="label" color={color}>
           {label}
         </Text>
-        {trailingIcon && !onClear && <Icon name={trailingIcon} size={15} color={color} />}
+        {trailingIcon && !onClear && <InlineIcon name={trailingIcon} size={15} color={color} />}
       </Touchable>
       {onClear && (
         <Touchable
@@ -40,7 +41,7 @@ export function Chip({ label, onPress, isSelected, trailingIcon, onClear }: Chip
           onPress={() => onClear()}
           style={[styles.target, styles.clear]}
         >
-          <Icon name="close" size={15} color={color} />
+          <InlineIcon name="close" size={15} color={color} />
         </Touchable>
       )}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../theme/tokens';
 import { Column } from './Column';
 import { FieldError } from './FieldError';
 import { Row } from './Row';
@@ -26,7 +27,7 @@ export function FieldFrame({
   const { t } = useTranslation();
   return (
     <Column gap="xs">
-      <Row gap="sm">
+      <Row isWrapping style={styles.label}>
         <Text variant="label">{label}</Text>
         {isOptional && (
           <Text variant="caption" color="muted">
@@ -53,4 +54,7 @@ export function FieldFrame({
   );
 }
 
-const styles = StyleSheet.create({ message: { flexGrow: 1, flexBasis: '50%' } });
+const styles = StyleSheet.create({
+  label: { columnGap: SPACING.sm },
+  message: { flexGrow: 1, flexBasis: '50%' },
+});

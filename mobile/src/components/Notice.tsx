@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ToneName } from '../theme/colors';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
-import { Icon, type GlyphName } from './Icon';
+import { type GlyphName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,8 +24,8 @@ export function Notice({ tone, message, icon, action }: NoticeProps): ReactEleme
   const { fontScale } = useWindowDimensions();
   return (
     <Row isWrapping style={[styles.notice, { backgroundColor: colors.tones[tone].background }]}>
-      <Row gap="sm" style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
-        {icon && <Icon name={icon} size={18} color={tone} />}
+      <Row gap="sm" align="flex-start" style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
+        {icon && <InlineIcon name={icon} size={18} lineHeight={TYPOGRAPHY.label.lineHeight} color={tone} />}
         <Text
           role={tone === 'danger' ? 'alert' : undefined}
           aria-live="polite"

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import type { ToneName } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
-import { Icon, type GlyphName } from './Icon';
+import { type GlyphName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -19,7 +20,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
     // The outer row keeps the tag at its content width inside a column, without overriding alignSelf.
     <Row style={styles.container}>
       <Row gap="xs" style={[styles.tag, { backgroundColor: colors.tones[tone].background }]}>
-        {icon && <Icon name={icon} size={13} color={tone} />}
+        {icon && <InlineIcon name={icon} size={13} color={tone} />}
         <Text variant="label" color={tone} style={styles.label}>
           {label}
         </Text>

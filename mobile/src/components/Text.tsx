@@ -11,6 +11,9 @@ interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
+/** As on both platforms, large styles grow less than body text, and stay larger than it at 200 %. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = { display: 1.5, title: 1.75 };
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -24,6 +27,7 @@ export function Text({
     <NativeText
       // Avoids a last line of one word or character.
       lineBreakStrategyIOS="standard"
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

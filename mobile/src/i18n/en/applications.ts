@@ -52,6 +52,7 @@ export const applications = {
     editSheet: 'Edit this entry sheet',
     review: 'Review',
     reviewTitle: 'Review and send',
+    content: 'What you will send',
     reviewIntro:
       '{{companyName}} will receive exactly this, with your contact details. Later edits do not change it.',
     hiddenProfile:

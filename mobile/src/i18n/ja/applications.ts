@@ -54,6 +54,7 @@ export const applications: typeof english = {
     editSheet: 'このシートを編集する',
     review: '内容を確認する',
     reviewTitle: '応募内容の確認',
+    content: '提出する内容',
     reviewIntro:
       '連絡先を含む以下の内容が、そのまま{{companyName}}に届きます。応募後に編集しても、届いた内容は変わりません。',
     hiddenProfile:

@@ -30,7 +30,9 @@ export function CompanyHero({ company, coverHeight }: CompanyHeroProps): ReactEl
       </StoredCompanyCover>
       <View style={styles.identity}>
         <Row gap="md" align="flex-end" justify="space-between" isWrapping style={styles.logoRow}>
-          <StoredCompanyLogo companyId={id} name={name} logoKey={company.logoKey} size={62} hasRing />
+          <View style={styles.logo}>
+            <StoredCompanyLogo companyId={id} name={name} logoKey={company.logoKey} size={62} hasRing />
+          </View>
           {replyTimeDays !== null && (
             <Tag
               tone="success"
@@ -62,6 +64,7 @@ export function CompanyHero({ company, coverHeight }: CompanyHeroProps): ReactEl
 const styles = StyleSheet.create({
   video: { position: 'absolute', bottom: 60, alignSelf: 'center' },
   identity: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  logoRow: { marginTop: -32, marginBottom: SPACING.sm },
+  logoRow: { marginVertical: SPACING.sm },
+  logo: { marginTop: -40 },
   tagline: { marginTop: SPACING.sm },
 });

@@ -46,15 +46,11 @@ export function CompanyPostingsSection({
   const shownPostings = showsAll ? openPostings : matchingPostings.slice(0, INITIAL_POSTING_COUNT);
   const openCount = openPostings.length;
   const isNarrowed = !showsAll && matchingPostings.length < openCount;
+  const countLabel = isNarrowed
+    ? t('companies.detail.matchingCount', { matchingCount: matchingPostings.length, openCount })
+    : t('search.openPostingCount', { count: openCount });
   return (
-    <Section
-      title={t('companies.detail.postings')}
-      detail={
-        isNarrowed
-          ? t('companies.detail.matchingCount', { matchingCount: matchingPostings.length, openCount })
-          : t(openCount > 0 ? 'search.openPostingCount' : 'search.noOpenPostings', { count: openCount })
-      }
-    >
+    <Section title={t('companies.detail.postings')} detail={openCount > 0 ? countLabel : undefined}>
       {openCount === 0 && <Text color="muted">{t('companies.detail.noPostings')}</Text>}
       {shownPostings.map((posting) => (
         <PostingCard

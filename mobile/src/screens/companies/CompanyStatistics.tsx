@@ -2,15 +2,19 @@ import type { Company } from '@engawa/core';
 import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useCatalog } from '../../i18n/useCatalog';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SPACING } from '../../theme/tokens';
 
+/** Above this, three columns do not fit a phone, so the statistics become rows. */
+const MAX_COLUMN_FONT_SCALE = 1.3;
+
 export function CompanyStatistics({ company }: { company: Company }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale > MAX_COLUMN_FONT_SCALE;
   const { getPrefectureLabel } = useCatalog();
   const { foundedYear, employees, prefecture } = company;
   const statistics = compact([
@@ -25,9 +29,13 @@ export function CompanyStatistics({ company }: { company: Company }): ReactEleme
     { label: t('companies.detail.headOffice'), value: getPrefectureLabel(prefecture) },
   ]);
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, !isStacked && styles.columns]}>
       {statistics.map(({ label, value }, index) => (
-        <View key={label} accessible style={[styles.cell, index > 0 && styles.dividedCell]}>
+        <View
+          key={label}
+          accessible
+          style={isStacked ? styles.row : [styles.column, index > 0 && styles.dividedColumn]}
+        >
           <Text variant="heading" align="center">
             {value}
           </Text>
@@ -42,13 +50,19 @@ export function CompanyStatistics({ company }: { company: Company }): ReactEleme
 
 const useStyles = createStyleHook((colors) => ({
   panel: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     rowGap: SPACING.sm,
     paddingVertical: 10,
     borderRadius: RADIUS.field,
     backgroundColor: colors.surface,
   },
-  cell: { flexGrow: 1, minWidth: '33%', paddingHorizontal: SPACING.xs },
-  dividedCell: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  columns: { flexDirection: 'row' },
+  row: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  column: { flex: 1, paddingHorizontal: SPACING.xs },
+  dividedColumn: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -10,7 +10,6 @@ import { Column } from '../../components/Column';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
 import { useCreateEntrySheet } from '../../data/entrySheets/useCreateEntrySheet';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -60,10 +59,7 @@ export function NewEntrySheetScreen({ navigation }: ScreenProps<'NewEntrySheet'>
     <Screen title={t('entrySheets.create')} footer={footer}>
       {!isOnline && <Notice tone="neutral" message={t('entrySheets.needsConnection')} />}
       <NameFields control={control} />
-      <Section title={t('entrySheets.commonQuestions')}>
-        <Text variant="caption" color="muted">
-          {t('entrySheets.commonQuestionsHint')}
-        </Text>
+      <Section title={t('entrySheets.commonQuestions')} description={t('entrySheets.commonQuestionsHint')}>
         <Column gap="sm">
           {commonQuestions.map(({ name, question }) => (
             <ChoiceRow

@@ -21,4 +21,4 @@ export function StepButtons({ nextLabel, isNextDisabled, onBack, onNext }: StepB
   );
 }
 
-const styles = StyleSheet.create({ back: { flex: 2 }, next: { flex: 3 } });
+const styles = StyleSheet.create({ back: { flexGrow: 1 }, next: { flexGrow: 2, flexShrink: 1 } });

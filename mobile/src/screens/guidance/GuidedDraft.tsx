@@ -8,10 +8,12 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { StepIndicator } from '../../components/StepIndicator';
 import { useDraftForm } from '../../data/drafts/useDraftForm';
 import { discardDraft } from '../../stores/draftStore';
+import { SPACING } from '../../theme/tokens';
 import { StepButtons } from '../entrySheets/StepButtons';
 import { confirmReplacement } from './confirmReplacement';
 import { DraftPreview } from './DraftPreview';
@@ -65,7 +67,7 @@ export function GuidedDraft({
   );
 
   return (
-    <Screen title={t(`guidance.topics.${topic}.name`)} footer={footer}>
+    <Screen title={t(`guidance.topics.${topic}.name`)} footer={footer} contentStyle={styles.content}>
       <StepIndicator
         stepCount={PROMPT_NAMES.length}
         currentStep={Math.min(stepIndex + 1, PROMPT_NAMES.length)}
@@ -78,3 +80,5 @@ export function GuidedDraft({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACING.lg } });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -75,7 +75,7 @@ export function CompanyCard({ match, isFiltered = false }: CompanyCardProps): Re
           </Text>
           {company.replyTimeDays !== null && (
             <Row gap="xs">
-              <Icon name="chatbubble-ellipses-outline" size={14} color="success" />
+              <InlineIcon name="chatbubble-ellipses-outline" size={14} color="success" />
               <Text variant="caption" color="success">
                 {t('companies.replyTime', { count: company.replyTimeDays })}
               </Text>

@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { FooterNote } from '../../../components/FooterNote';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import type { Submission } from '../../../data/applications/applicationWrites';
 import type { Action } from '../../../data/useAction';
@@ -80,8 +81,10 @@ export function ReviewStep({
         />
       )}
       <SubmissionWarnings submission={submission} posting={posting} />
-      <ApplicantIdentity resume={resume} isLarge />
-      <ApplicationDocuments resume={resume} entrySheet={entrySheet} />
+      <Section title={t('applications.apply.content')}>
+        <ApplicantIdentity resume={resume} />
+        <ApplicationDocuments resume={resume} entrySheet={entrySheet} />
+      </Section>
     </Screen>
   );
 }

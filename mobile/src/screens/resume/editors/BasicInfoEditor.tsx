@@ -9,7 +9,6 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/FormTextField';
 import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
 import { useDraftForm } from '../../../data/drafts/useDraftForm';
 import { buildResumeDraftTarget } from '../../../data/resume/resumeDrafts';
 import { useNow } from '../../../hooks/useNow';
@@ -66,11 +65,7 @@ export function BasicInfoEditor({ profile }: EditorProps): ReactElement {
       />
       <GradYearField form={form} />
       <PhotoField profile={profile} />
-      <Section title={t('resume.contact.title')}>
-        <Text variant="caption" color="muted">
-          {t('resume.contact.privacy')}
-        </Text>
-      </Section>
+      <Section title={t('resume.contact.title')} description={t('resume.contact.privacy')} />
       <AddressFields form={form} />
       <FormTextField
         control={control}
