@@ -1,3 +1,4 @@
+import { DomainError } from '@engawa/core';
 import {
   type DocumentReference,
   type DocumentSnapshot,
@@ -20,6 +21,16 @@ export function parseDocument<Output>(snapshot: DocumentSnapshot, schema: z.ZodT
   const invalidFields = result.error.issues.map((issue) => issue.path.join('.'));
   console.warn(`skipped malformed document ${snapshot.ref.path}: ${invalidFields.join(', ')}`);
   return null;
+}
+
+export async function requireDocument<Output>(
+  transaction: Transaction,
+  reference: DocumentReference,
+  schema: z.ZodType<Output>,
+): Promise<Output> {
+  const document = parseDocument(await transaction.get(reference), schema);
+  if (document === null) throw new DomainError('not_found', `${reference.path} is missing or malformed`);
+  return document;
 }
 
 export function parseDocuments<Output>(

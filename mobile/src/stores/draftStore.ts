@@ -16,6 +16,8 @@ const draftSchema = z.object({
   target: z.object({ path: z.string(), revisionField: z.string() }).nullable(),
   /** The stored revision that the draft was made from, or was saved as. */
   baseRevision: z.int(),
+  /** In place of a revision, a draft without a `target` keeps the stored values that it was made from. */
+  baseValues: fieldsSchema.optional(),
   status: z.enum(['pending', 'saved', 'failed', 'conflict']),
   failureReason: z.enum(ERROR_REASONS).optional(),
   /** The revision that another device stored. */

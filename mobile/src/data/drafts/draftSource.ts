@@ -25,9 +25,14 @@ export function readDraftValues<Values extends DraftFields, Fields extends Draft
   return draft ? (draft.values as Values) : savedValues;
 }
 
+/** The stored values that the form's unsaved changes were made from. */
+export function readBaseValues(draftKey: string, savedValues: DraftFields): DraftFields {
+  return getDraft(draftKey)?.baseValues ?? savedValues;
+}
+
 /** Stores `values` on the device. A conflict stays open until the user resolves it. */
 export function writeDraftValues<Values extends DraftFields, Fields extends DraftFields>(
-  { draftKey, schema, autosave }: DraftSource<Values, Fields>,
+  { draftKey, schema, savedValues, autosave }: DraftSource<Values, Fields>,
   values: Values,
 ): void {
   const storedRevision = autosave?.revision ?? 0;
@@ -39,6 +44,7 @@ export function writeDraftValues<Values extends DraftFields, Fields extends Draf
     fields: autosave ? (schema.safeParse(values).data ?? null) : null,
     target: autosave ? { path: autosave.path, revisionField: autosave.revisionField } : null,
     baseRevision: draft?.baseRevision ?? storedRevision,
+    baseValues: autosave ? undefined : readBaseValues(draftKey, savedValues),
     status: draft?.status === 'conflict' ? 'conflict' : 'pending',
   });
 }

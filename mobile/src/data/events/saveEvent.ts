@@ -1,13 +1,21 @@
-import { companySchema, DomainError, type EventFields, eventLinkSchema } from '@engawa/core';
+import {
+  buildEventFormValues,
+  companyEventSchema,
+  companySchema,
+  type EventFields,
+  eventLinkSchema,
+} from '@engawa/core';
 import { doc, increment } from 'firebase/firestore';
 import type { Backend } from '../backend';
-import { commitWrite, parseDocument } from '../documents';
+import { commitWrite, parseDocument, requireDocument } from '../documents';
+import { assertNoEditConflict, type BaseValues } from '../drafts/editConflict';
 
 /** Creates the event or changes its editable fields, so that a repeated create has one effect. */
 export function saveEvent(
   backend: Backend,
   { eventId, companyId }: { eventId: string; companyId: string },
   { location, startsAt, ...fields }: EventFields,
+  baseValues: BaseValues,
 ): Promise<void> {
   const { firestore } = backend;
   const eventReference = doc(firestore, 'events', eventId);
@@ -16,17 +24,22 @@ export function saveEvent(
   const publicFields = { ...fields, startsAt: new Date(startsAt), location: fields.isOnline ? '' : location };
 
   return commitWrite(backend, async (transaction) => {
-    if ((await transaction.get(eventReference)).exists()) {
+    const event = parseDocument(await transaction.get(eventReference), companyEventSchema);
+    if (event) {
       const storedLink = parseDocument(await transaction.get(linkReference), eventLinkSchema);
+      assertNoEditConflict(
+        baseValues,
+        buildEventFormValues(event, event.isOnline ? (storedLink?.url ?? '') : event.location),
+        buildEventFormValues({ ...event, ...fields, startsAt }, location),
+      );
       const linkRevision = increment(storedLink?.url === url ? 0 : 1);
       transaction.update(eventReference, { ...publicFields, linkRevision });
     } else {
-      const company = parseDocument(
-        await transaction.get(doc(firestore, 'companies', companyId)),
+      const company = await requireDocument(
+        transaction,
+        doc(firestore, 'companies', companyId),
         companySchema,
       );
-      if (company === null)
-        throw new DomainError('not_found', `company ${companyId} is missing or malformed`);
       transaction.set(eventReference, {
         ...publicFields,
         companyId,

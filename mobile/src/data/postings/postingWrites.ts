@@ -1,7 +1,14 @@
-import { DomainError, type PostingContent, type PostingStatus } from '@engawa/core';
+import {
+  buildPostingFormValues,
+  DomainError,
+  type PostingContent,
+  postingSchema,
+  type PostingStatus,
+} from '@engawa/core';
 import { collection, doc, serverTimestamp } from 'firebase/firestore';
 import type { Backend } from '../backend';
-import { commitWrite } from '../documents';
+import { commitWrite, requireDocument } from '../documents';
+import { assertNoEditConflict, type BaseValues } from '../drafts/editConflict';
 
 export function generatePostingId({ firestore }: Backend): string {
   return doc(collection(firestore, 'postings')).id;
@@ -32,25 +39,30 @@ interface PostingUpdate {
   /** The status that the recruiter saw. */
   expectedStatus: PostingStatus;
   status: PostingStatus;
-  content?: PostingContent;
+  edit?: { content: PostingContent; baseValues: BaseValues };
 }
 
 /** Fails with `conflict` instead of undoing a colleague's change of status. */
 export function updatePosting(
   backend: Backend,
-  { postingId, expectedStatus, status, content }: PostingUpdate,
+  { postingId, expectedStatus, status, edit }: PostingUpdate,
 ): Promise<void> {
   const reference = doc(backend.firestore, `postings/${postingId}`);
   return commitWrite(backend, async (transaction) => {
-    const snapshot = await transaction.get(reference);
-    if (!snapshot.exists()) throw new DomainError('not_found', `posting ${postingId} is missing`);
-    const storedStatus = String(snapshot.get('status'));
-    if (storedStatus !== expectedStatus && storedStatus !== status) {
+    const posting = await requireDocument(transaction, reference, postingSchema);
+    if (posting.status !== expectedStatus && posting.status !== status) {
       throw new DomainError(
         'conflict',
-        `posting ${postingId} has status ${storedStatus}, expected ${expectedStatus}`,
+        `posting ${postingId} has status ${posting.status}, expected ${expectedStatus}`,
       );
     }
-    transaction.update(reference, { ...content, status, updatedAt: serverTimestamp() });
+    if (edit) {
+      assertNoEditConflict(
+        edit.baseValues,
+        buildPostingFormValues(posting),
+        buildPostingFormValues(edit.content),
+      );
+    }
+    transaction.update(reference, { ...edit?.content, status, updatedAt: serverTimestamp() });
   });
 }

@@ -11,6 +11,10 @@ import { OwnCompanyLoader } from './OwnCompanyLoader';
 const DRAFT_KEY = 'companyPage';
 const pageTextSchema = companyPageSchema.pick({ tagline: true, intro: true });
 
+function buildPageFormValues({ tagline, intro }: Company): Pick<Company, 'tagline' | 'intro'> {
+  return { tagline, intro };
+}
+
 export function EditCompanyPageScreen(): ReactElement {
   const { t } = useTranslation();
   return (
@@ -22,10 +26,16 @@ export function EditCompanyPageScreen(): ReactElement {
 
 function CompanyPageForm({ company }: { company: Company }): ReactElement {
   const { t } = useTranslation();
-  const savedValues = { tagline: company.tagline, intro: company.intro };
+  const savedValues = buildPageFormValues(company);
   const form = useDraftForm({ draftKey: DRAFT_KEY, schema: pageTextSchema, savedValues });
   return (
-    <CompanyFormScreen title={t('companies.tab.editPage')} draftKey={DRAFT_KEY} form={form}>
+    <CompanyFormScreen
+      title={t('companies.tab.editPage')}
+      draftKey={DRAFT_KEY}
+      company={company}
+      buildFormValues={buildPageFormValues}
+      form={form}
+    >
       <FormTextField
         control={form.control}
         name="tagline"

@@ -37,7 +37,13 @@ function CompanyProfileForm({ company }: { company: Company }): ReactElement {
   });
   const { control } = form;
   return (
-    <CompanyFormScreen title={t('companies.tab.editProfile')} draftKey={DRAFT_KEY} form={form}>
+    <CompanyFormScreen
+      title={t('companies.tab.editProfile')}
+      draftKey={DRAFT_KEY}
+      company={company}
+      buildFormValues={buildCompanyProfileFormValues}
+      form={form}
+    >
       <CompanyMediaField company={company} name="logoKey" />
       <FormTextField
         control={control}

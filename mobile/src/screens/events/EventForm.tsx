@@ -14,8 +14,8 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useRecruiterSession } from '../../data/auth/useSession';
+import { useSharedEdit } from '../../data/drafts/useSharedEdit';
 import { saveEvent } from '../../data/events/saveEvent';
-import { useAction } from '../../data/useAction';
 import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
@@ -45,8 +45,10 @@ export function EventForm({ event, initialValues }: EventFormProps): ReactElemen
     defaultValues,
   });
   const closeScreen = useGuardedClose(formState.isDirty);
-  const saveAction = useAction((fields: EventFields) => saveEvent(backend, { eventId, companyId }, fields), {
-    onSuccess: () => {
+  const saveAction = useSharedEdit<EventFields>({
+    getBaseValues: () => (event ? defaultValues : null),
+    saveEdit: (fields, baseValues) => saveEvent(backend, { eventId, companyId }, fields, baseValues),
+    onSaved() {
       showSuccess(t(event ? 'events.form.saved' : 'events.form.published'));
       closeScreen();
     },

@@ -24,8 +24,13 @@ export function EditPostingScreen({ route }: ScreenProps<'EditPosting'>): ReactE
       savedValues={buildPostingFormValues(posting)}
       savedStatus={posting.status}
       showsPublishErrors={showsPublishErrors}
-      savePosting={(status, content) =>
-        updatePosting(backend, { postingId, expectedStatus: posting.status, status, content })
+      savePosting={(status, content, baseValues) =>
+        updatePosting(backend, {
+          postingId,
+          expectedStatus: posting.status,
+          status,
+          edit: { content, baseValues },
+        })
       }
     />
   );

@@ -11,8 +11,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { readBaseValues } from '../../data/drafts/draftSource';
+import type { BaseValues } from '../../data/drafts/editConflict';
 import { useDraftForm } from '../../data/drafts/useDraftForm';
-import { useAction } from '../../data/useAction';
+import { useSharedEdit } from '../../data/drafts/useSharedEdit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { discardDraft } from '../../stores/draftStore';
 import { showFailure, showSuccess } from '../../stores/feedbackStore';
@@ -30,7 +32,7 @@ interface PostingFormProps {
   savedStatus: PostingStatus;
   /** Marks at once what is missing for publishing. */
   showsPublishErrors?: boolean;
-  savePosting: (status: PostingStatus, content: PostingContent) => Promise<void>;
+  savePosting: (status: PostingStatus, content: PostingContent, baseValues: BaseValues) => Promise<void>;
 }
 
 export function PostingForm({
@@ -50,17 +52,15 @@ export function PostingForm({
   const schema = useMemo(() => createPostingFormSchema(targetStatus, new Date()), [targetStatus]);
   const form = useDraftForm({ draftKey, schema, savedValues });
 
-  const save = useAction(
-    ({ status, content }: { status: PostingStatus; content: PostingContent; successMessage: string }) =>
-      savePosting(status, content),
-    {
-      onSuccess: (_result, { status, successMessage }) => {
-        discardDraft(draftKey);
-        showSuccess(successMessage);
-        if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('ManagePostings', { status }));
-      },
+  const save = useSharedEdit<{ status: PostingStatus; content: PostingContent; successMessage: string }>({
+    getBaseValues: () => readBaseValues(draftKey, savedValues),
+    saveEdit: ({ status, content }, baseValues) => savePosting(status, content, baseValues),
+    onSaved({ status, successMessage }) {
+      discardDraft(draftKey);
+      showSuccess(successMessage);
+      if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('ManagePostings', { status }));
     },
-  );
+  });
 
   const submitForm = useEffectEvent((status: PostingStatus) => {
     const successMessage = t(status === savedStatus ? 'postings.form.saved' : 'postings.manage.done.open');
