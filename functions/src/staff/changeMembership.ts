@@ -1,12 +1,17 @@
-import { DomainError, userSchema } from '@engawa/core';
+import { DomainError, type User, userSchema } from '@engawa/core';
 import type { Caller } from '../runtime/createCallable';
 import { listDocuments } from '../runtime/documents';
-import { requireAdmin } from '../runtime/requireCaller';
+import { requireUser } from '../runtime/requireCaller';
 import type { ServerContext } from '../runtime/ServerContext';
 import { isActiveMember } from './isActiveMember';
 import { revokeOpenInvites } from './revokeOpenInvites';
 
 type Membership = 'admin' | 'recruiter' | 'removed';
+
+function getMembership({ companyId, isAdmin }: User): Membership {
+  if (companyId === null) return 'removed';
+  return isAdmin ? 'admin' : 'recruiter';
+}
 
 /** Changes a colleague's membership in the calling admin's company, which always keeps an admin. */
 export async function changeMembership(
@@ -15,7 +20,11 @@ export async function changeMembership(
   userId: string,
   membership: Membership,
 ): Promise<void> {
-  const { id: callerId, companyId } = await requireAdmin(context, caller);
+  const callerUser = await requireUser(context, caller);
+  const { id: callerId, companyId } = callerUser;
+  // An admin who retries their own demotion or removal no longer has the rights that it took.
+  if (userId === callerId && getMembership(callerUser) === membership) return;
+  if (companyId === null) throw new DomainError('forbidden', `user ${callerId} belongs to no company`);
   const { firestore } = context;
   await firestore.runTransaction(async (transaction) => {
     const members = await listDocuments(

@@ -153,6 +153,13 @@ describe('membership', () => {
     });
   });
 
+  it('succeeds when an admin repeats their own removal', async () => {
+    await createColleague({ isAdmin: true });
+    await removeRecruiter(context, buildCaller(adminId), { userId: adminId });
+
+    expect(await removeRecruiter(context, buildCaller(adminId), { userId: adminId })).toEqual({});
+  });
+
   it('refuses to demote the last admin', async () => {
     await expect(
       setRecruiterAdmin(context, buildCaller(adminId), { userId: adminId, isAdmin: false }),
