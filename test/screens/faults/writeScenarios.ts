@@ -1,52 +1,25 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createApplicationFixture, createHiringFixture } from '../../support/applications';
-import { confirmAction, fillField, pressButton } from '../../support/appSteps';
+import { fillField, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { createChat, createMeeting } from '../../support/chat';
 import { createRecruiter } from '../../support/creators';
 import { createEvent } from '../../support/events';
 import { createOffer, createParties } from '../../support/interests';
-import { renderApp } from '../../support/renderApp';
 import { selectOption } from '../../support/searchSteps';
-import type { WriteChannel } from './networkFaults';
-
-export const TYPED_TEXT = 'Typed on the train';
-
-export interface WriteScenario {
-  channel: WriteChannel;
-  /** Opens the screen and fills it in. Returns the query for the documents that the write stores. */
-  openScreen: () => Promise<FirebaseFirestore.Query>;
-  submit: () => Promise<void>;
-  /** The label of the field that holds `TYPED_TEXT`. */
-  fieldLabel?: string;
-  /** For a form that shows its error inline, instead of in a snackbar with Retry. */
-  retryLabel?: string;
-  successText: string | RegExp;
-}
-
-function queryDocuments(collectionPath: string, fields: Record<string, unknown> = {}) {
-  return Object.entries(fields).reduce<FirebaseFirestore.Query>(
-    (query, [field, value]) => query.where(field, '==', value),
-    backendContext.firestore.collection(collectionPath),
-  );
-}
-
-async function openAs(user: { id: string }, path: string) {
-  await renderApp({ userId: user.id, url: `engawa://${path}` });
-}
+import {
+  createConfirmedSubmit,
+  openAs,
+  queryDocuments,
+  TYPED_TEXT,
+  type WriteScenario,
+} from './scenarioSteps';
 
 async function openStaff() {
   const { company, recruiter } = await createParties(backendContext);
   const admin = { companyId: company.id, isAdmin: true, displayName: 'Mio Tani' };
   await openAs(await createRecruiter(backendContext, admin), 'staff');
   return recruiter;
-}
-
-function createConfirmedSubmit(label: string, title: string, confirmLabel = label) {
-  return async () => {
-    await pressButton(label);
-    await confirmAction(title, confirmLabel);
-  };
 }
 
 export const WRITE_SCENARIOS: Record<string, WriteScenario> = {

@@ -3,8 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useFeedbackStore } from '../../../mobile/src/stores/feedbackStore';
 import { fillField } from '../../support/appSteps';
 import { setIsOnline } from '../../support/mocks/netInfo';
+import { ACCOUNT_SCENARIOS } from './accountScenarios';
+import { EDIT_SCENARIOS } from './editScenarios';
 import { clearFault, injectFault } from './networkFaults';
-import { TYPED_TEXT, WRITE_SCENARIOS } from './writeScenarios';
+import { TYPED_TEXT } from './scenarioSteps';
+import { WRITE_SCENARIOS } from './writeScenarios';
 
 jest.mock('firebase/firestore', () => ({
   ...jest.requireActual('firebase/firestore'),
@@ -34,7 +37,7 @@ async function waitForBusyText(onFailure: jest.Mock) {
 }
 
 // One launch takes each write through every fault, because a launch costs more than all of them.
-it.each(Object.entries(WRITE_SCENARIOS))(
+it.each(Object.entries({ ...WRITE_SCENARIOS, ...EDIT_SCENARIOS, ...ACCOUNT_SCENARIOS }))(
   'stores %s once when the network drops during, before and after the request',
   async (_name, { channel, openScreen, submit, fieldLabel, retryLabel = 'Retry', successText }) => {
     const storedQuery = await openScreen();
