@@ -39,14 +39,12 @@ async function closeApp() {
 afterEach(closeApp);
 recoverFromCorruptStream(() => (runningApp ? [runningApp.services.backend.firestore] : []));
 
-/** Closes the running app and launches it again with what the device has stored, the login included. */
-export async function restartApp({
+async function prepareLaunch({
   userId,
   services: serviceOverrides,
   url,
   projectId = TEST_BACKEND.projectId,
-}: LaunchOptions = {}) {
-  await closeApp();
+}: LaunchOptions) {
   const backend = createEmulatorBackend(
     { ...TEST_BACKEND, projectId },
     createDevicePersistence(AsyncStorage),
@@ -62,11 +60,20 @@ export async function restartApp({
   if (userId) await restoreLogin(backend, devServer, userId);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url ?? null);
   jest.mocked(Linking.addEventListener).mockClear();
+  return services;
+}
 
+function mountApp(services: Services) {
   // Listeners update the app whenever the emulators answer, which cannot be wrapped in act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   runningApp = { services, unmount: render(<App services={services} />).unmount };
   return services;
+}
+
+/** Closes the running app and launches it again with what the device has stored, the login included. */
+export async function restartApp(options: LaunchOptions = {}) {
+  await closeApp();
+  return mountApp(await prepareLaunch(options));
 }
 
 /** Launches the real app on an empty device, against the test backend, and returns its services. */
@@ -74,7 +81,10 @@ export async function renderApp(options: LaunchOptions = {}) {
   await closeApp();
   resetAccountStores();
   await AsyncStorage.clear();
-  return restartApp(options);
+  const services = await prepareLaunch(options);
+  // Saving the query cache is throttled, so the previous app's last save can land after the clear above.
+  await AsyncStorage.removeItem('engawa.queries');
+  return mountApp(services);
 }
 
 /** Delivers a deep link to the running app. */
