@@ -11,7 +11,10 @@ import { en } from '../../mobile/src/i18n/en';
 import { ja } from '../../mobile/src/i18n/ja';
 import { TEST_BACKEND } from '../../test/support/testBackend';
 
-interface OpenAppOptions extends Pick<BrowserContextOptions, 'colorScheme' | 'locale' | 'viewport'> {
+interface OpenAppOptions extends Pick<
+  BrowserContextOptions,
+  'colorScheme' | 'locale' | 'timezoneId' | 'viewport'
+> {
   /** Omit it for a new install. */
   userId?: string;
   /** A deep link's path, such as `/offers`. */
