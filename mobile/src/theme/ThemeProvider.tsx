@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
 import { ColorsContext } from './useColors';
 
@@ -11,14 +11,15 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   ),
 };
 
+// Built on DefaultTheme in both schemes: an import of MD3DarkTheme bundles all of Paper.
 function buildPaperTheme(colors: ThemeColors): MD3Theme {
-  const baseTheme = colors.isDark ? MD3DarkTheme : MD3LightTheme;
   const inverseColors = colors.isDark ? LIGHT_COLORS : DARK_COLORS;
   const { card, tones } = colors;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: colors.isDark,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       primaryContainer: tones.accent.background,
