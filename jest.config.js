@@ -40,6 +40,7 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 90_000,
+  maxWorkers: Number(process.env.ENGAWA_BACKEND_COUNT ?? 1),
   // A worker keeps much of each test file's copy of the app, so it is restarted before its heap fills.
   workerIdleMemoryLimit: '2GB',
 };

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { getDevServerUrl } from './dev/backend/backendConfig';
 import { getChromiumLaunchOptions } from './dev/backend/checkPrerequisites';
-import type { ProjectOptions } from './e2e/harness/fixtures';
+import type { ProjectOptions, WorkerOptions } from './e2e/harness/fixtures';
 import { TEST_BACKEND } from './test/support/testBackend';
 
 const VIEWPORTS = [
@@ -17,8 +17,7 @@ const screenshotProjects = APPEARANCES.flatMap((appearance) =>
   VIEWPORTS.map((viewport) => ({
     name: `${appearance.colorScheme}-${appearance.locale}-${viewport.width}`,
     testDir: 'e2e/screenshots',
-    dependencies: ['demo-data'],
-    use: { ...appearance, viewport, deviceScaleFactor: 2 },
+    use: { ...appearance, viewport, deviceScaleFactor: 2, hasDemoData: true },
   })),
 );
 
@@ -28,12 +27,11 @@ const largeTextProject = {
   use: { ...screenshotProjects[0]?.use, fontScale: 2 },
 };
 
-export default defineConfig<ProjectOptions>({
+export default defineConfig<ProjectOptions, WorkerOptions>({
   globalSetup: './e2e/harness/buildWebApp.ts',
   outputDir: '.local/playwright',
   reporter: 'list',
-  // The emulator runs one function call at a time, so more workers only add waiting.
-  workers: 1,
+  workers: Number(process.env.ENGAWA_BACKEND_COUNT ?? 1),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
@@ -45,10 +43,5 @@ export default defineConfig<ProjectOptions>({
     viewport: VIEWPORTS[0],
     screenshot: 'only-on-failure',
   },
-  projects: [
-    { name: 'cases', testDir: 'e2e/cases' },
-    { name: 'demo-data', testDir: 'e2e/harness', testMatch: 'demoData.setup.ts' },
-    ...screenshotProjects,
-    largeTextProject,
-  ],
+  projects: [{ name: 'cases', testDir: 'e2e/cases' }, ...screenshotProjects, largeTextProject],
 });

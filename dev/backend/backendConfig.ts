@@ -1,7 +1,10 @@
-export type BackendName = 'dev' | 'test';
+/** One for each worker of Jest or Playwright. Vitest uses the first. */
+export const TEST_BACKEND_NAMES = ['test', 'test2', 'test3'] as const;
 
-/** The two backends share no port, so tests never touch the data of `npm run dev`. */
-const FIRST_PORTS: Record<BackendName, number> = { dev: 14100, test: 14150 };
+export type BackendName = 'dev' | (typeof TEST_BACKEND_NAMES)[number];
+
+/** The backends share no port, so tests never touch the data of `npm run dev`. */
+const FIRST_PORTS: Record<BackendName, number> = { dev: 14100, test: 14150, test2: 14160, test3: 14170 };
 const EXPO_PORT = 8081;
 
 const SERVICE_NAMES = [

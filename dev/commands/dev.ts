@@ -8,7 +8,7 @@ import { type BackendConfig, getBackendConfig, getExpoPort, getListenHost } from
 import { checkPortIsFree, getChromiumLaunchOptions } from '../backend/checkPrerequisites';
 import { createBackendContext } from '../backend/createBackendContext';
 import { getDataDirectory, getExportDirectory } from '../backend/paths';
-import { checkBackendCanStart, deleteBackendData, runWithBackend } from '../backend/runWithBackend';
+import { checkBackendCanStart, deleteBackendData, runWithBackends } from '../backend/runWithBackends';
 import { seedDemoData } from '../demo/seedDemoData';
 import { runCommand } from './runCommand';
 import { runExpo } from './runExpo';
@@ -51,7 +51,7 @@ runCommand(async (signal) => {
   if (!isSeeded) await deleteBackendData(config);
   if (isSeeded && flags.language) console.log('The saved data is kept: --language needs --reset.');
 
-  await runWithBackend(config, signal, async () => {
+  await runWithBackends([config], signal, async () => {
     if (!isSeeded) await seedBackend(config, language);
     console.log(`\nEngawa is starting at http://localhost:${expoPort}`);
     console.log(

@@ -22,15 +22,8 @@ function isBuildCurrent() {
   );
 }
 
-/** Playwright's global setup: exports the dev app for the browser, unless no source has changed. */
+/** Playwright's global setup: exports a release build of the preview, unless no source has changed. */
 export default async function buildWebApp() {
   if (isBuildCurrent()) return;
-  await runExpo([
-    'export',
-    '--platform=web',
-    '--no-minify',
-    '--max-workers=2',
-    '--output-dir',
-    WEB_BUILD_DIRECTORY,
-  ]);
+  await runExpo(['export', '--platform=web', '--output-dir', WEB_BUILD_DIRECTORY]);
 }

@@ -10,6 +10,7 @@ import type { LaunchSettings } from '../../dev/app/launchSettings';
 import { en } from '../../mobile/src/i18n/en';
 import { ja } from '../../mobile/src/i18n/ja';
 import { TEST_BACKEND } from '../../test/support/testBackend';
+import { ensureDemoData } from './ensureDemoData';
 
 interface OpenAppOptions extends Pick<
   BrowserContextOptions,
@@ -26,6 +27,10 @@ export interface ProjectOptions {
   fontScale: LaunchSettings['fontScale'];
 }
 
+export interface WorkerOptions {
+  hasDemoData: boolean;
+}
+
 interface Fixtures {
   /** Opens the app on a device of its own. An uncaught error in the page fails the test. */
   openApp: (options?: OpenAppOptions) => Promise<Page>;
@@ -40,7 +45,15 @@ function setLaunchSettings(settings: LaunchSettings) {
   globalThis.engawaLaunchSettings = isFirstLoad ? settings : { ...settings, userId: undefined };
 }
 
-export const test = baseTest.extend<Fixtures & ProjectOptions>({
+export const test = baseTest.extend<Fixtures & ProjectOptions, WorkerOptions & { demoData: undefined }>({
+  hasDemoData: [false, { option: true, scope: 'worker' }],
+  demoData: [
+    async ({ hasDemoData }, use) => {
+      if (hasDemoData) await ensureDemoData();
+      await use(undefined);
+    },
+    { auto: true, scope: 'worker' },
+  ],
   fontScale: [undefined, { option: true }],
   openApp: async ({ browser, fontScale }, use) => {
     const contexts: BrowserContext[] = [];

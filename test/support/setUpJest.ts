@@ -7,6 +7,7 @@ import { uploadDeviceFile } from './mocks/deviceFiles';
 import { resetNetInfo } from './mocks/netInfo';
 
 jest.mock('@gorhom/bottom-sheet', () => require('./mocks/bottomSheet'));
+jest.mock('@grpc/grpc-js', () => require('./mocks/grpc'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -1,7 +1,10 @@
-import { getBackendConfig, getDevServerUrl } from '../../dev/backend/backendConfig';
+import { getBackendConfig, getDevServerUrl, TEST_BACKEND_NAMES } from '../../dev/backend/backendConfig';
 import { createDevServerClient } from '../../dev/server/devServerClient';
 
-export const TEST_BACKEND = getBackendConfig('test');
+// Workers do not share a backend: in the Firestore emulator, a listener that closes can fail another's write.
+const workerIndex = Number(process.env.TEST_PARALLEL_INDEX ?? Number(process.env.JEST_WORKER_ID ?? 1) - 1);
+
+export const TEST_BACKEND = getBackendConfig(TEST_BACKEND_NAMES[workerIndex]!);
 
 /** No trigger watches this project, and the emulator keeps its rule coverage report for the whole run. */
 export const RULES_PROJECT_ID = 'demo-engawa-rules';

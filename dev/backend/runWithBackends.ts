@@ -3,7 +3,7 @@ import { startDevServer } from '../server/startDevServer';
 import { type BackendConfig, getListenHost } from './backendConfig';
 import { checkCommands, checkPortIsFree } from './checkPrerequisites';
 import { getDataDirectory } from './paths';
-import { startEmulators } from './startEmulators';
+import { type Emulators, startEmulators } from './startEmulators';
 import { watchFunctions } from './watchFunctions';
 
 export async function checkBackendCanStart(config: BackendConfig): Promise<void> {
@@ -17,19 +17,25 @@ export async function deleteBackendData({ name }: BackendConfig): Promise<void> 
   await rm(getDataDirectory(name), { recursive: true, force: true });
 }
 
-/** Runs `task` while the backend is up, then stops the emulators. The rest ends with the process. */
-export async function runWithBackend(
-  config: BackendConfig,
+async function startBackend(config: BackendConfig, signal: AbortSignal): Promise<Emulators> {
+  await watchFunctions(config);
+  await startDevServer(config);
+  return startEmulators(config, signal);
+}
+
+/** Runs `task` while the backends are up, then stops the emulators. The rest ends with the process. */
+export async function runWithBackends(
+  configs: BackendConfig[],
   signal: AbortSignal,
   task: () => Promise<unknown>,
 ): Promise<void> {
   console.log('Starting the Firebase emulators…');
-  await watchFunctions(config);
-  await startDevServer(config);
-  const emulators = await startEmulators(config, signal);
+  const startups = configs.map((config) => startBackend(config, signal));
   try {
+    await Promise.all(startups);
     await task();
   } finally {
-    await emulators.stop();
+    // Settled, so that one backend's failure to start leaves no other running.
+    await Promise.allSettled(startups.map(async (startup) => (await startup).stop()));
   }
 }

@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { DEMO_LOGINS } from '../../dev/demo/demoLogins';
 import { seedDemoData } from '../../dev/demo/seedDemoData';
 import { backendContext } from '../../test/support/backendContext';
@@ -13,11 +13,12 @@ async function countUnindexedCompanies() {
   return entries.filter((entry) => !entry.exists).length;
 }
 
-test('seeds the demo data and its search index', async () => {
+/** Seeds this worker's backend, unless an earlier worker has, and waits for the search index. */
+export async function ensureDemoData() {
   const demoUser = await firestore.doc(`users/${DEMO_LOGINS.student}`).get();
   if (demoUser.exists) return;
 
   await seedDemoData(backendContext, process.env.ENGAWA_DEMO_LANGUAGE === 'ja' ? 'ja' : 'en');
 
   await expect.poll(countUnindexedCompanies, { timeout: 60_000 }).toBe(0);
-});
+}

@@ -1,0 +1,42 @@
+// During concurrent commits the Firestore emulator can report a document as missing at time T, and only then
+// send its creation at a time before T. The SDK discards that as outdated, and never shows the document.
+// Backdating those reports keeps the creation the newer of the two. Firestore itself sends them in order.
+import type { PackageDefinition, ServiceDefinition } from '@grpc/grpc-js';
+
+interface Timestamp {
+  seconds: string;
+}
+
+interface ListenResponse {
+  targetChange?: { targetIds: number[]; readTime: Timestamp | null };
+  documentChange?: { document: { name: string } };
+  documentDelete?: { document: string; readTime: Timestamp | null };
+}
+
+const BACKDATE_SECONDS = 60;
+const grpc = jest.requireActual<typeof import('@grpc/grpc-js')>('@grpc/grpc-js');
+const receivedDocumentNames = new Set<string>();
+
+function backdateTimestamp(timestamp: Timestamp | null) {
+  if (timestamp) timestamp.seconds = String(Number(timestamp.seconds) - BACKDATE_SECONDS);
+}
+
+function backdateAbsence(response: ListenResponse) {
+  const { targetChange, documentChange, documentDelete } = response;
+  if (documentChange) receivedDocumentNames.add(documentChange.document.name);
+  // A change without target IDs is a snapshot of every target, missing documents included.
+  if (targetChange?.targetIds.length === 0) backdateTimestamp(targetChange.readTime);
+  if (documentDelete && !receivedDocumentNames.has(documentDelete.document)) {
+    backdateTimestamp(documentDelete.readTime);
+  }
+  return response;
+}
+
+function loadPackageDefinition(definition: PackageDefinition) {
+  const listenMethod = (definition['google.firestore.v1.Firestore'] as ServiceDefinition).Listen!;
+  const { responseDeserialize } = listenMethod;
+  listenMethod.responseDeserialize = (bytes) => backdateAbsence(responseDeserialize(bytes));
+  return grpc.loadPackageDefinition(definition);
+}
+
+module.exports = { ...grpc, loadPackageDefinition };
