@@ -1,12 +1,12 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { removeSeparators } from '../text';
 
 const MAX_INPUT_LENGTH = 50;
 
 /** Returns E.164, or null unless `input` is a valid mobile number. The default region is Japan. */
 export function normalizePhoneNumber(input: string): string | null {
   if (input.length > MAX_INPUT_LENGTH) return null;
-  // Japanese keyboards type a long vowel mark for a hyphen, and contact apps add invisible direction marks.
-  const digits = input.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}ー−().]/gu, '');
+  const digits = removeSeparators(input).replace(/[().]/g, '');
   const phoneNumber = parsePhoneNumberFromString(digits, { defaultCountry: 'JP', extract: false });
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }

@@ -1,3 +1,5 @@
+import { removeSeparators } from '../text';
+
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 5;
 export const MAX_CODE_ATTEMPT_COUNT = 5;
@@ -18,6 +20,6 @@ export function extractDigits(input: string): string {
 
 /** Returns six ASCII digits, or null. */
 export function normalizeVerificationCode(input: string): string | null {
-  const code = input.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}ー]/gu, '');
+  const code = removeSeparators(input);
   return code.length === CODE_LENGTH && /^\d+$/.test(code) ? code : null;
 }

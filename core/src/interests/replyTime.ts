@@ -15,7 +15,7 @@ function isSample({ createdAt, respondedAt, closureReason }: ReplyRecord, now: D
 
 /**
  * The median time that a company takes to answer `wantToTalks`, rounded up to days, where an unanswered
- * one takes forever. Null when there are too few, or when the figure would not do the company credit.
+ * one counts as Infinity. Null below MIN_SAMPLE_COUNT samples, and above MAX_SHOWN_DAYS.
  */
 export function calculateReplyTimeDays(wantToTalks: ReplyRecord[], now: Date): number | null {
   const durationsMs = wantToTalks

@@ -1,6 +1,8 @@
+import { removeSeparators } from '../text';
+
 /** Returns seven ASCII digits, or null. */
 export function normalizePostalCode(input: string): string | null {
-  const digits = input.normalize('NFKC').replace(/[〒\s\p{Pd}ー−]/gu, '');
+  const digits = removeSeparators(input).replaceAll('〒', '');
   return /^\d{7}$/.test(digits) ? digits : null;
 }
 

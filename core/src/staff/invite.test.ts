@@ -9,6 +9,10 @@ describe('normalizeInviteCode', () => {
     },
   );
 
+  it('ignores the invisible characters that a pasted code can hold', () => {
+    expect(normalizeInviteCode('\u200eAB01-\u200bCD23-EF45')).toBe('AB01CD23EF45');
+  });
+
   it.each(['', 'AB01-CD23', 'AB01/CD23/EF'])('rejects %j', (input) => {
     expect(normalizeInviteCode(input)).toBeNull();
   });

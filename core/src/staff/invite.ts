@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../schemas';
+import { removeSeparators } from '../text';
 
 /** Crockford's Base32, which leaves out the letters that are mistaken for digits. */
 export const INVITE_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -17,12 +18,7 @@ export const inviteSchema = z.object({
 export type Invite = z.output<typeof inviteSchema>;
 
 export function normalizeInviteCode(input: string): string | null {
-  const code = input
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s\p{Pd}ー−]/gu, '')
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
+  const code = removeSeparators(input).toUpperCase().replace(/O/g, '0').replace(/[IL]/g, '1');
   const isValid =
     code.length === INVITE_CODE_LENGTH && [...code].every((symbol) => INVITE_CODE_ALPHABET.includes(symbol));
   return isValid ? code : null;

@@ -1,3 +1,4 @@
 export * from './countCharacters';
 export * from './keywords';
 export * from './normalizeSearchText';
+export * from './removeSeparators';
