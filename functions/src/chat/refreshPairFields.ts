@@ -1,16 +1,14 @@
-import { companySchema, studentProfileSchema } from '@engawa/core';
 import { isEqual } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
+import { updateMatches } from '../account/bulkWrites';
 import { findDocument } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
+import { companyIdentitySchema, studentIdentitySchema } from './readPair';
 
 /** The collections whose documents hold a copy of `pairSchema`. */
 export const PAIR_COLLECTIONS = ['threads', 'interests', 'meetings'];
 
 const COMPANY_COPY_COLLECTIONS = [...PAIR_COLLECTIONS, 'applications', 'events'];
-
-const studentSourceSchema = studentProfileSchema.pick({ fullName: true, photoKey: true });
-const companySourceSchema = companySchema.pick({ name: true, logoKey: true });
 
 function buildCopyQueries(
   { firestore }: ServerContext,
@@ -26,7 +24,7 @@ export function refreshStudentFields(context: ServerContext, studentId: string):
   const reference = context.firestore.doc(`studentProfiles/${studentId}`);
   // In a transaction, so that a late run cannot restore a name that a deletion has cleared.
   return context.firestore.runTransaction(async (transaction) => {
-    const profile = await findDocument(reference, studentSourceSchema, transaction);
+    const profile = await findDocument(reference, studentIdentitySchema, transaction);
     const snapshots = await Promise.all(
       buildCopyQueries(context, PAIR_COLLECTIONS, 'studentId', studentId).map((query) =>
         transaction.get(query),
@@ -44,19 +42,14 @@ export function refreshStudentFields(context: ServerContext, studentId: string):
 /** Copies the company's current name and logo. A transaction would lock thousands of threads that are in use. */
 export async function refreshCompanyFields(context: ServerContext, companyId: string): Promise<void> {
   const reference = context.firestore.doc(`companies/${companyId}`);
-  const company = await findDocument(reference, companySourceSchema);
+  const company = await findDocument(reference, companyIdentitySchema);
   if (company === null) return;
 
-  const snapshots = await Promise.all(
-    buildCopyQueries(context, COMPANY_COPY_COLLECTIONS, 'companyId', companyId).map((query) => query.get()),
-  );
-  const writer = context.firestore.bulkWriter();
-  const writes = snapshots
-    .flatMap(({ docs }) => docs)
-    .map(({ ref }) => writer.update(ref, { companyName: company.name, companyLogoKey: company.logoKey }));
-  await Promise.all([...writes, writer.close()]);
+  const fields = { companyName: company.name, companyLogoKey: company.logoKey };
+  const queries = buildCopyQueries(context, COMPANY_COPY_COLLECTIONS, 'companyId', companyId);
+  await Promise.all(queries.map((query) => updateMatches(query, fields)));
 
-  // These writes may have overtaken those of a later change.
-  if (!isEqual(await findDocument(reference, companySourceSchema), company))
+  // A concurrent run for a later change may have written before this one.
+  if (!isEqual(await findDocument(reference, companyIdentitySchema), company))
     await refreshCompanyFields(context, companyId);
 }

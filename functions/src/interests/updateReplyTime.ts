@@ -25,7 +25,7 @@ export async function updateReplyTime(context: ServerContext, companyId: string)
   if (company !== null && company.replyTimeDays !== replyTimeDays) await reference.update({ replyTimeDays });
 }
 
-/** Silence triggers nothing, so the reply times on display are recomputed on a schedule as well. */
+/** An unanswered interest fires no trigger, so every shown `replyTimeDays` is recomputed on a schedule as well. */
 export async function refreshReplyTimes(context: ServerContext): Promise<void> {
   const companies = await context.firestore
     .collection('companies')
