@@ -14,6 +14,8 @@ export interface RecruiterSession {
   isAdmin: boolean;
 }
 
+export type MemberSession = StudentSession | RecruiterSession;
+
 export type RestrictionCause = 'suspended' | 'phone_reassigned' | NonNullable<User['removalReason']>;
 
 export type Session =
@@ -21,8 +23,7 @@ export type Session =
   | { status: 'loading' }
   | { status: 'onboarding'; userId: string; step: 'role' | 'profile' }
   | { status: 'restricted'; userId: string; cause: RestrictionCause }
-  | StudentSession
-  | RecruiterSession;
+  | MemberSession;
 
 interface SessionSources {
   userId: string | null;

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { RecruiterSession, Session, StudentSession } from './deriveSession';
+import type { MemberSession, RecruiterSession, Session, StudentSession } from './deriveSession';
 
 export const SessionContext = createContext<Session>({ status: 'guest' });
 
@@ -11,6 +11,12 @@ export const SessionFailureContext = createContext<{ error: unknown; retry: () =
 
 export function useSession(): Session {
   return use(SessionContext);
+}
+
+/** Null unless a student or a recruiter is logged in and unrestricted. */
+export function useOptionalMemberSession(): MemberSession | null {
+  const session = useSession();
+  return session.status === 'student' || session.status === 'recruiter' ? session : null;
 }
 
 /** For screens whose route has the audience `student`. */
@@ -28,7 +34,7 @@ export function useRecruiterSession(): RecruiterSession {
 }
 
 /** For screens whose route has the audience `member`. */
-export function useMemberSession(): StudentSession | RecruiterSession {
+export function useMemberSession(): MemberSession {
   const session = useSession();
   if (session.status === 'student' || session.status === 'recruiter') return session;
   throw new Error(`session has status ${session.status}, expected student or recruiter`);

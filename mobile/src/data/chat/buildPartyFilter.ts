@@ -1,8 +1,8 @@
 import { type QueryFieldFilterConstraint, where } from 'firebase/firestore';
-import type { RecruiterSession, StudentSession } from '../auth/deriveSession';
+import type { MemberSession } from '../auth/deriveSession';
 
 /** Security rules do not filter, so a query of threads or meetings names the user's side. */
-export function buildPartyFilter(session: StudentSession | RecruiterSession): QueryFieldFilterConstraint {
+export function buildPartyFilter(session: MemberSession): QueryFieldFilterConstraint {
   return session.status === 'student'
     ? where('studentId', '==', session.userId)
     : where('companyId', '==', session.companyId);

@@ -1,7 +1,7 @@
 import { threadSchema, UNREAD_COUNT_FIELDS } from '@engawa/core';
 import { sumBy } from 'es-toolkit';
 import { collection, limit, query, where } from 'firebase/firestore';
-import { useSession } from '../auth/useSession';
+import { useOptionalMemberSession } from '../auth/useSession';
 import { useLiveDocuments } from '../useLiveList';
 import { buildPartyFilter } from './buildPartyFilter';
 import { chatKeys } from './chatKeys';
@@ -11,8 +11,7 @@ const MAX_COUNTED_THREAD_COUNT = 100;
 
 /** The unread messages of all the user's threads. 0 for a guest. */
 export function useUnreadCount(): number {
-  const session = useSession();
-  const member = session.status === 'student' || session.status === 'recruiter' ? session : null;
+  const member = useOptionalMemberSession();
   const unreadField = UNREAD_COUNT_FIELDS[member?.status ?? 'student'];
   const { data: threads = [] } = useLiveDocuments({
     queryKey: chatKeys.unreadThreads(),

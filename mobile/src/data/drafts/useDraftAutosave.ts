@@ -4,7 +4,7 @@ import { Mutex } from 'es-toolkit/promise';
 import { useEffect } from 'react';
 import { useServices } from '../../services/useServices';
 import { discardSavedDrafts, requeueDraft, useDraftStore } from '../../stores/draftStore';
-import { useSession } from '../auth/useSession';
+import { useOptionalMemberSession } from '../auth/useSession';
 import type { Backend } from '../backend';
 import { isSavableDraft, saveDrafts } from './saveDrafts';
 
@@ -47,7 +47,6 @@ function startAutosave(backend: Backend): () => void {
 /** Saves every draft shortly after its last change, whichever screen is open. Mounted once. */
 export function useDraftAutosave(): void {
   const { backend } = useServices();
-  const { status } = useSession();
-  const isMember = status === 'student' || status === 'recruiter';
+  const isMember = useOptionalMemberSession() !== null;
   useEffect(() => (isMember ? startAutosave(backend) : undefined), [backend, isMember]);
 }

@@ -2,7 +2,7 @@ import { getInterestStatus, type Interest, interestSchema, RECEIVED_DIRECTIONS }
 import { startOfHour } from 'date-fns/startOfHour';
 import { collection, limit, query, where } from 'firebase/firestore';
 import { useNow } from '../../hooks/useNow';
-import { useSession } from '../auth/useSession';
+import { useOptionalMemberSession } from '../auth/useSession';
 import { buildPartyFilter } from '../chat/buildPartyFilter';
 import { useLiveDocuments } from '../useLiveList';
 import type { LiveQuery } from '../useLiveQuery';
@@ -13,9 +13,8 @@ const MAX_PENDING_COUNT = 100;
 
 /** The interests that await the user's answer, soonest to expire first. `data` stays undefined for a guest. */
 export function usePendingInterests(): LiveQuery<Interest[]> {
-  const session = useSession();
+  const member = useOptionalMemberSession();
   const now = useNow();
-  const member = session.status === 'student' || session.status === 'recruiter' ? session : null;
   const pendingQuery = useLiveDocuments({
     queryKey: interestKeys.pending(),
     buildQuery: (firestore) =>

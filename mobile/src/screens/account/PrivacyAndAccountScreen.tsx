@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { useSession } from '../../data/auth/useSession';
+import { useOptionalMemberSession } from '../../data/auth/useSession';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { OperatorContactCard } from '../auth/OperatorContactCard';
 import { ExportDataRow } from './ExportDataRow';
@@ -18,9 +18,8 @@ const LEGAL_ROWS = [
 
 export function PrivacyAndAccountScreen({ navigation }: ScreenProps<'PrivacyAndAccount'>): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
+  const member = useOptionalMemberSession();
   const openLegalPage = useOpenLegalPage();
-  const member = session.status === 'student' || session.status === 'recruiter' ? session : null;
   return (
     <Screen title={t('myPage.privacyAndAccount')}>
       <ListGroup>

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { useSession } from '../../data/auth/useSession';
+import { useOptionalMemberSession } from '../../data/auth/useSession';
 import { useUnreadCount } from '../../data/chat/useUnreadCount';
 import { usePendingInterestCount } from '../../data/interests/usePendingInterestCount';
 import { useDeviceRegistration } from '../../data/notifications/useDeviceRegistration';
@@ -24,7 +24,6 @@ function MemberNotifications(): null {
 
 /** Render once inside the navigation container, after the navigator. It runs logged out too, to unregister. */
 export function NotificationHost(): ReactElement | null {
-  const { status } = useSession();
   useDeviceRegistration();
-  return status === 'student' || status === 'recruiter' ? <MemberNotifications /> : null;
+  return useOptionalMemberSession() ? <MemberNotifications /> : null;
 }
