@@ -62,6 +62,17 @@ test('the exported PDF holds the basic info as it was typed', async ({ openApp }
   expect(text).toContain('20273みなと大学卒業');
 });
 
+for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
+  test(`the birth date 2005-04-01 shows as 1 April in ${timezoneId}`, async ({ openApp }) => {
+    const student = await createStudent(backendContext, { birthDate: '2005-04-01' });
+    const page = await openApp({ userId: student.id, path: '/resume', timezoneId });
+
+    await page.getByRole('button', { name: /^Basic info/ }).click();
+
+    await expect(page.getByText(/^1 April 2005, age/)).toBeVisible();
+  });
+}
+
 test("the PDF's QR code opens the uploaded image and plays the video", async ({
   openApp,
   page: viewerPage,
