@@ -186,18 +186,21 @@ service cloud.firestore {
         allow create, update: if isStudent(userId) && isValidEntrySheet(request.resource.data);
       }
 
-      match /bookmarks/{bookmarkId} {
-        function isValidBookmark(data) {
-          return hasExactKeys(data, ['kind', 'targetId', 'createdAt'])
-            && data.kind in ['company', 'posting']
-            && isId(data.targetId)
-            && bookmarkId == data.targetId + '_' + data.kind
-            && data.createdAt == request.time;
+      match /bookmarks/{kind} {
+        function isValidBookmarkList(data) {
+          return kind in ['company', 'posting']
+            && hasExactKeys(data, ['targetIds'])
+            && isList(data.targetIds, 100)
+            && data.targetIds.join(',').matches('([A-Za-z0-9-]{1,64}(,|$))*');
         }
 
-        allow read, delete: if isStudent(userId);
-        allow create, update: if isStudent(userId) && isValidBookmark(request.resource.data);
+        allow get: if isStudent(userId);
+        allow create, update: if isStudent(userId) && isValidBookmarkList(request.resource.data);
       }
+    }
+
+    match /studentRelations/{studentId} {
+      allow get: if isStudent(studentId);
     }
 
     // ---- Companies

@@ -10,6 +10,7 @@ import { NOTIFICATION_CONTRACTS } from './notifications';
 import { POSTING_CONTRACTS } from './postings';
 import { QR_CONTRACTS } from './qr';
 import { RESUME_CONTRACTS } from './resume';
+import { SEARCH_CONTRACTS } from './search';
 import { STAFF_CONTRACTS } from './staff';
 import { STUDENT_CONTRACTS } from './students';
 import type { CallableContract } from './schemas';
@@ -30,6 +31,7 @@ export const CALLABLE_CONTRACTS = {
   ...POSTING_CONTRACTS,
   ...QR_CONTRACTS,
   ...RESUME_CONTRACTS,
+  ...SEARCH_CONTRACTS,
   ...STAFF_CONTRACTS,
   ...STUDENT_CONTRACTS,
 } satisfies Record<string, CallableContract>;

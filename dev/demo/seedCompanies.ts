@@ -1,4 +1,5 @@
 import { companySchema, recruiterSchema } from '@engawa/core';
+import { buildRecruiterProfile } from './buildRecruiterProfile';
 import { COMPANIES, COMPANY_IDS, type CompanyId } from './content/companies';
 import { getRecruiterId, STAFF } from './content/staff';
 import { uploadClip, uploadPicture } from './demoFiles';
@@ -14,7 +15,7 @@ async function seedStaff(seeder: Seeder, companyId: CompanyId, companyIndex: num
   for (const [index, recruiter] of STAFF[companyId].entries()) {
     const id = getRecruiterId(recruiter);
     const isAdmin = index === 0;
-    const photo = await uploadPicture(
+    await uploadPicture(
       seeder.context.objectStorage,
       `recruiters/${id}/photo`,
       drawPortrait(id, recruiter.hair),
@@ -22,9 +23,7 @@ async function seedStaff(seeder: Seeder, companyId: CompanyId, companyIndex: num
     const phone = buildPhoneNumber(1_000 + companyIndex * 10 + index);
     await seedAccount(seeder, { id, phone, role: 'recruiter', companyId, isAdmin });
     seeder.addDocument(`recruiters/${id}`, recruiterSchema, {
-      displayName: seeder.getText(recruiter.name),
-      title: seeder.getText(recruiter.title),
-      photoKey: photo.storageKey,
+      ...buildRecruiterProfile(seeder, recruiter),
       companyId,
       isAdmin,
     });

@@ -5,7 +5,7 @@ import { min } from 'date-fns/min';
 import { Timestamp } from 'firebase-admin/firestore';
 import { buildPair } from './buildPair';
 import { CONVERSATIONS, type DemoConversation } from './content/conversations';
-import { getAdminId } from './content/staff';
+import { getAdminId, STAFF } from './content/staff';
 import { uploadPicture } from './demoFiles';
 import { drawScene } from './pictures/scenes';
 import type { Seeder } from './Seeder';
@@ -28,6 +28,7 @@ function seedMeeting(seeder: Seeder, conversation: DemoConversation): void {
   seeder.addDocument(`meetings/${getMeetingId(conversation)}`, meetingSchema, {
     ...buildPair(seeder, companyId, studentId),
     recruiterId: getAdminId(companyId),
+    recruiterName: seeder.getText(STAFF[companyId][0].name),
     kind: meeting.kind,
     isOnline: true,
     location: `https://meet.${companyId}.example/${studentId}`,

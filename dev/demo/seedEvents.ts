@@ -3,7 +3,9 @@ import {
   companyEventSchema,
   eventLinkSchema,
   eventReservationSchema,
+  studentRelationsSchema,
 } from '@engawa/core';
+import { uniq } from 'es-toolkit/array';
 import { COMPANIES } from './content/companies';
 import { EVENTS } from './content/events';
 import type { Seeder } from './Seeder';
@@ -43,5 +45,12 @@ export function seedEvents(seeder: Seeder, resumes: ResumesByStudent): void {
         },
       );
     }
+  }
+  for (const studentId of uniq(EVENTS.flatMap(({ attendeeIds }) => attendeeIds))) {
+    seeder.addDocument(`studentRelations/${studentId}`, studentRelationsSchema, {
+      reservedEventIds: EVENTS.filter(({ attendeeIds }) => attendeeIds.includes(studentId)).map(
+        ({ id }) => id,
+      ),
+    });
   }
 }

@@ -11,9 +11,10 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { countBy } from 'es-toolkit/array';
 import { buildPair } from './buildPair';
+import { buildRecruiterProfile } from './buildRecruiterProfile';
 import { COMPANY_IDS, type CompanyId } from './content/companies';
 import { CASUAL_REQUEST, type DemoInterest, INTERESTS, REPLY_HOURS } from './content/interests';
-import { getAdminId } from './content/staff';
+import { getAdminId, STAFF } from './content/staff';
 import { STUDENT_IDS } from './content/students';
 import type { Seeder } from './Seeder';
 import type { DemoMatch } from './seedThreads';
@@ -78,6 +79,7 @@ export function seedInterests(seeder: Seeder): DemoMatch[] {
       ...buildPair(seeder, companyId, studentId),
       direction,
       senderId,
+      senderProfile: direction === 'offer' ? buildRecruiterProfile(seeder, STAFF[companyId][0]) : null,
       message,
       status,
       closureReason: null,

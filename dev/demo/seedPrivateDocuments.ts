@@ -1,5 +1,5 @@
-import { bookmarkSchema, buildBookmarkId, entrySheetSchema } from '@engawa/core';
-import { BOOKMARKS } from './content/bookmarks';
+import { BOOKMARK_KINDS, bookmarkListSchema, buildBookmarkListPath, entrySheetSchema } from '@engawa/core';
+import { BOOKMARKED_IDS } from './content/bookmarks';
 import { COMPANIES } from './content/companies';
 import { ENTRY_SHEETS, STUDENT_ANSWERS } from './content/entrySheets';
 import { POSTINGS } from './content/postings';
@@ -26,10 +26,9 @@ export function seedEntrySheets(seeder: Seeder): void {
 }
 
 export function seedBookmarks(seeder: Seeder): void {
-  for (const [index, bookmark] of BOOKMARKS.entries()) {
-    seeder.addDocument(`${PROFILE_PATH}/bookmarks/${buildBookmarkId(bookmark)}`, bookmarkSchema, {
-      ...bookmark,
-      createdAt: seeder.getTime({ day: -1 - index, time: '21:00' }),
+  for (const kind of BOOKMARK_KINDS) {
+    seeder.addDocument(buildBookmarkListPath(DEMO_LOGINS.student, kind), bookmarkListSchema, {
+      targetIds: BOOKMARKED_IDS[kind],
     });
   }
 }

@@ -1,7 +1,9 @@
 import { buildThreadId, type ThreadOrigin, threadSchema } from '@engawa/core';
 import { uniqBy } from 'es-toolkit/array';
 import { buildPair } from './buildPair';
+import { buildRecruiterProfile } from './buildRecruiterProfile';
 import type { CompanyId } from './content/companies';
+import { getAdminId, STAFF } from './content/staff';
 import type { StudentId } from './content/students';
 import type { Seeder } from './Seeder';
 
@@ -19,6 +21,8 @@ export function seedThreads(seeder: Seeder, matches: DemoMatch[]): void {
     seeder.addDocument(`threads/${buildThreadId(companyId, studentId)}`, threadSchema, {
       ...buildPair(seeder, companyId, studentId),
       origin,
+      ...{ recruiterIds: [getAdminId(companyId)] },
+      recruiterProfiles: { [getAdminId(companyId)]: buildRecruiterProfile(seeder, STAFF[companyId][0]) },
       isOpen: true,
       closureReason: null,
       createdAt,

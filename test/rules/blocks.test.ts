@@ -85,3 +85,19 @@ describe.each(['abuseReports', 'deletionJobs'])('a document in %s', (collectionN
     await assertFails(setDoc(doc(clients.student, documentPath), { reporterId: student.id }));
   });
 });
+
+describe("a student's relations", () => {
+  const relationsPath = `studentRelations/${student.id}`;
+
+  it('can be read by that student', async () => {
+    await assertSucceeds(getDoc(doc(clients.student, relationsPath)));
+  });
+
+  it.each(['otherStudent', 'recruiter', 'guest'] as const)('cannot be read by %s', async (clientName) => {
+    await assertFails(getDoc(doc(clients[clientName], relationsPath)));
+  });
+
+  it('cannot be written by that student', async () => {
+    await assertFails(setDoc(doc(clients.student, relationsPath), { reservedEventIds: ['event'] }));
+  });
+});

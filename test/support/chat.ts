@@ -10,6 +10,7 @@ import {
 import { range } from 'es-toolkit';
 import { requireDocument } from '../../functions/src/runtime/documents';
 import type { ServerContext } from '../../functions/src/runtime/ServerContext';
+import { findRecruiterProfile } from '../../functions/src/staff/recruiterCopies';
 import { generateId, toStoredFields } from './builders';
 import { createCompany, createRecruiter, createStudent, createThread } from './creators';
 
@@ -108,6 +109,7 @@ export async function createMeeting(
     id: generateId('meeting'),
     ...pairSchema.parse(thread),
     recruiterId: recruiter.id,
+    recruiterName: (await findRecruiterProfile(context, recruiter.id))?.displayName ?? '',
     kind: 'casual',
     isOnline: true,
     location: 'https://meet.example/aoba',

@@ -14,6 +14,7 @@ import {
 import { addDays } from 'date-fns';
 import { generateQrToken } from '../../functions/src/qr/generateQrToken';
 import type { ServerContext } from '../../functions/src/runtime/ServerContext';
+import { findRecruiterProfile } from '../../functions/src/staff/recruiterCopies';
 import { buildCompany, buildPosting, buildResume, buildUser, generateId, toStoredFields } from './builders';
 
 interface Parties {
@@ -104,6 +105,7 @@ export function createThread(context: ServerContext, parties: Parties, overrides
     id: buildThreadId(parties.company.id, parties.student.id),
     ...buildPair(parties),
     origin: { kind: 'want_to_talk', senderId: parties.student.id, text: '' },
+    recruiterProfiles: {},
     isOpen: true,
     closureReason: null,
     createdAt: nowMs,
@@ -116,7 +118,11 @@ export function createThread(context: ServerContext, parties: Parties, overrides
 }
 
 /** A pending Want to talk. For an offer, override `direction` and `senderId`. */
-export function createInterest(context: ServerContext, parties: Parties, overrides: Partial<Interest> = {}) {
+export async function createInterest(
+  context: ServerContext,
+  parties: Parties,
+  overrides: Partial<Interest> = {},
+) {
   const now = context.getNow();
   const direction = overrides.direction ?? 'want_to_talk';
   return storeEntity<Interest>(context, 'interests', {
@@ -124,6 +130,7 @@ export function createInterest(context: ServerContext, parties: Parties, overrid
     ...buildPair(parties),
     direction,
     senderId: parties.student.id,
+    senderProfile: overrides.senderId ? await findRecruiterProfile(context, overrides.senderId) : null,
     message: 'I would like to talk.',
     status: 'pending',
     closureReason: null,

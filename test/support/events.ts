@@ -2,6 +2,7 @@ import { buildReservationId, type CompanyEvent, type StudentProfile } from '@eng
 import { addDays } from 'date-fns';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../functions/src/runtime/ServerContext';
+import { setStudentRelation } from '../../functions/src/students/setStudentRelation';
 import { generateId, toStoredFields } from './builders';
 
 /** An event in a week, with 10 free seats. An online event's `location` is stored as its link. */
@@ -43,7 +44,8 @@ export async function createReservation(
   event: CompanyEvent,
   student: StudentProfile,
 ) {
-  await context.firestore.doc(`eventReservations/${buildReservationId(event.id, student.id)}`).set({
+  const batch = context.firestore.batch();
+  batch.set(context.firestore.doc(`eventReservations/${buildReservationId(event.id, student.id)}`), {
     eventId: event.id,
     companyId: event.companyId,
     studentId: student.id,
@@ -51,7 +53,14 @@ export async function createReservation(
     studentSchool: student.school,
     createdAt: context.getNow(),
   });
-  await context.firestore.doc(`events/${event.id}`).update({ reservationCount: FieldValue.increment(1) });
+  batch.update(context.firestore.doc(`events/${event.id}`), { reservationCount: FieldValue.increment(1) });
+  setStudentRelation(context, batch, {
+    studentId: student.id,
+    field: 'reservedEventIds',
+    targetId: event.id,
+    isRelated: true,
+  });
+  await batch.commit();
 }
 
 /** The event's own count, beside the number of its reservation documents. */

@@ -1,6 +1,7 @@
 import { buildInterestId, type InterestDirection, interestSchema } from '@engawa/core';
 import { findDocument } from '../../functions/src/runtime/documents';
 import type { ServerContext } from '../../functions/src/runtime/ServerContext';
+import { setStudentRelation } from '../../functions/src/students/setStudentRelation';
 import { createCompany, createInterest, createRecruiter, createStudent } from './creators';
 
 type Parties = Awaited<ReturnType<typeof createParties>>;
@@ -45,7 +46,8 @@ export function createPairBlock(
   { company, student }: Pick<Parties, 'company' | 'student'>,
   side: 'student' | 'recruiter',
 ) {
-  return context.firestore.doc(`blocks/${company.id}_${student.id}_${side}`).set({
+  const batch = context.firestore.batch();
+  batch.set(context.firestore.doc(`blocks/${company.id}_${student.id}_${side}`), {
     companyId: company.id,
     companyName: company.name,
     studentId: student.id,
@@ -53,6 +55,15 @@ export function createPairBlock(
     side,
     createdAt: context.getNow(),
   });
+  if (side === 'student') {
+    setStudentRelation(context, batch, {
+      studentId: student.id,
+      field: 'blockedCompanyIds',
+      targetId: company.id,
+      isRelated: true,
+    });
+  }
+  return batch.commit();
 }
 
 /** The `reason` of each rejected call. */

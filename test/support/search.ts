@@ -1,4 +1,10 @@
-import { buildCompanySearchEntry, type Company, type Posting } from '@engawa/core';
+import {
+  type BookmarkKind,
+  buildBookmarkListPath,
+  buildCompanySearchEntry,
+  type Company,
+  type Posting,
+} from '@engawa/core';
 import type { ServerContext } from '../../functions/src/runtime/ServerContext';
 import {
   buildCompanyIndexFields,
@@ -40,4 +46,14 @@ export async function seedSearchIndex(
     ),
   );
   await Promise.all([...writes, writer.close()]);
+}
+
+/** `targetIds` is oldest first. */
+export function createBookmarks(
+  context: ServerContext,
+  studentId: string,
+  kind: BookmarkKind,
+  targetIds: string[],
+) {
+  return context.firestore.doc(buildBookmarkListPath(studentId, kind)).set({ targetIds });
 }

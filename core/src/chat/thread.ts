@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CLOSURE_REASONS } from '../account';
 import { type Role, ROLES } from '../auth';
 import { compositeIdSchema, idSchema, instantSchema, storageKeySchema } from '../schemas';
+import { storedRecruiterProfileSchema } from '../staff';
 import { meetingEventSchema } from './meetingEvent';
 
 /** A company and a student, with the names and pictures that the server copies for lists to show. */
@@ -15,6 +16,10 @@ export const pairSchema = z.object({
   studentPhotoKey: storageKeySchema.nullable(),
 });
 export type Pair = z.output<typeof pairSchema>;
+
+export function getCounterpartPictureKey(pair: Pair, viewerRole: Role): string | null {
+  return viewerRole === 'student' ? pair.companyLogoKey : pair.studentPhotoKey;
+}
 
 /** What started a thread. `text` is the interest's message, or the posting's title for an interview. */
 export const threadOriginSchema = z.object({
@@ -38,6 +43,8 @@ export const threadSchema = z.object({
   id: compositeIdSchema,
   ...pairSchema.shape,
   origin: threadOriginSchema,
+  /** Copies, by ID, of the profiles of the recruiters who have written. Null after an account's deletion. */
+  recruiterProfiles: z.record(idSchema, storedRecruiterProfileSchema.nullable()).default({}),
   isOpen: z.boolean(),
   closureReason: z.enum(CLOSURE_REASONS).nullable(),
   createdAt: instantSchema,
@@ -56,4 +63,9 @@ export const UNREAD_COUNT_FIELDS = {
 
 export function buildThreadId(companyId: string, studentId: string): string {
   return `${companyId}_${studentId}`;
+}
+
+export function parseThreadId(threadId: string): Pick<Pair, 'companyId' | 'studentId'> {
+  const [companyId = '', studentId = ''] = threadId.split('_');
+  return { companyId, studentId };
 }

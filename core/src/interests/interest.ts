@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CLOSURE_REASONS } from '../account';
 import { pairSchema } from '../chat';
 import { compositeIdSchema, createTextSchema, idSchema, instantSchema } from '../schemas';
+import { storedRecruiterProfileSchema } from '../staff';
 
 export const INTEREST_DIRECTIONS = ['offer', 'want_to_talk'] as const;
 export type InterestDirection = (typeof INTEREST_DIRECTIONS)[number];
@@ -19,6 +20,8 @@ export const interestSchema = z.object({
   ...pairSchema.shape,
   direction: z.enum(INTEREST_DIRECTIONS),
   senderId: idSchema,
+  /** A copy, for an offer whose recruiter still has an account. */
+  senderProfile: storedRecruiterProfileSchema.nullable().default(null),
   message: createTextSchema(MAX_INTEREST_MESSAGE_LENGTH),
   /** As stored. A pending interest past `expiresAt` is expired whatever this says. */
   status: z.enum(INTEREST_STATUSES),

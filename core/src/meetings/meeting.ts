@@ -14,6 +14,8 @@ export const meetingSchema = z.object({
   ...pairSchema.shape,
   /** The recruiter who proposed it. */
   recruiterId: idSchema,
+  /** A copy. Empty once the recruiter has deleted their account. */
+  recruiterName: z.string(),
   kind: z.enum(MEETING_KINDS),
   isOnline: z.boolean(),
   /** A link when `isOnline`, otherwise an address. */

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { type Company, companySchema } from '../companies';
 import { isPostingOpen, type Posting, postingSchema } from '../postings';
 
-const postingSummarySchema = postingSchema.pick({
+export const postingSummarySchema = postingSchema.pick({
   id: true,
   status: true,
   title: true,

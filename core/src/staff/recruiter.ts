@@ -15,10 +15,16 @@ export const recruiterProfileSchema = z.object({
 });
 export type RecruiterProfile = z.output<typeof recruiterProfileSchema>;
 
+/** No stricter than the rules, so that a recruiter cannot hide from the staff list with a malformed name. */
+export const storedRecruiterProfileSchema = recruiterProfileSchema.extend({
+  displayName: z.string(),
+  title: z.string(),
+});
+
 /** `recruiters/{userId}`. It outlives a removal, so that messages keep their author, but not a deletion. */
 export const recruiterSchema = z.object({
   id: idSchema,
-  ...recruiterProfileSchema.shape,
+  ...storedRecruiterProfileSchema.shape,
   companyId: idSchema.nullable(),
   isAdmin: z.boolean(),
 });

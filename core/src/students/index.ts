@@ -1,3 +1,4 @@
 export * from './contracts';
 export * from './studentFilters';
 export * from './studentIndex';
+export * from './studentRelations';

@@ -1,12 +1,8 @@
 import type { CompanyId } from './companies';
 import type { PostingId } from './postings';
 
-/** The demo student's bookmarks. */
-export const BOOKMARKS: (
-  { kind: 'company'; targetId: CompanyId } | { kind: 'posting'; targetId: PostingId }
-)[] = [
-  { kind: 'posting', targetId: 'minamo-data-sprint' },
-  { kind: 'posting', targetId: 'komorebi-planning-intern' },
-  { kind: 'company', targetId: 'kazemachi' },
-  { kind: 'company', targetId: 'machiai' },
-];
+/** The demo student's bookmarks, oldest first. */
+export const BOOKMARKED_IDS: { company: CompanyId[]; posting: PostingId[] } = {
+  company: ['machiai', 'kazemachi'],
+  posting: ['komorebi-planning-intern', 'minamo-data-sprint'],
+};

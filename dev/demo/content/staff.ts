@@ -3,7 +3,7 @@ import type { HairStyle } from '../pictures/drawPortrait';
 import type { CompanyId } from './companies';
 import type { LocalizedText } from './localizedText';
 
-interface DemoRecruiter {
+export interface DemoRecruiter {
   name: LocalizedText;
   title: LocalizedText;
   hair: HairStyle;

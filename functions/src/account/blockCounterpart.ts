@@ -5,6 +5,7 @@ import { consumeRateLimit, type RateLimit } from '../runtime/consumeRateLimit';
 import type { CallableHandler } from '../runtime/createCallable';
 import type { StoredFields } from '../runtime/documents';
 import { requireUser } from '../runtime/requireCaller';
+import { setStudentRelation } from '../students/setStudentRelation';
 import { getCallerPair } from './getCallerPair';
 import { requireKnownPair } from './requireKnownPair';
 import { syncPairClosure } from './syncPairClosure';
@@ -32,6 +33,14 @@ export const blockCounterpart: CallableHandler<'blockCounterpart'> = async (cont
         studentName,
         createdAt: context.getNow(),
       } satisfies StoredFields<typeof blockSchema>);
+      if (side === 'student') {
+        setStudentRelation(context, transaction, {
+          studentId,
+          field: 'blockedCompanyIds',
+          targetId: companyId,
+          isRelated: true,
+        });
+      }
     });
   }
   // The block's trigger does the same, but later: no message may arrive after the caller sees "Blocked".

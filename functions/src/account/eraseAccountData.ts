@@ -2,6 +2,7 @@ import { userSchema } from '@engawa/core';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import { requireDocument } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
+import { refreshRecruiterCopies } from '../staff/recruiterCopies';
 import { deleteMatches, updateMatches } from './bulkWrites';
 import { endRecruiterCommitments } from './endRecruiterCommitments';
 import { eraseSentInterests, eraseSentMessages } from './eraseSentText';
@@ -20,6 +21,7 @@ async function eraseRecruiterData(context: ServerContext, recruiterId: string): 
   const { firestore } = context;
   await firestore.doc(`recruiters/${recruiterId}`).delete();
   await endRecruiterCommitments(context, recruiterId);
+  await refreshRecruiterCopies(context, recruiterId);
   await updateMatches(firestore.collection('meetings').where('recruiterId', '==', recruiterId), {
     location: '',
   });

@@ -41,6 +41,7 @@ export async function eraseStudentData(context: ServerContext, studentId: string
   await eraseApplications(context, studentId);
   await releaseStudentReservations(context, studentId);
   await deleteMatches(firestore.collection('blocks').where('studentId', '==', studentId));
+  await firestore.doc(`studentRelations/${studentId}`).delete();
   await deleteMatches(
     firestore
       .collection('abuseReports')

@@ -1,6 +1,7 @@
 import { buildBlockId } from '@engawa/core';
 import type { CallableHandler } from '../runtime/createCallable';
 import { requireUser } from '../runtime/requireCaller';
+import { setStudentRelation } from '../students/setStudentRelation';
 import { getCallerPair } from './getCallerPair';
 import { syncPairClosure } from './syncPairClosure';
 
@@ -9,7 +10,17 @@ export const unblockCounterpart: CallableHandler<'unblockCounterpart'> = async (
     await requireUser(context, caller),
     request.counterpartId,
   );
-  await context.firestore.doc(`blocks/${buildBlockId(companyId, studentId, side)}`).delete();
+  const batch = context.firestore.batch();
+  batch.delete(context.firestore.doc(`blocks/${buildBlockId(companyId, studentId, side)}`));
+  if (side === 'student') {
+    setStudentRelation(context, batch, {
+      studentId,
+      field: 'blockedCompanyIds',
+      targetId: companyId,
+      isRelated: false,
+    });
+  }
+  await batch.commit();
   await syncPairClosure(context, { companyId, studentId });
   return {};
 };

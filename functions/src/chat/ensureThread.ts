@@ -2,6 +2,7 @@ import { buildThreadId, type Pair, pairSchema, type ThreadOrigin, type threadSch
 import type { Transaction } from 'firebase-admin/firestore';
 import type { StoredFields } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
+import { buildThreadRecruiterFields, findRecruiterProfile } from '../staff/recruiterCopies';
 
 /**
  * Creates the pair's thread unless it exists. It reads and then writes, so call it after the last read
@@ -17,11 +18,19 @@ export async function ensureThread(
   const reference = context.firestore.doc(`threads/${threadId}`);
   if ((await transaction.get(reference)).exists) return { threadId, isCreated: false };
 
+  const recruiterFields =
+    origin.kind === 'want_to_talk'
+      ? {}
+      : buildThreadRecruiterFields(
+          origin.senderId,
+          await findRecruiterProfile(context, origin.senderId, transaction),
+        );
   const now = context.getNow();
   transaction.create(reference, {
     // Parsing drops the other fields of an interest that is passed as `pair`.
     ...pairSchema.parse(pair),
     origin,
+    ...recruiterFields,
     isOpen: true,
     closureReason: null,
     createdAt: now,

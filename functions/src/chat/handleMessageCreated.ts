@@ -2,6 +2,7 @@ import { type Message, messageSchema, type PushNotification, type Thread, thread
 import { sendNotification } from '../notifications/sendNotification';
 import { findDocument } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
+import { copyRecruiterToThread } from '../staff/recruiterCopies';
 import { refreshThreadSummary } from './refreshThreadSummary';
 
 function buildNotification(thread: Thread, message: Message): PushNotification {
@@ -16,7 +17,7 @@ function buildNotification(thread: Thread, message: Message): PushNotification {
     : { kind: 'message', threadId: thread.id, senderName, text: message.body };
 }
 
-/** Updates the thread's summary, and notifies the side that did not send the message. */
+/** Updates the thread's summary and recruiters, and notifies the side that did not send the message. */
 export async function handleMessageCreated(
   context: ServerContext,
   threadId: string,
@@ -28,8 +29,12 @@ export async function handleMessageCreated(
     findDocument(context.firestore.doc(`threads/${threadId}`), threadSchema),
     findDocument(context.firestore.doc(`threads/${threadId}/messages/${messageId}`), messageSchema),
   ]);
+  if (thread === null || message === null) return;
+  if (message.senderRole === 'recruiter' && !(message.senderId in thread.recruiterProfiles)) {
+    await copyRecruiterToThread(context, threadId, message.senderId);
+  }
   // A late trigger can follow a block or a deletion.
-  if (!thread?.isOpen || message === null || message.isDeleted) return;
+  if (!thread.isOpen || message.isDeleted) return;
 
   const recipient =
     message.senderRole === 'student' ? { companyId: thread.companyId } : { studentId: thread.studentId };

@@ -1,18 +1,10 @@
-import {
-  type Change,
-  type DocumentSnapshot,
-  onDocumentCreated,
-  onDocumentUpdated,
-  onDocumentWritten,
-} from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import { hasChangedField } from '../runtime/hasChangedField';
 import type { FunctionTable, ServerContext } from '../runtime/ServerContext';
+import { refreshRecruiterCopies } from '../staff/recruiterCopies';
 import { handleMessageCreated } from './handleMessageCreated';
 import { refreshCompanyFields, refreshStudentFields } from './refreshPairFields';
 import { refreshThreadSummary } from './refreshThreadSummary';
-
-function hasChangedField(change: Change<DocumentSnapshot> | undefined, fields: string[]): boolean {
-  return fields.some((field) => change?.before.get(field) !== change?.after.get(field));
-}
 
 export function createChatFunctions(context: ServerContext): FunctionTable {
   return {
@@ -29,6 +21,13 @@ export function createChatFunctions(context: ServerContext): FunctionTable {
       async ({ data, params }) => {
         if (hasChangedField(data, ['fullName', 'photoKey']))
           await refreshStudentFields(context, params.studentId);
+      },
+    ),
+    onRecruiterRenamed: onDocumentUpdated(
+      { document: 'recruiters/{recruiterId}', retry: true },
+      async ({ data, params }) => {
+        if (hasChangedField(data, ['displayName', 'title', 'photoKey']))
+          await refreshRecruiterCopies(context, params.recruiterId);
       },
     ),
     onCompanyRenamed: onDocumentUpdated(

@@ -14,6 +14,7 @@ import { parseDocument, requireDocument, type StoredFields } from '../runtime/do
 import { requireStudent } from '../runtime/requireCaller';
 import { retryOnContention } from '../runtime/retryOnContention';
 import type { ServerContext } from '../runtime/ServerContext';
+import { setStudentRelation } from '../students/setStudentRelation';
 
 type NewReservation = Omit<StoredFields<typeof eventReservationSchema>, 'createdAt'>;
 
@@ -59,8 +60,14 @@ export const reserveEvent: CallableHandler<'reserveEvent'> = async (context, cal
     if (countOpenSeats(event) <= 0) {
       throw new DomainError('event_full', `event ${eventId} has reached capacity ${event.capacity}`);
     }
-    await firestore
-      .batch()
+    const batch = firestore.batch();
+    setStudentRelation(context, batch, {
+      studentId: student.id,
+      field: 'reservedEventIds',
+      targetId: eventId,
+      isRelated: true,
+    });
+    await batch
       .update(
         eventReference,
         { reservationCount: event.reservationCount + 1 },

@@ -18,6 +18,7 @@ import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/f
 import { readPair } from '../chat/readPair';
 import { findDocument, type StoredFields } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
+import { findRecruiterProfile } from '../staff/recruiterCopies';
 import type { PairIds } from './requireReachablePair';
 
 interface NewInterest extends PairIds {
@@ -51,11 +52,12 @@ export async function createInterest(
   const direction = SENT_DIRECTIONS[senderRole];
   const sentReference = getInterestReference(firestore, pairIds, direction);
   const receivedReference = getInterestReference(firestore, pairIds, RECEIVED_DIRECTIONS[senderRole]);
-  const [pair, sentInterest, receivedInterest, thread] = await Promise.all([
+  const [pair, sentInterest, receivedInterest, thread, senderProfile] = await Promise.all([
     readPair(context, pairIds.companyId, pairIds.studentId, transaction),
     findDocument(sentReference, interestSchema, transaction),
     findDocument(receivedReference, interestSchema, transaction),
     transaction.get(firestore.doc(`threads/${buildThreadId(pairIds.companyId, pairIds.studentId)}`)),
+    senderRole === 'recruiter' ? findRecruiterProfile(context, senderId, transaction) : null,
   ]);
 
   const now = context.getNow();
@@ -71,6 +73,7 @@ export async function createInterest(
     ...pair,
     direction,
     senderId,
+    senderProfile,
     message,
     status: 'pending',
     closureReason: null,

@@ -32,7 +32,16 @@ const REFERENCE_SOURCES: Record<MediaOwnerType, ReferenceSources> = {
       ...buildPairQueries(firestore, 'companyLogoKey', storageKey),
     ],
   },
-  recruiters: { ownerCollections: ['recruiters'], buildQueries: () => [] },
+  recruiters: {
+    ownerCollections: ['recruiters'],
+    buildQueries: (firestore, recruiterId, storageKey) => [
+      firestore.collection('interests').where('senderProfile.photoKey', '==', storageKey).limit(1),
+      firestore
+        .collection('threads')
+        .where('recruiterIds', 'array-contains', recruiterId)
+        .select('recruiterProfiles'),
+    ],
+  },
   threads: {
     ownerCollections: [],
     buildQueries: (firestore, threadId, storageKey) => [

@@ -12,6 +12,7 @@ import { uniq } from 'es-toolkit';
 import type { CallableHandler } from '../runtime/createCallable';
 import { findDocument, requireDocument } from '../runtime/documents';
 import { requireRecruiter } from '../runtime/requireCaller';
+import { findRecruiterProfile } from '../staff/recruiterCopies';
 import { listRecruiterMeetings, saveMeetingChange } from './meetingDocuments';
 
 export const proposeMeeting: CallableHandler<'proposeMeeting'> = async (context, caller, request) => {
@@ -43,12 +44,14 @@ export const proposeMeeting: CallableHandler<'proposeMeeting'> = async (context,
       throw new DomainError('time_unavailable', `proposed time ${unavailableTime} is past or booked`);
     }
 
+    const profile = await findRecruiterProfile(context, recruiter.id, transaction);
     const meeting: Meeting = {
       id: meetingId,
       ...pairSchema.parse(thread),
       ...proposal,
       proposedTimes,
       recruiterId: recruiter.id,
+      recruiterName: profile?.displayName ?? '',
       status: 'proposed',
       startsAt: null,
       endsAt: getEndTime(Math.max(...proposedTimes), proposal.durationMinutes),

@@ -1,11 +1,14 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { createCallable } from '../runtime/createCallable';
 import type { FunctionTable, ServerContext } from '../runtime/ServerContext';
+import { listBookmarks } from './listBookmarks';
 import { pruneExpiredPostings } from './pruneExpiredPostings';
 import { updateCompanySearchIndex } from './updateCompanySearchIndex';
 
 export function createSearchFunctions(context: ServerContext): FunctionTable {
   return {
+    listBookmarks: createCallable(context, 'listBookmarks', listBookmarks),
     indexCompany: onDocumentWritten({ document: 'companies/{companyId}', retry: true }, ({ params }) =>
       updateCompanySearchIndex(context, params.companyId),
     ),

@@ -6,13 +6,23 @@ import type { PagedListState } from '../components/PagedList';
 import { useServices } from '../services/useServices';
 import { parseDocuments } from './documents';
 import { listenToQuery } from './listeners';
+import { type StorageKeyGetter, usePrefetchedMediaUrls } from './media/useMediaUrl';
 import { type LiveQuery, type LiveQueryOptions, useLiveQuery } from './useLiveQuery';
 
 export const PAGE_SIZE = 20;
 
-interface LiveListOptions<Item> extends LiveQueryOptions {
+interface LiveDocumentsOptions<Item> extends LiveQueryOptions {
   buildQuery: (firestore: Firestore) => Query;
   schema: z.ZodType<Item>;
+}
+
+interface LiveListOptions<Item> extends LiveDocumentsOptions<Item> {
+  firstPageSize?: number;
+  getStorageKeys?: StorageKeyGetter<Item>;
+}
+
+export interface LiveList<Item> extends PagedListState<Item> {
+  hasMore: boolean;
 }
 
 /** Every result of a query that is small by nature or has its own limit. */
@@ -20,7 +30,7 @@ export function useLiveDocuments<Item>({
   buildQuery,
   schema,
   ...options
-}: LiveListOptions<Item>): LiveQuery<Item[]> {
+}: LiveDocumentsOptions<Item>): LiveQuery<Item[]> {
   const { firestore } = useServices().backend;
   return useLiveQuery({
     ...options,
@@ -39,13 +49,15 @@ export function useLiveList<Item>({
   schema,
   isPersisted,
   isEnabled,
-}: LiveListOptions<Item>): PagedListState<Item> {
+  firstPageSize = PAGE_SIZE,
+  getStorageKeys,
+}: LiveListOptions<Item>): LiveList<Item> {
   const { firestore } = useServices().backend;
   const listId = hashKey(queryKey);
-  const [extension, setExtension] = useState({ listId, itemLimit: PAGE_SIZE });
-  if (extension.listId !== listId) setExtension({ listId, itemLimit: PAGE_SIZE });
-  const itemLimit = extension.listId === listId ? extension.itemLimit : PAGE_SIZE;
-  const isFirstPage = itemLimit === PAGE_SIZE;
+  const [extension, setExtension] = useState({ listId, itemLimit: firstPageSize });
+  if (extension.listId !== listId) setExtension({ listId, itemLimit: firstPageSize });
+  const itemLimit = extension.listId === listId ? extension.itemLimit : firstPageSize;
+  const isFirstPage = itemLimit === firstPageSize;
 
   const { data, error, refetch } = useLiveQuery<{ items: Item[]; documentCount: number; itemLimit: number }>({
     queryKey: [...queryKey, itemLimit],
@@ -60,11 +72,14 @@ export function useLiveList<Item>({
       ),
   });
 
+  usePrefetchedMediaUrls(data?.items, getStorageKeys);
+
   function loadMore(): void {
     if (error) void refetch();
     else if (data?.documentCount === itemLimit) setExtension({ listId, itemLimit: itemLimit * 2 });
   }
 
   const isLoadingMore = data !== undefined && data.itemLimit < itemLimit && !error;
-  return { items: data?.items, error, isLoadingMore, loadMore, refetch };
+  const hasMore = data !== undefined && data.documentCount === data.itemLimit;
+  return { items: data?.items, error, hasMore, isLoadingMore, loadMore, refetch };
 }

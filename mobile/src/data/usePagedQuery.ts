@@ -1,6 +1,7 @@
 import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { PagedListState } from '../components/PagedList';
+import { type StorageKeyGetter, usePrefetchedMediaUrls } from './media/useMediaUrl';
 import { PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 /** `Cursor` must survive JSON when the query is persisted. */
@@ -14,6 +15,7 @@ interface PagedQueryOptions<Item, Cursor> {
   queryKey: QueryKey;
   /** Gets null for the first page. */
   fetchPage: (cursor: Cursor | null) => Promise<ItemPage<Item, Cursor>>;
+  getStorageKeys?: StorageKeyGetter<Item>;
   isEnabled?: boolean;
   isPersisted?: boolean;
 }
@@ -22,6 +24,7 @@ interface PagedQueryOptions<Item, Cursor> {
 export function usePagedQuery<Item, Cursor>({
   queryKey,
   fetchPage,
+  getStorageKeys,
   isEnabled,
   isPersisted,
 }: PagedQueryOptions<Item, Cursor>): PagedListState<Item> {
@@ -35,6 +38,7 @@ export function usePagedQuery<Item, Cursor>({
       ...(isPersisted && PERSISTED_QUERY_OPTIONS),
     });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  usePrefetchedMediaUrls(items, getStorageKeys);
 
   function loadMore(): void {
     if (hasNextPage && !isFetching) void fetchNextPage();

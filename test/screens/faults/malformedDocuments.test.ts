@@ -29,7 +29,6 @@ async function createLists() {
   const parties = await createHiringFixture(backendContext, { posting: { title: 'Data sprint' } });
   const { company, student, posting } = parties;
   const companyId = company.id;
-  const bookmarkPath = `studentProfiles/${student.id}/bookmarks/${posting.id}_posting`;
   const [admin, thread, application, offer, wantToTalk, entrySheet, event, inviteCode] = await Promise.all([
     createRecruiter(backendContext, { companyId, isAdmin: true, displayName: 'Mio Tani' }),
     createThread(backendContext, parties),
@@ -39,7 +38,6 @@ async function createLists() {
     createEntrySheet(backendContext, student.id),
     createEvent(backendContext, { companyId }),
     issueInvite(backendContext, { companyId, isAdmin: false, entropy: randomBytes(32) }),
-    firestore.doc(bookmarkPath).set({ kind: 'posting', targetId: posting.id, createdAt: new Date() }),
   ]);
   const blockedCompany = await createCompany(backendContext, { name: 'Blocked Trading' });
   const listedName = generateKeyword();
@@ -52,7 +50,6 @@ async function createLists() {
   const malformedFields = {
     [`applications/${application.id}`]: 'postingTitle',
     [`blocks/${blockedCompany.id}_${student.id}_student`]: 'companyName',
-    [bookmarkPath]: 'targetId',
     [`companySearchIndex/${listing.company.id}`]: 'name',
     [`eventReservations/${event.id}_${student.id}`]: 'studentName',
     [`events/${event.id}`]: 'title',
@@ -105,7 +102,7 @@ interface ListCase {
   openList?: () => Promise<void>;
 }
 
-// The lists of messages and of students have such a test in their own domains.
+// The lists of messages, students and bookmarks have such a test in their own domains.
 it.each<ListCase>([
   {
     role: 'student',
@@ -125,13 +122,6 @@ it.each<ListCase>([
     path: 'events?companyId=:companyId',
     collectionId: 'events',
     expectedText: /^Open office/,
-  },
-  {
-    role: 'student',
-    path: 'bookmarks',
-    collectionId: 'bookmarks',
-    expectedText: 'Data sprint',
-    openList: () => pressTab('Postings'),
   },
   {
     role: 'student',

@@ -5,6 +5,7 @@ import { findSelectedTab, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { createCompany, createInterest, createPosting, createStudent } from '../../support/creators';
 import { renderApp } from '../../support/renderApp';
+import { createBookmarks } from '../../support/search';
 
 it('shows a new student their first three steps', async () => {
   const student = await createStudent(backendContext, { kana: '', selfPr: '' });
@@ -22,9 +23,7 @@ it('opens a bookmarked posting from its deadline', async () => {
     description: 'Predict a real river.',
     deadline: getJapanDate(addDays(new Date(), 3)),
   });
-  await backendContext.firestore
-    .doc(`studentProfiles/${student.id}/bookmarks/${posting.id}_posting`)
-    .set({ kind: 'posting', targetId: posting.id, createdAt: new Date() });
+  await createBookmarks(backendContext, student.id, 'posting', [posting.id]);
   await renderApp({ userId: student.id, url: 'engawa://my-page' });
 
   await pressButton(new RegExp(`${posting.title} closes`));

@@ -1,10 +1,12 @@
+import { MAX_BOOKMARK_COUNT } from '@engawa/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { createStudent } from '../../support/creators';
 import { setIsOnline } from '../../support/mocks/netInfo';
 import { openUrl, renderApp } from '../../support/renderApp';
-import { createListedCompany } from '../../support/search';
+import { createBookmarks, createListedCompany } from '../../support/search';
 
 async function createScenario() {
   const [{ company, postings }, student] = await Promise.all([
@@ -12,12 +14,6 @@ async function createScenario() {
     createStudent(backendContext),
   ]);
   return { companyId: company.id, postingId: postings[0]!.id, userId: student.id };
-}
-
-function storeBookmark(userId: string, kind: string, targetId: string) {
-  return backendContext.firestore
-    .doc(`studentProfiles/${userId}/bookmarks/${targetId}_${kind}`)
-    .set({ kind, targetId, createdAt: new Date() });
 }
 
 async function openPostingBookmarks() {
@@ -50,7 +46,7 @@ describe('bookmarks', () => {
 
   it('shows the empty state after the last bookmark is removed', async () => {
     const { companyId, userId } = await createScenario();
-    await storeBookmark(userId, 'company', companyId);
+    await createBookmarks(backendContext, userId, 'company', [companyId]);
     await renderApp({ userId, url: 'engawa://bookmarks' });
 
     await pressButton('Remove bookmark from Minamo Labs');
@@ -60,12 +56,26 @@ describe('bookmarks', () => {
 
   it('explains a bookmark whose posting was deleted', async () => {
     const { userId } = await createScenario();
-    await storeBookmark(userId, 'posting', 'deleted-posting');
+    await createBookmarks(backendContext, userId, 'posting', ['deleted-posting']);
     await renderApp({ userId, url: 'engawa://bookmarks' });
 
     await openPostingBookmarks();
 
     expect(await screen.findByText('A posting that was removed')).toBeOnTheScreen();
+  });
+
+  it('names the limit when another bookmark would pass it', async () => {
+    const { postingId, userId } = await createScenario();
+    const targetIds = range(MAX_BOOKMARK_COUNT).map((index) => `posting-${index}`);
+    await createBookmarks(backendContext, userId, 'posting', targetIds);
+    await renderApp({ userId, url: 'engawa://bookmarks' });
+    await openPostingBookmarks();
+    await screen.findByText(/100 of 100/);
+    await openUrl(`engawa://postings/${postingId}`);
+
+    await pressButton('Bookmark Data sprint');
+
+    expect(await screen.findByText(/up to 100/)).toBeOnTheScreen();
   });
 
   it('reverts the icon and gives the cause when offline', async () => {

@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { ensureThread } from '../../../functions/src/chat/ensureThread';
+import { handleMessageCreated } from '../../../functions/src/chat/handleMessageCreated';
 import { readPair } from '../../../functions/src/chat/readPair';
 import { refreshCompanyFields, refreshStudentFields } from '../../../functions/src/chat/refreshPairFields';
+import { refreshRecruiterCopies } from '../../../functions/src/staff/recruiterCopies';
 import { createApplicationFixture, findApplication } from '../../support/applications';
-import { createChat, createMeeting, readThread } from '../../support/chat';
+import { createChat, createMeeting, createMessage, readThread } from '../../support/chat';
 import { createTestContext } from '../../support/createTestContext';
-import { createCompany, createInterest, createStudent } from '../../support/creators';
+import { createCompany, createInterest, createRecruiter, createStudent } from '../../support/creators';
 
 const context = createTestContext();
 
@@ -83,5 +85,47 @@ describe('copied names', () => {
     await refreshCompanyFields(context, fixture.company.id);
 
     expect(await findApplication(context, fixture)).toMatchObject({ companyName: 'Aoba' });
+  });
+});
+
+describe("a recruiter's copies", () => {
+  it('start with the offer that opens a thread, and gain each colleague who writes', async () => {
+    const [company, student] = await Promise.all([createCompany(context), createStudent(context)]);
+    await createRecruiter(context, { id: 'recruiter', companyId: company.id });
+    const colleague = await createRecruiter(context, { companyId: company.id, displayName: 'Mio Tani' });
+    const { threadId } = await openThread(company.id, student.id);
+    const message = await createMessage(context, await readThread(context, threadId), {
+      id: colleague.id,
+      role: 'recruiter',
+    });
+
+    await handleMessageCreated(context, threadId, message.id);
+
+    expect((await readThread(context, threadId)).recruiterProfiles).toMatchObject({
+      recruiter: { displayName: 'Ken Mori' },
+      [colleague.id]: { displayName: 'Mio Tani' },
+    });
+  });
+
+  it.each([
+    { change: 'a rename', displayName: 'Ken Aoki' },
+    { change: 'a deletion', displayName: undefined },
+  ])('follow $change', async ({ displayName }) => {
+    const { recruiter, thread, readCopies, ...parties } = await createCopies();
+    const offer = await createInterest(context, parties, { direction: 'offer', senderId: recruiter.id });
+    await handleMessageCreated(context, thread.id, (await createMessage(context, thread, recruiter)).id);
+    const reference = context.firestore.doc(`recruiters/${recruiter.id}`);
+    await (displayName ? reference.update({ displayName }) : reference.delete());
+
+    await refreshRecruiterCopies(context, recruiter.id);
+
+    const storedOffer = await context.firestore.doc(`interests/${offer.id}`).get();
+    expect(storedOffer.get('senderProfile')?.displayName).toBe(displayName);
+    expect(await readCopies(`recruiterProfiles.${recruiter.id}.displayName`)).toEqual([
+      displayName,
+      undefined,
+      undefined,
+    ]);
+    expect(await readCopies('recruiterName')).toEqual([undefined, undefined, displayName ?? '']);
   });
 });

@@ -50,7 +50,7 @@ export const ACCOUNT_SCENARIOS = {
       const { student, company } = await createChat(context);
       return { callerId: student.id, input: { counterpartId: company.id } };
     },
-    effects: ['create blocks', 'update threads'],
+    effects: ['create blocks', 'create studentRelations', 'update threads'],
   },
   unblockCounterpart: {
     async setUp() {
@@ -58,7 +58,7 @@ export const ACCOUNT_SCENARIOS = {
       await createPairBlock(context, chat, 'student');
       return { callerId: chat.student.id, input: { counterpartId: chat.company.id } };
     },
-    effects: ['delete blocks', 'update threads'],
+    effects: ['delete blocks', 'update studentRelations', 'update threads'],
   },
   reportCounterpart: {
     setUp: async () =>

@@ -43,7 +43,7 @@ export const CALLABLE_SCENARIOS: { [Name in CallableName]: Scenario<Name> } = {
       const { student, event } = await createEventFixture();
       return { callerId: student.id, input: { eventId: event.id } };
     },
-    effects: ['create eventReservations', 'update events'],
+    effects: ['create eventReservations', 'create studentRelations', 'update events'],
   },
   cancelEventReservation: {
     async setUp() {
@@ -51,7 +51,7 @@ export const CALLABLE_SCENARIOS: { [Name in CallableName]: Scenario<Name> } = {
       await createReservation(context, event, student);
       return { callerId: student.id, input: { eventId: event.id } };
     },
-    effects: ['delete eventReservations', 'update events'],
+    effects: ['delete eventReservations', 'update events', 'update studentRelations'],
   },
   cancelEvent: {
     async setUp() {
@@ -137,6 +137,7 @@ export const CALLABLE_SCENARIOS: { [Name in CallableName]: Scenario<Name> } = {
     },
     effects: ['delete postings'],
   },
+  listBookmarks: { setUp: () => setUpStudentCall({ kind: 'company', cursor: ['company'] }), effects: [] },
   regenerateQrToken: { setUp: () => setUpStudentCall({}), effects: ['update studentProfiles'] },
   lookUpPostalCode: { setUp: () => setUpStudentCall({ postalCode: '1000001' }), effects: [] },
   searchStudents: {

@@ -1,5 +1,5 @@
 export const accountKeys = {
-  blocks: (sideId: string) => ['account', 'blocks', sideId] as const,
+  blocks: ['account', 'blocks'] as const,
   block: (blockId: string) => ['account', 'block', blockId] as const,
   deletionPreview: ['account', 'deletionPreview'] as const,
 };

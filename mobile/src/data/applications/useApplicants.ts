@@ -30,6 +30,7 @@ export function useApplicants(
         ? buildApplicantQuery(firestore, posting)
         : query(buildApplicantQuery(firestore, posting), where('status', '==', status)),
     schema: applicantSchema,
+    getStorageKeys: ({ resume }) => [resume?.photoKey],
     isPersisted: true,
   });
 }

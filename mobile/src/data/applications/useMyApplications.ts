@@ -17,6 +17,7 @@ export function useMyApplications(): PagedListState<ApplicationOverview> {
         orderBy('updatedAt', 'desc'),
       ),
     schema: applicationOverviewSchema,
+    getStorageKeys: ({ companyLogoKey }) => [companyLogoKey],
     isPersisted: true,
   });
 }

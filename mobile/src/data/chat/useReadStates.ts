@@ -1,22 +1,33 @@
-import { type ReadState, readStateSchema } from '@engawa/core';
+import { parseThreadId, type ReadState, readStateSchema } from '@engawa/core';
 import { useMutation } from '@tanstack/react-query';
-import { collection, doc, Timestamp } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, Timestamp } from 'firebase/firestore';
 import { useServices } from '../../services/useServices';
 import { useMemberSession } from '../auth/useSession';
 import { commitWrite } from '../documents';
+import { useLiveDocument } from '../useLiveDocument';
 import { useLiveDocuments } from '../useLiveList';
 import { chatKeys } from './chatKeys';
 
 const MAX_RETRY_COUNT = 3;
 
-/** Undefined until they are loaded. */
+/** The read states that tell how far each side has read. Undefined until they are loaded. */
 export function useReadStates(threadId: string): ReadState[] | undefined {
-  return useLiveDocuments({
-    queryKey: chatKeys.readStates(threadId),
-    buildQuery: (firestore) => collection(firestore, `threads/${threadId}/readStates`),
+  const studentState = useLiveDocument({
+    queryKey: chatKeys.studentReadState(threadId),
+    path: `threads/${threadId}/readStates/${parseThreadId(threadId).studentId}`,
     schema: readStateSchema,
     isPersisted: true,
   }).data;
+  // At most one of the two is the student's, so they include that of the recruiter who has read furthest.
+  const furthestStates = useLiveDocuments({
+    queryKey: chatKeys.readStates(threadId),
+    buildQuery: (firestore) =>
+      query(collection(firestore, `threads/${threadId}/readStates`), orderBy('readAt', 'desc'), limit(2)),
+    schema: readStateSchema,
+    isPersisted: true,
+  }).data;
+  if (studentState === undefined || furthestStates === undefined) return undefined;
+  return studentState === null ? furthestStates : [studentState, ...furthestStates];
 }
 
 /** Returns a function that takes the `sentAt` of the last message read, so the device's clock plays no part. */

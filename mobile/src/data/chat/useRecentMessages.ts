@@ -4,8 +4,8 @@ import { type LiveQuery, useLiveQuery } from '../useLiveQuery';
 import { chatKeys } from './chatKeys';
 import { buildPageQuery, extendPage, type MessagePage, parsePage } from './messagePage';
 
-/** With the thread, its read states, its recruiters and a meeting, opening a chat takes up to 25 reads. */
-export const RECENT_PAGE_SIZE = 18;
+/** With the thread, 3 read states, 3 meetings and the block, opening a chat takes up to 25 reads. */
+export const RECENT_PAGE_SIZE = 17;
 
 /** The newest messages, and every one that arrives while the hook is mounted. */
 export function useRecentMessages(threadId: string): LiveQuery<MessagePage> {

@@ -1,4 +1,4 @@
-import { type Thread, threadSchema } from '@engawa/core';
+import { getCounterpartPictureKey, type Thread, threadSchema } from '@engawa/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { collection, orderBy, query } from 'firebase/firestore';
 import type { PagedListState } from '../../components/PagedList';
@@ -14,6 +14,7 @@ export function useThreadList(): PagedListState<Thread> {
     buildQuery: (firestore) =>
       query(collection(firestore, 'threads'), buildPartyFilter(session), orderBy('lastMessageAt', 'desc')),
     schema: threadSchema,
+    getStorageKeys: (thread) => [getCounterpartPictureKey(thread, session.status)],
     isPersisted: true,
   });
 }

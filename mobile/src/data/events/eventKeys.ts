@@ -6,6 +6,5 @@ export const eventKeys = {
   managed: (companyId: string) => ['events', 'managed', companyId] as const,
   reserved: (eventIds: string[]) => ['events', 'reserved', eventIds] as const,
   reservation: (reservationId: string) => ['events', 'reservation', reservationId] as const,
-  reservations: (studentId: string | null) => ['events', 'reservations', studentId] as const,
   attendees: (eventId: string) => ['events', 'attendees', eventId] as const,
 };

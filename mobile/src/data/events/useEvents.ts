@@ -33,6 +33,7 @@ export function useUpcomingEvents(companyId: string | null): PagedListState<Comp
     queryKey: eventKeys.upcoming(companyId),
     buildQuery: (firestore) => buildUpcomingQuery(firestore, companyId),
     schema: companyEventSchema,
+    getStorageKeys: ({ companyLogoKey }) => [companyLogoKey],
     isPersisted: true,
   });
 }

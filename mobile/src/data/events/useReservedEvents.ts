@@ -2,18 +2,21 @@ import { type CompanyEvent, companyEventSchema, getEndTime } from '@engawa/core'
 import { sortBy } from 'es-toolkit';
 import { collection, documentId, query, where } from 'firebase/firestore';
 import { useNow } from '../../hooks/useNow';
+import { useStudentRelations } from '../students/useStudentRelations';
 import { useLiveDocuments } from '../useLiveList';
 import type { LiveQuery } from '../useLiveQuery';
 import { eventKeys } from './eventKeys';
-import { useReservations } from './useReservations';
+
+/** The most values that an `in` filter takes. */
+const MAX_RESERVATION_COUNT = 30;
 
 /** The events that the signed-in student has a seat at and that have not ended, soonest first. */
 export function useReservedEvents({ includesCancelled = false, isEnabled = true } = {}): LiveQuery<
   CompanyEvent[]
 > {
   const nowMs = useNow().getTime();
-  const reservations = useReservations();
-  const eventIds = reservations.data?.map(({ eventId }) => eventId) ?? [];
+  const relations = useStudentRelations();
+  const eventIds = relations.data?.reservedEventIds.slice(-MAX_RESERVATION_COUNT) ?? [];
   const events = useLiveDocuments({
     queryKey: eventKeys.reserved(eventIds),
     buildQuery: (firestore) => query(collection(firestore, 'events'), where(documentId(), 'in', eventIds)),
@@ -22,7 +25,7 @@ export function useReservedEvents({ includesCancelled = false, isEnabled = true 
     isPersisted: true,
   });
 
-  if (eventIds.length === 0) return { ...reservations, data: reservations.data && [] };
+  if (eventIds.length === 0) return { ...relations, data: relations.data && [] };
   const listedEvents = events.data?.filter(
     (event) =>
       getEndTime(event.startsAt, event.durationMinutes) > nowMs && (includesCancelled || !event.isCancelled),

@@ -1,4 +1,9 @@
-import { type Interest, type InterestDirection, interestSchema } from '@engawa/core';
+import {
+  getCounterpartPictureKey,
+  type Interest,
+  type InterestDirection,
+  interestSchema,
+} from '@engawa/core';
 import { collection, orderBy, query, where } from 'firebase/firestore';
 import type { PagedListState } from '../../components/PagedList';
 import { useMemberSession } from '../auth/useSession';
@@ -19,6 +24,10 @@ export function useInterestList(direction: InterestDirection): PagedListState<In
         orderBy('createdAt', 'desc'),
       ),
     schema: interestSchema,
+    getStorageKeys: (interest) => [
+      getCounterpartPictureKey(interest, session.status),
+      interest.senderProfile?.photoKey,
+    ],
     isPersisted: true,
   });
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { PagedListState } from '../../components/PagedList';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../services/useServices';
-import { useBlockedCompanyIds } from '../account/useBlocks';
+import { useStudentRelations } from '../students/useStudentRelations';
 import { usePagedQuery } from '../usePagedQuery';
 import { type CompanyCursor, fetchCompanyPage } from './fetchCompanyPage';
 import { searchKeys } from './searchKeys';
@@ -12,17 +12,18 @@ import { searchKeys } from './searchKeys';
 export function useCompanySearch(filters: SearchFilters): PagedListState<CompanyMatch> {
   const { firestore } = useServices().backend;
   const now = useNow();
-  const blockedIds = useBlockedCompanyIds();
+  const blockedIds = useStudentRelations().data?.blockedCompanyIds;
   const list = usePagedQuery({
     queryKey: searchKeys.results(filters),
     fetchPage: (cursor: CompanyCursor | null) => fetchCompanyPage(firestore, filters, cursor, new Date()),
+    getStorageKeys: ({ logoKey, coverKey }) => [logoKey, coverKey],
     isPersisted: filters.keyword === '',
   });
   // Matched again here, because a deadline can pass while a page is cached or on screen.
   const items = useMemo(
     () =>
       list.items
-        ?.filter(({ id }) => !blockedIds.includes(id))
+        ?.filter(({ id }) => !blockedIds?.includes(id))
         .flatMap((company) => matchCompany(company, filters, now) ?? []),
     [list.items, blockedIds, filters, now],
   );

@@ -1,15 +1,22 @@
 import { type Invite, inviteSchema } from '@engawa/core';
-import { collection, query, where } from 'firebase/firestore';
-import { useLiveDocuments } from '../useLiveList';
-import type { LiveQuery } from '../useLiveQuery';
+import { collection, orderBy, query, where } from 'firebase/firestore';
+import { type LiveList, useLiveList } from '../useLiveList';
 import { staffKeys } from './staffKeys';
 
-/** `data` stays undefined unless `isAdmin`. Includes expired invites until the clean-up deletes them. */
-export function useInvites(companyId: string, isAdmin: boolean): LiveQuery<Invite[]> {
-  return useLiveDocuments({
+const INVITE_PAGE_SIZE = 8;
+
+/** Newest first. `items` stays undefined unless `isAdmin`. Includes expired invites until the clean-up deletes them. */
+export function useInvites(companyId: string, isAdmin: boolean): LiveList<Invite> {
+  return useLiveList({
     queryKey: staffKeys.invites(companyId),
-    buildQuery: (firestore) => query(collection(firestore, 'invites'), where('companyId', '==', companyId)),
+    buildQuery: (firestore) =>
+      query(
+        collection(firestore, 'invites'),
+        where('companyId', '==', companyId),
+        orderBy('createdAt', 'desc'),
+      ),
     schema: inviteSchema,
+    firstPageSize: INVITE_PAGE_SIZE,
     isEnabled: isAdmin,
   });
 }

@@ -28,6 +28,7 @@ export function useStudentSearch(filters: StudentFilters): PagedListState<Studen
   return usePagedQuery<StudentSummary, StudentCursor>({
     queryKey: studentKeys.search(filters),
     fetchPage: (cursor) => fetchStudentPage(backend, filters, cursor),
+    getStorageKeys: ({ photoKey }) => [photoKey],
     isPersisted: isEqual(filters, EMPTY_STUDENT_FILTERS),
   });
 }

@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useMemberSession } from '../../data/auth/useSession';
-import { useRecruiter } from '../../data/staff/useRecruiters';
+import { useThreadRecruiter } from '../../data/chat/useThreadRecruiter';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { SafetyMenuButton } from '../account/SafetyMenuButton';
@@ -27,8 +27,14 @@ function Subtitle({ text }: { text: string }): ReactElement {
   );
 }
 
-function RecruiterSubtitle({ recruiterId }: { recruiterId: string }): ReactElement | null {
-  const recruiter = useRecruiter(recruiterId).data;
+function RecruiterSubtitle({
+  thread,
+  recruiterId,
+}: {
+  thread: Thread;
+  recruiterId: string;
+}): ReactElement | null {
+  const recruiter = useThreadRecruiter(thread, recruiterId);
   return recruiter ? <Subtitle text={compact([recruiter.displayName, recruiter.title]).join(' · ')} /> : null;
 }
 
@@ -72,7 +78,9 @@ export function ChatHeader({ thread, messages }: { thread: Thread; messages: Mes
             <Text weight="medium" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {name}
             </Text>
-            {isStudent && recruiterId !== undefined && <RecruiterSubtitle recruiterId={recruiterId} />}
+            {isStudent && recruiterId !== undefined && (
+              <RecruiterSubtitle thread={thread} recruiterId={recruiterId} />
+            )}
             {!isStudent && isOpen && <Subtitle text={t('chat.studentSubtitle')} />}
           </Column>
         </Touchable>

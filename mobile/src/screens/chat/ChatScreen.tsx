@@ -6,6 +6,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useReadStates } from '../../data/chat/useReadStates';
 import { useRecentMessages } from '../../data/chat/useRecentMessages';
 import { useThread } from '../../data/chat/useThread';
+import { useRecentMeetings } from '../../data/meetings/useMeeting';
 import { requireData } from '../../data/useLiveQuery';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { SPACING } from '../../theme/tokens';
@@ -13,10 +14,11 @@ import { ChatHeader } from './ChatHeader';
 import { Conversation } from './Conversation';
 
 function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
-  // The three listeners start together, so the first page takes one round trip.
+  // These listeners start together, so the first page takes one round trip.
   const threadQuery = requireData(useThread(threadId));
   const messageQuery = useRecentMessages(threadId);
   const readStates = useReadStates(threadId);
+  useRecentMeetings(threadId);
   const thread = threadQuery.data;
   const recentPage = messageQuery.data;
   const error = threadQuery.error ?? messageQuery.error;

@@ -6,6 +6,7 @@ import { useMemberSession } from '../../data/auth/useSession';
 import type { MessagePage } from '../../data/chat/messagePage';
 import { useMessageWindow } from '../../data/chat/useMessageWindow';
 import { useOutbox } from '../../data/chat/useOutbox';
+import { usePrefetchedMediaUrls } from '../../data/media/useMediaUrl';
 import { SPACING } from '../../theme/tokens';
 import { BlockGuard } from '../account/BlockGuard';
 import { ClosureNotice } from '../account/ClosureNotice';
@@ -26,6 +27,10 @@ export function Conversation({ thread, recentPage, readStates }: ConversationPro
   const { userId, status: role } = useMemberSession();
   const messageWindow = useMessageWindow(thread.id, recentPage);
   const { messages, hasOlder, hasNewer } = messageWindow;
+  usePrefetchedMediaUrls(messages, ({ imageKey, senderId }) => [
+    imageKey,
+    thread.recruiterProfiles[senderId]?.photoKey,
+  ]);
   const outboxEntries = useOutbox(thread.id, messages);
   const anchor = useBottomAnchor(messageWindow);
   const hasUnread = useMarkAsRead({

@@ -59,7 +59,7 @@ export function MessageList({
   const { t } = useTranslation();
   const [selectedText, selectText] = useState<string | null>(null);
   const [viewedImageKey, viewImage] = useState<string | null>(null);
-  const { studentName, studentPhotoKey, isOpen } = thread;
+  const { id: threadId, studentName, studentPhotoKey, recruiterProfiles, isOpen } = thread;
 
   const copyText = useCallback(
     (text: string) => void setStringAsync(text).then(() => showSuccess(t('chat.copied'))),
@@ -67,8 +67,17 @@ export function MessageList({
   );
   // Every row reads this, so it leaves out the thread's fields that change with each message.
   const chat = useMemo(
-    () => ({ studentName, studentPhotoKey, isOpen, selectText, copyText, viewImage }),
-    [studentName, studentPhotoKey, isOpen, copyText],
+    () => ({
+      threadId,
+      studentName,
+      studentPhotoKey,
+      recruiterProfiles,
+      isOpen,
+      selectText,
+      copyText,
+      viewImage,
+    }),
+    [threadId, studentName, studentPhotoKey, recruiterProfiles, isOpen, copyText],
   );
 
   return (

@@ -5,7 +5,7 @@ import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useMemberSession } from '../../data/auth/useSession';
-import { useRecruiter } from '../../data/staff/useRecruiters';
+import { useThreadRecruiter } from '../../data/chat/useThreadRecruiter';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { SPACING } from '../../theme/tokens';
 import { StoredAvatar } from '../media/StoredAvatar';
@@ -20,7 +20,7 @@ const AVATAR_COLUMN_WIDTH = AVATAR_SIZE + SPACING.sm;
 
 function RecruiterName({ recruiterId }: { recruiterId: string }): ReactElement {
   const { t } = useTranslation();
-  const recruiter = useRecruiter(recruiterId).data;
+  const recruiter = useThreadRecruiter(useChat(), recruiterId);
   return (
     <Text variant="micro" color="muted" numberOfLines={1}>
       {/* While the name loads, a no-break space holds the line's height. */}
@@ -30,7 +30,7 @@ function RecruiterName({ recruiterId }: { recruiterId: string }): ReactElement {
 }
 
 function RecruiterAvatar({ recruiterId }: { recruiterId: string }): ReactElement {
-  const recruiter = useRecruiter(recruiterId).data;
+  const recruiter = useThreadRecruiter(useChat(), recruiterId);
   return (
     <StoredAvatar
       name={recruiter?.displayName ?? ''}
@@ -80,6 +80,7 @@ export function MessageRowView({
   row: MessageRow;
 }): ReactElement {
   const { userId, status: role } = useMemberSession();
+  const { threadId } = useChat();
   const { senderId, senderRole, meetingEvent } = message;
   const isOwnSide = senderRole === role;
   const hasName = isGroupStart && senderRole === 'recruiter' && senderId !== userId;
@@ -97,7 +98,7 @@ export function MessageRowView({
         </View>
         {meetingEvent ? (
           // Rows are recycled, and a card must not inherit another's selected time.
-          <MeetingCard key={meetingEvent.meetingId} meetingId={meetingEvent.meetingId} />
+          <MeetingCard key={meetingEvent.meetingId} threadId={threadId} meetingId={meetingEvent.meetingId} />
         ) : (
           <>
             <MessageBubble message={message} isOwnSide={isOwnSide} hasTail={isGroupEnd} />

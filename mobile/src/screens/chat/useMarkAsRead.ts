@@ -1,4 +1,4 @@
-import type { Message, ReadState } from '@engawa/core';
+import { getSideReadAt, type Message, parseThreadId, type ReadState } from '@engawa/core';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
@@ -28,13 +28,13 @@ export function useMarkAsRead({
   readStates,
   isAtBottom,
 }: MarkAsReadOptions): boolean {
-  const { userId, status: role } = useMemberSession();
+  const { status: role } = useMemberSession();
   const saveReadState = useSaveReadState(threadId);
   const isScreenFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
 
-  const readAt = readStates?.find(({ id }) => id === userId)?.readAt ?? 0;
+  const readAt = getSideReadAt(readStates ?? [], parseThreadId(threadId).studentId, role);
   const latestSentAt = recentMessages.findLast(({ senderRole }) => senderRole !== role)?.sentAt ?? 0;
   const hasUnread = readStates !== undefined && latestSentAt > readAt;
   const shouldSave = hasUnread && isAtBottom && isScreenFocused && isAppActive && isOnline;

@@ -1,7 +1,7 @@
 import type { Recruiter } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
@@ -20,7 +20,7 @@ const CARD_WIDTH = 114;
 export function CompanyStaffSection({ companyId }: { companyId: string }): ReactElement {
   const { t } = useTranslation();
   const { status } = useSession();
-  const { data: recruiters, error, refetch } = useCompanyRecruiters(companyId);
+  const { items: recruiters, error, refetch, loadMore } = useCompanyRecruiters(companyId);
 
   function renderContent(): ReactElement {
     if (status !== 'student' && status !== 'recruiter') {
@@ -38,17 +38,17 @@ export function CompanyStaffSection({ companyId }: { companyId: string }): React
     }
     if (recruiters.length === 0) return <Text color="muted">{t('companies.detail.noStaff')}</Text>;
     return (
-      <ScrollView
+      <FlatList
         horizontal
         focusable
         showsHorizontalScrollIndicator={false}
         style={styles.list}
         contentContainerStyle={styles.listContent}
-      >
-        {recruiters.map((recruiter) => (
-          <StaffCard key={recruiter.id} recruiter={recruiter} />
-        ))}
-      </ScrollView>
+        data={recruiters}
+        renderItem={({ item }) => <StaffCard recruiter={item} />}
+        onEndReached={loadMore}
+        onEndReachedThreshold={0.5}
+      />
     );
   }
 

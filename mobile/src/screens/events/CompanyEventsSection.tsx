@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/Section';
 import { useSession } from '../../data/auth/useSession';
 import { useNextEvents } from '../../data/events/useEvents';
-import { useReservations } from '../../data/events/useReservations';
+import { useStudentRelations } from '../../data/students/useStudentRelations';
 import { EventCard } from './EventCard';
 
 const PREVIEW_EVENT_COUNT = 2;
@@ -16,7 +16,7 @@ interface CompanyEventsSectionProps {
 function NextEvents({ companyId }: CompanyEventsSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reservations = useReservations().data;
+  const relations = useStudentRelations().data;
   // One more than is shown tells whether "See all" has anything to add.
   const events = useNextEvents(companyId, PREVIEW_EVENT_COUNT + 1).data ?? [];
   if (events.length === 0) return null;
@@ -31,11 +31,7 @@ function NextEvents({ companyId }: CompanyEventsSectionProps): ReactElement | nu
       action={events.length > PREVIEW_EVENT_COUNT ? seeAllAction : undefined}
     >
       {events.slice(0, PREVIEW_EVENT_COUNT).map((event) => (
-        <EventCard
-          key={event.id}
-          event={event}
-          isReserved={reservations?.some(({ eventId }) => eventId === event.id)}
-        />
+        <EventCard key={event.id} event={event} isReserved={relations?.reservedEventIds.includes(event.id)} />
       ))}
     </Section>
   );

@@ -4,6 +4,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useMemberSession } from '../../data/auth/useSession';
 import { useCompanyEvent } from '../../data/events/useEvents';
+import { useAttendees } from '../../data/events/useReservations';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { EventOverview } from './EventOverview';
 import { RecruiterEventDetail } from './RecruiterEventDetail';
@@ -13,11 +14,13 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
   const { t } = useTranslation();
   const session = useMemberSession();
   const eventQuery = useCompanyEvent(route.params.eventId);
+  // Started with the event, so that both take one round trip.
+  const attendees = useAttendees(route.params.eventId);
   const event = eventQuery.data;
 
   if (event && session.status === 'student') return <StudentEventDetail event={event} />;
   if (session.status === 'recruiter' && event?.companyId === session.companyId) {
-    return <RecruiterEventDetail event={event} />;
+    return <RecruiterEventDetail event={event} attendees={attendees} />;
   }
   return (
     <Screen title={t('events.detailTitle')}>

@@ -6,11 +6,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList, type PagedListState } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useBlockedCompanyIds } from '../../data/account/useBlocks';
 import { useSession } from '../../data/auth/useSession';
 import { useUpcomingEvents } from '../../data/events/useEvents';
-import { useReservations } from '../../data/events/useReservations';
 import { useReservedEvents } from '../../data/events/useReservedEvents';
+import { useStudentRelations } from '../../data/students/useStudentRelations';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { EventCard } from './EventCard';
 import { EventHost } from './EventHost';
@@ -24,8 +23,7 @@ export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): Reac
   const isStudent = useSession().status === 'student';
   const [segment, setSegment] = useState<Segment>('upcoming');
   const upcomingList = useUpcomingEvents(companyId);
-  const blockedCompanyIds = useBlockedCompanyIds();
-  const reservations = useReservations().data;
+  const relations = useStudentRelations().data;
   const {
     data: reservedEvents,
     error,
@@ -35,7 +33,7 @@ export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): Reac
   const lists: Record<Segment, PagedListState<CompanyEvent>> = {
     upcoming: {
       ...upcomingList,
-      items: upcomingList.items?.filter((event) => !blockedCompanyIds.includes(event.companyId)),
+      items: upcomingList.items?.filter((event) => !relations?.blockedCompanyIds.includes(event.companyId)),
     },
     reserved: { items: reservedEvents, error, refetch, isLoadingMore: false, loadMore: noop },
   };
@@ -58,7 +56,7 @@ export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): Reac
         header={isStudent && companyId === null ? segments : undefined}
         keyExtractor={(event) => event.id}
         renderItem={(event) => (
-          <EventCard event={event} isReserved={reservations?.some(({ eventId }) => eventId === event.id)}>
+          <EventCard event={event} isReserved={relations?.reservedEventIds.includes(event.id)}>
             <EventHost event={event} logoSize={20} />
           </EventCard>
         )}

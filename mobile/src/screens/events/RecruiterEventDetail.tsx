@@ -1,4 +1,4 @@
-import { type CompanyEvent, isEventUpcoming } from '@engawa/core';
+import { type CompanyEvent, type EventReservation, isEventUpcoming } from '@engawa/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +6,11 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
+import { PagedList, type PagedListState } from '../../components/PagedList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { useAttendees } from '../../data/events/useReservations';
 import { useCallable } from '../../data/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
@@ -55,10 +54,14 @@ function EventActions({ event }: { event: CompanyEvent }): ReactElement {
   );
 }
 
+interface RecruiterEventDetailProps {
+  event: CompanyEvent;
+  attendees: PagedListState<EventReservation>;
+}
+
 /** For a recruiter of the event's own company. */
-export function RecruiterEventDetail({ event }: { event: CompanyEvent }): ReactElement {
+export function RecruiterEventDetail({ event, attendees }: RecruiterEventDetailProps): ReactElement {
   const { t } = useTranslation();
-  const attendees = useAttendees(event);
   const isUpcoming = isEventUpcoming(event, useNow().getTime());
   return (
     <Screen

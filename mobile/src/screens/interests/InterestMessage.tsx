@@ -1,17 +1,14 @@
-import type { Interest } from '@engawa/core';
+import type { Interest, RecruiterProfile } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ExpandableText } from '../../components/ExpandableText';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { useRecruiter } from '../../data/staff/useRecruiters';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { StoredAvatar } from '../media/StoredAvatar';
 
-function OfferSender({ senderId }: { senderId: string }): ReactElement | null {
-  const { data: recruiter } = useRecruiter(senderId);
-  if (!recruiter) return null;
+function OfferSender({ recruiter }: { recruiter: RecruiterProfile }): ReactElement {
   return (
     <Row gap="sm">
       <StoredAvatar name={recruiter.displayName} photoKey={recruiter.photoKey} size={24} />
@@ -29,7 +26,7 @@ export function InterestMessage({ interest }: { interest: Interest }): ReactElem
     <Card variant="surface" style={styles.message}>
       {/* The key resets the expansion when a list recycles the card. */}
       <ExpandableText key={interest.id} text={interest.message} collapsedLineCount={6} />
-      {interest.direction === 'offer' && <OfferSender senderId={interest.senderId} />}
+      {interest.senderProfile && <OfferSender recruiter={interest.senderProfile} />}
     </Card>
   );
 }

@@ -99,9 +99,9 @@ function MeetingDetails({ meeting }: { meeting: Meeting }): ReactElement {
 }
 
 /** A meeting in its current state, at the place in the chat where it was proposed. */
-export function MeetingCard({ meetingId }: { meetingId: string }): ReactElement {
+export function MeetingCard({ threadId, meetingId }: { threadId: string; meetingId: string }): ReactElement {
   const getErrorMessage = useErrorMessage();
-  const { data: meeting, error } = requireData(useMeeting(meetingId));
+  const { data: meeting, error } = requireData(useMeeting(threadId, meetingId));
   const placeholder = error ? <Text color="muted">{getErrorMessage(error)}</Text> : <Spinner />;
   return <Card style={styles.card}>{meeting ? <MeetingDetails meeting={meeting} /> : placeholder}</Card>;
 }

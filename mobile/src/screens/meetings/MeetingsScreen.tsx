@@ -14,7 +14,6 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useMemberSession } from '../../data/auth/useSession';
 import { useMeetingList } from '../../data/meetings/useUpcomingMeetings';
-import { useRecruiter } from '../../data/staff/useRecruiters';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { LinkedText } from '../chat/LinkedText';
@@ -33,8 +32,7 @@ function UpcomingMeetingCard({ meeting }: { meeting: ConfirmedMeeting }): ReactE
   const name = useCounterpartName()(meeting);
   const timeRange = useTimeRange(meeting);
   const calendarEntry = useCalendarEntry()(meeting);
-  const recruiter = useRecruiter(meeting.recruiterId).data;
-  const { startsAt, companyId, studentId } = meeting;
+  const { startsAt, companyId, studentId, recruiterName } = meeting;
 
   return (
     <Card>
@@ -57,9 +55,9 @@ function UpcomingMeetingCard({ meeting }: { meeting: ConfirmedMeeting }): ReactE
         <Text variant="caption" color="muted">
           {describeMeeting(meeting)}
         </Text>
-        {recruiter && (
+        {recruiterName !== '' && (
           <Text variant="caption" color="muted">
-            {t('meetings.host', { name: recruiter.displayName })}
+            {t('meetings.host', { name: recruiterName })}
           </Text>
         )}
         <LinkedText variant="caption" color={meeting.isOnline ? 'accent' : 'muted'} text={meeting.location} />

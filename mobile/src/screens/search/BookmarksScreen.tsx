@@ -1,43 +1,44 @@
-import type { Bookmark } from '@engawa/core';
+import { type BookmarkKind, MAX_BOOKMARK_COUNT } from '@engawa/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useBookmarks } from '../../data/search/useBookmarks';
+import { Text } from '../../components/Text';
+import { useBookmarkedIds, useBookmarks } from '../../data/search/useBookmarks';
 import type { ScreenProps } from '../../navigation/rootParams';
-import { BookmarkedCompany } from './BookmarkedCompany';
-import { BookmarkedPosting } from './BookmarkedPosting';
+import { BookmarkCard } from './BookmarkCard';
 
 export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>): ReactElement {
   const { t } = useTranslation();
-  const [kind, setKind] = useState<Bookmark['kind']>('company');
-  const { data, error, refetch } = useBookmarks();
-  const items = data?.filter((bookmark) => bookmark.kind === kind);
+  const [kind, setKind] = useState<BookmarkKind>('company');
+  const list = useBookmarks(kind);
+  const usedCount = useBookmarkedIds(kind)?.length ?? 0;
   const isCompanyList = kind === 'company';
   return (
     <Screen title={t('search.bookmarks.title')} isScrollable={false}>
       <PagedList
-        list={{ items, error, refetch, isLoadingMore: false, loadMore: () => undefined }}
+        list={list}
         header={
-          <SegmentedControl
-            value={kind}
-            onChange={setKind}
-            options={[
-              { value: 'company', label: t('search.bookmarks.companies') },
-              { value: 'posting', label: t('search.bookmarks.postings') },
-            ]}
-          />
+          <>
+            <SegmentedControl
+              value={kind}
+              onChange={setKind}
+              options={[
+                { value: 'company', label: t('search.bookmarks.companies') },
+                { value: 'posting', label: t('search.bookmarks.postings') },
+              ]}
+            />
+            {usedCount > 0 && (
+              <Text variant="caption" color="muted">
+                {t('search.bookmarks.usage', { usedCount, limit: MAX_BOOKMARK_COUNT })}
+              </Text>
+            )}
+          </>
         }
-        keyExtractor={(bookmark) => bookmark.id}
-        renderItem={({ id, targetId }) =>
-          isCompanyList ? (
-            <BookmarkedCompany key={id} companyId={targetId} />
-          ) : (
-            <BookmarkedPosting key={id} postingId={targetId} />
-          )
-        }
+        keyExtractor={({ targetId }) => targetId}
+        renderItem={(bookmark) => <BookmarkCard bookmark={bookmark} />}
         skeleton={isCompanyList ? 'cover' : 'card'}
         empty={
           <EmptyState

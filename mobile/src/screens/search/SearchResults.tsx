@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
-import { useBookmarks } from '../../data/search/useBookmarks';
+import { useBookmarkedIds } from '../../data/search/useBookmarks';
 import { useCompanySearch } from '../../data/search/useCompanySearch';
 import { clearSearchFilters, useSearchFilterStore } from '../../stores/searchFilterStore';
 import { CompanyCard } from './CompanyCard';
@@ -13,7 +13,7 @@ export function SearchResults(): ReactElement {
   const filters = useSearchFilterStore((state) => state.filters);
   const list = useCompanySearch(filters);
   // Holds the listener that the cards share, which would otherwise restart with each new list.
-  useBookmarks();
+  useBookmarkedIds('company');
   const isFiltered = hasSearchFilters(filters);
   const empty = isFiltered ? (
     <EmptyState

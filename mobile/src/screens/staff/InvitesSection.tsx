@@ -11,40 +11,45 @@ import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { useCompany } from '../../data/companies/useCompany';
 import { useAction, useCallable } from '../../data/useAction';
-import type { LiveQuery } from '../../data/useLiveQuery';
+import type { LiveList } from '../../data/useLiveList';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { requestConfirmation, showSuccess } from '../../stores/feedbackStore';
+import { ShowMoreButton } from './ShowMoreButton';
 
-export function InvitesSection({ invitesQuery }: { invitesQuery: LiveQuery<Invite[]> }): ReactElement {
+interface InvitesSectionProps {
+  inviteList: LiveList<Invite>;
+  companyName: string;
+}
+
+export function InvitesSection({ inviteList, companyName }: InvitesSectionProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const nowMs = useNow().getTime();
+  const isOpen = (invite: Invite): boolean => invite.expiresAt > nowMs;
   const createInvite = useCallable('createInvite', {
     onSuccess: () => showSuccess(t('staff.invites.created')),
   });
   return (
     <Section title={t('staff.invites.title')}>
       <Text color="muted">{t('staff.invites.explanation', { dayCount: INVITE_LIFETIME_DAYS })}</Text>
-      <QueryView query={invitesQuery} skeleton="row">
-        {(invites) => {
-          const openInvites = invites
-            .filter((invite) => invite.expiresAt > nowMs)
-            .sort((first, second) => first.createdAt - second.createdAt);
-          return (
-            openInvites.length > 0 && (
-              <ListGroup>
-                {openInvites.map((invite) => (
-                  <InviteRow key={invite.id} invite={invite} />
-                ))}
-              </ListGroup>
-            )
-          );
-        }}
+      <QueryView query={{ ...inviteList, data: inviteList.items?.filter(isOpen) }} skeleton="row">
+        {(openInvites) =>
+          openInvites.length > 0 && (
+            <ListGroup>
+              {openInvites.map((invite) => (
+                <InviteRow key={invite.id} invite={invite} companyName={companyName} />
+              ))}
+            </ListGroup>
+          )
+        }
       </QueryView>
+      {/* An invite that is older than an expired one has expired too. */}
+      {inviteList.items?.every(isOpen) && (
+        <ShowMoreButton list={inviteList} label={t('staff.invites.showMore')} />
+      )}
       <Button
         icon="person-add-outline"
         label={t('staff.invites.create')}
@@ -56,10 +61,9 @@ export function InvitesSection({ invitesQuery }: { invitesQuery: LiveQuery<Invit
   );
 }
 
-function InviteRow({ invite }: { invite: Invite }): ReactElement {
+function InviteRow({ invite, companyName }: { invite: Invite; companyName: string }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const companyName = useCompany(invite.companyId).data?.name ?? '';
   const code = formatInviteCode(invite.id);
   const expiry = useDateFormat().formatAs(invite.expiresAt, 'dateTime');
   const shareInvite = useAction(() =>

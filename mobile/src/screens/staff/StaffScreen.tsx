@@ -5,19 +5,22 @@ import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useRecruiterSession } from '../../data/auth/useSession';
+import { useCompany } from '../../data/companies/useCompany';
 import { useInvites } from '../../data/staff/useInvites';
 import { useCompanyRecruiters } from '../../data/staff/useRecruiters';
 import { InvitesSection } from './InvitesSection';
+import { ShowMoreButton } from './ShowMoreButton';
 import { StaffRow } from './StaffRow';
 
 export function StaffScreen(): ReactElement {
   const { t } = useTranslation();
   const { companyId, isAdmin } = useRecruiterSession();
-  const recruitersQuery = useCompanyRecruiters(companyId);
-  const invitesQuery = useInvites(companyId, isAdmin);
+  const staffList = useCompanyRecruiters(companyId);
+  const inviteList = useInvites(companyId, isAdmin);
+  const companyName = useCompany(companyId).data?.name ?? '';
   return (
-    <Screen title={t('staff.title')} onRefresh={recruitersQuery.refetch}>
-      <QueryView query={recruitersQuery} skeleton="row">
+    <Screen title={t('staff.title')} onRefresh={staffList.refetch}>
+      <QueryView query={{ ...staffList, data: staffList.items }} skeleton="row">
         {(recruiters) => (
           <>
             <ListGroup>
@@ -25,8 +28,9 @@ export function StaffScreen(): ReactElement {
                 <StaffRow key={recruiter.id} recruiter={recruiter} />
               ))}
             </ListGroup>
+            <ShowMoreButton list={staffList} label={t('staff.showMore')} />
             {isAdmin ? (
-              <InvitesSection invitesQuery={invitesQuery} />
+              <InvitesSection inviteList={inviteList} companyName={companyName} />
             ) : (
               <Notice tone="neutral" icon="information-circle-outline" message={t('staff.adminsOnly')} />
             )}
