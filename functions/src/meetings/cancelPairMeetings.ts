@@ -1,22 +1,29 @@
 import { type ClosureReason, isMeetingActive, type Meeting, meetingSchema, type Pair } from '@engawa/core';
-import { listDocuments } from '../runtime/documents';
+import { parseDocument } from '../runtime/documents';
+import { retryOnContention } from '../runtime/retryOnContention';
 import type { ServerContext } from '../runtime/ServerContext';
 
-/** Cancels the pair's active meetings. It adds no message, because the closed thread gives the reason. */
+/**
+ * Cancels the pair's active meetings. It adds no message, because the closed thread gives the reason.
+ * Close the thread first, so that no meeting is proposed after the query.
+ */
 export function cancelPairMeetings(
   context: ServerContext,
   { companyId, studentId }: Pick<Pair, 'companyId' | 'studentId'>,
   closureReason: ClosureReason,
 ): Promise<void> {
-  const collection = context.firestore.collection('meetings');
-  const query = collection.where('companyId', '==', companyId).where('studentId', '==', studentId);
-  return context.firestore.runTransaction(async (transaction) => {
-    const meetings = await listDocuments(query, meetingSchema, transaction);
-    for (const { id } of meetings.filter((meeting) => isMeetingActive(meeting, context.getNow().getTime()))) {
-      transaction.update(collection.doc(id), {
-        status: 'cancelled',
-        closureReason,
-      } satisfies Partial<Meeting>);
+  const query = context.firestore
+    .collection('meetings')
+    .where('companyId', '==', companyId)
+    .where('studentId', '==', studentId);
+  const fields = { status: 'cancelled', closureReason } satisfies Partial<Meeting>;
+  // Not a transaction: a deletion runs this for many pairs at once, and their query locks would conflict.
+  return retryOnContention(async () => {
+    for (const snapshot of (await query.get()).docs) {
+      const meeting = parseDocument(snapshot, meetingSchema);
+      if (meeting && isMeetingActive(meeting, context.getNow().getTime())) {
+        await snapshot.ref.update(fields, { lastUpdateTime: snapshot.updateTime });
+      }
     }
   });
 }
