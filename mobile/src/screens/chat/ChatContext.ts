@@ -2,7 +2,7 @@ import type { Thread } from '@engawa/core';
 import { createContext, use } from 'react';
 
 /** What every row of a chat shares. */
-interface Chat extends Pick<Thread, 'studentName' | 'studentPhotoKey' | 'recruiterProfiles' | 'isOpen'> {
+interface Chat extends Pick<Thread, 'studentName' | 'studentPhotoKey' | 'isOpen'> {
   threadId: string;
   /** Opens the actions for a message's text. */
   selectText: (text: string) => void;

@@ -28,13 +28,13 @@ function Subtitle({ text }: { text: string }): ReactElement {
 }
 
 function RecruiterSubtitle({
-  thread,
+  threadId,
   recruiterId,
 }: {
-  thread: Thread;
+  threadId: string;
   recruiterId: string;
 }): ReactElement | null {
-  const recruiter = useThreadRecruiter(thread, recruiterId);
+  const recruiter = useThreadRecruiter(threadId, recruiterId);
   return recruiter ? <Subtitle text={compact([recruiter.displayName, recruiter.title]).join(' · ')} /> : null;
 }
 
@@ -79,7 +79,7 @@ export function ChatHeader({ thread, messages }: { thread: Thread; messages: Mes
               {name}
             </Text>
             {isStudent && recruiterId !== undefined && (
-              <RecruiterSubtitle thread={thread} recruiterId={recruiterId} />
+              <RecruiterSubtitle threadId={thread.id} recruiterId={recruiterId} />
             )}
             {!isStudent && isOpen && <Subtitle text={t('chat.studentSubtitle')} />}
           </Column>

@@ -59,7 +59,7 @@ export function MessageList({
   const { t } = useTranslation();
   const [selectedText, selectText] = useState<string | null>(null);
   const [viewedImageKey, viewImage] = useState<string | null>(null);
-  const { id: threadId, studentName, studentPhotoKey, recruiterProfiles, isOpen } = thread;
+  const { id: threadId, studentName, studentPhotoKey, isOpen } = thread;
 
   const copyText = useCallback(
     (text: string) => void setStringAsync(text).then(() => showSuccess(t('chat.copied'))),
@@ -71,13 +71,12 @@ export function MessageList({
       threadId,
       studentName,
       studentPhotoKey,
-      recruiterProfiles,
       isOpen,
       selectText,
       copyText,
       viewImage,
     }),
-    [threadId, studentName, studentPhotoKey, recruiterProfiles, isOpen, copyText],
+    [threadId, studentName, studentPhotoKey, isOpen, copyText],
   );
 
   return (

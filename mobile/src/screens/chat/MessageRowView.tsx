@@ -20,7 +20,7 @@ const AVATAR_COLUMN_WIDTH = AVATAR_SIZE + SPACING.sm;
 
 function RecruiterName({ recruiterId }: { recruiterId: string }): ReactElement {
   const { t } = useTranslation();
-  const recruiter = useThreadRecruiter(useChat(), recruiterId);
+  const recruiter = useThreadRecruiter(useChat().threadId, recruiterId);
   return (
     <Text variant="micro" color="muted" numberOfLines={1}>
       {/* While the name loads, a no-break space holds the line's height. */}
@@ -30,7 +30,7 @@ function RecruiterName({ recruiterId }: { recruiterId: string }): ReactElement {
 }
 
 function RecruiterAvatar({ recruiterId }: { recruiterId: string }): ReactElement {
-  const recruiter = useThreadRecruiter(useChat(), recruiterId);
+  const recruiter = useThreadRecruiter(useChat().threadId, recruiterId);
   return (
     <StoredAvatar
       name={recruiter?.displayName ?? ''}
