@@ -333,8 +333,9 @@ service cloud.firestore {
       allow create: if isRecruiterOf(request.resource.data.companyId)
         && isId(eventId)
         && hasExactKeys(request.resource.data, getEditableKeys().concat([
-            'companyId', 'companyName', 'companyLogoKey', 'reservationCount', 'isCancelled'
+            'eventId', 'companyId', 'companyName', 'companyLogoKey', 'reservationCount', 'isCancelled'
           ]))
+        && request.resource.data.eventId == eventId
         && matchesCompany(request.resource.data)
         && request.resource.data.reservationCount == 0
         && isValidEvent(request.resource.data);

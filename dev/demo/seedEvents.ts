@@ -14,6 +14,7 @@ import type { ResumesByStudent } from './seedStudents';
 export function seedEvents(seeder: Seeder, resumes: ResumesByStudent): void {
   for (const { id: eventId, companyId, address, attendeeIds, ...event } of EVENTS) {
     seeder.addDocument(`events/${eventId}`, companyEventSchema, {
+      ...{ eventId },
       companyId,
       companyName: seeder.getText(COMPANIES[companyId].name),
       companyLogoKey: `companies/${companyId}/logo.jpg`,

@@ -45,12 +45,13 @@ const INVALID_FIELDS: [string, object][] = [
   ['capacity 1001', { capacity: 1_001 }],
   ['a fractional capacity', { capacity: 10.5 }],
   ['a reservationCount', { reservationCount: 1 }],
+  ["another event's eventId", { eventId: 'other' }],
   ['isCancelled', { isCancelled: true }],
   ['an unknown field', { isFeatured: true }],
 ];
 
 function writeNewEvent(clientName: ClientName, fields: object = {}, eventId = generateId('event')) {
-  return setDoc(doc(clients[clientName], 'events', eventId), { ...NEW_EVENT, ...fields });
+  return setDoc(doc(clients[clientName], 'events', eventId), { ...NEW_EVENT, eventId, ...fields });
 }
 
 async function writeEventUpdate(
@@ -88,7 +89,7 @@ describe('creating an event', () => {
   it('is allowed together with its link', async () => {
     const eventId = generateId('event');
     const batch = writeBatch(clients.recruiter)
-      .set(doc(clients.recruiter, 'events', eventId), NEW_EVENT)
+      .set(doc(clients.recruiter, 'events', eventId), { ...NEW_EVENT, eventId })
       .set(doc(clients.recruiter, 'eventLinks', eventId), { url: '' });
 
     await assertSucceeds(batch.commit());

@@ -31,7 +31,7 @@ export async function createEvent(
     .batch()
     .set(
       context.firestore.doc(`events/${id}`),
-      toStoredFields({ ...event, location: isOnline ? '' : location }),
+      toStoredFields({ ...event, eventId: id, location: isOnline ? '' : location }),
     )
     .set(context.firestore.doc(`eventLinks/${id}`), { url: isOnline ? location : '' })
     .commit();

@@ -42,6 +42,7 @@ export function saveEvent(
       );
       transaction.set(eventReference, {
         ...publicFields,
+        eventId,
         companyId,
         companyName: company.name,
         companyLogoKey: company.logoKey,

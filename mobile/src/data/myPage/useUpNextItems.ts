@@ -48,7 +48,7 @@ export function useUpNextItems(): LiveQuery<UpNextItem[]> {
   const now = useNow();
   const postings = useUnappliedPostings(now);
   const queries = [useUpcomingMeetings(), useReservedEvents(), usePendingInterests()] as const;
-  const [{ data: meetings }, { data: events }, { data: pendingOffers }] = queries;
+  const [{ data: meetings }, { items: events }, { data: pendingOffers }] = queries;
   return {
     data:
       meetings &&

@@ -1,5 +1,4 @@
 import type { CompanyEvent } from '@engawa/core';
-import { noop } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,18 +23,14 @@ export function EventsScreen({ route, navigation }: ScreenProps<'Events'>): Reac
   const [segment, setSegment] = useState<Segment>('upcoming');
   const upcomingList = useUpcomingEvents(companyId);
   const relations = useStudentRelations().data;
-  const {
-    data: reservedEvents,
-    error,
-    refetch,
-  } = useReservedEvents({ includesCancelled: true, isEnabled: segment === 'reserved' });
+  const reservedList = useReservedEvents({ includesCancelled: true, isEnabled: segment === 'reserved' });
 
   const lists: Record<Segment, PagedListState<CompanyEvent>> = {
     upcoming: {
       ...upcomingList,
       items: upcomingList.items?.filter((event) => !relations?.blockedCompanyIds.includes(event.companyId)),
     },
-    reserved: { items: reservedEvents, error, refetch, isLoadingMore: false, loadMore: noop },
+    reserved: reservedList,
   };
   const emptyActions: Record<Segment, () => void> = {
     upcoming: () => navigation.goBack(),
