@@ -3,6 +3,7 @@ import {
   companyEventSchema,
   eventLinkSchema,
   eventReservationSchema,
+  idSchema,
   studentRelationsSchema,
 } from '@engawa/core';
 import { uniq } from 'es-toolkit/array';
@@ -11,10 +12,12 @@ import { EVENTS } from './content/events';
 import type { Seeder } from './Seeder';
 import type { ResumesByStudent } from './seedStudents';
 
+const storedEventSchema = companyEventSchema.extend({ eventId: idSchema });
+
 export function seedEvents(seeder: Seeder, resumes: ResumesByStudent): void {
   for (const { id: eventId, companyId, address, attendeeIds, ...event } of EVENTS) {
-    seeder.addDocument(`events/${eventId}`, companyEventSchema, {
-      ...{ eventId },
+    seeder.addDocument(`events/${eventId}`, storedEventSchema, {
+      eventId,
       companyId,
       companyName: seeder.getText(COMPANIES[companyId].name),
       companyLogoKey: `companies/${companyId}/logo.jpg`,

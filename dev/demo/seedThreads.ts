@@ -1,5 +1,6 @@
 import { buildThreadId, type ThreadOrigin, threadSchema } from '@engawa/core';
 import { uniqBy } from 'es-toolkit/array';
+import { buildThreadRecruiterFields } from '../../functions/src/staff/recruiterCopies';
 import { buildPair } from './buildPair';
 import { buildRecruiterProfile } from './buildRecruiterProfile';
 import type { CompanyId } from './content/companies';
@@ -21,8 +22,10 @@ export function seedThreads(seeder: Seeder, matches: DemoMatch[]): void {
     seeder.addDocument(`threads/${buildThreadId(companyId, studentId)}`, threadSchema, {
       ...buildPair(seeder, companyId, studentId),
       origin,
-      ...{ recruiterIds: [getAdminId(companyId)] },
-      recruiterProfiles: { [getAdminId(companyId)]: buildRecruiterProfile(seeder, STAFF[companyId][0]) },
+      ...buildThreadRecruiterFields(
+        getAdminId(companyId),
+        buildRecruiterProfile(seeder, STAFF[companyId][0]),
+      ),
       isOpen: true,
       closureReason: null,
       createdAt,

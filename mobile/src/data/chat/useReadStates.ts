@@ -12,10 +12,13 @@ const MAX_RETRY_COUNT = 3;
 
 /** The read states that tell how far each side has read. Undefined until they are loaded. */
 export function useReadStates(threadId: string): ReadState[] | undefined {
+  const { studentId } = parseThreadId(threadId);
   const studentState = useLiveDocument({
     queryKey: chatKeys.studentReadState(threadId),
-    path: `threads/${threadId}/readStates/${parseThreadId(threadId).studentId}`,
+    path: `threads/${threadId}/readStates/${studentId}`,
     schema: readStateSchema,
+    // A link can hold a `threadId` without a student, and an empty path segment throws.
+    isEnabled: studentId !== '',
     isPersisted: true,
   }).data;
   // At most one of the two is the student's, so they include that of the recruiter who has read furthest.

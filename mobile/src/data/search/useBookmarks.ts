@@ -77,10 +77,10 @@ export function useBookmarkToggle({ kind, targetId }: BookmarkTarget): {
 
   const isBookmarked = action.isPending ? action.input === true : bookmarkedIds.includes(targetId);
 
-  function toggle(): void {
+  function toggleBookmark(): void {
     if (isBookmarked || bookmarkedIds.length < MAX_BOOKMARK_COUNT) action.run(!isBookmarked);
     else showFailure(t('search.bookmarks.limitReached', { limit: MAX_BOOKMARK_COUNT }));
   }
 
-  return { isBookmarked, toggle };
+  return { isBookmarked, toggle: toggleBookmark };
 }
