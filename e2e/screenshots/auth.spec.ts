@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { backendContext } from '../../test/support/backendContext';
 import { generatePhoneNumber } from '../../test/support/builders';
@@ -33,6 +34,22 @@ test('welcome, phone and code', async ({ openApp, t }) => {
   await captureScreen(page, 'auth-code-wrong');
 });
 
+test('the phone step while submitting and offline', async ({ openApp, t }) => {
+  const page = await openApp();
+  await page.getByRole('button', { name: t('auth.logIn') }).click();
+  await page.getByLabel(t('auth.phone.label')).fill('090-1234-5678');
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('common.offlineBanner'))).toBeVisible();
+  await captureScreen(page, 'auth-phone-offline');
+
+  await page.context().setOffline(false);
+  await page.route('**/requestCode', noop);
+  const sendButton = page.getByRole('button', { name: t('auth.phone.sendCode') });
+  await sendButton.click();
+  await expect(sendButton).toHaveAttribute('aria-busy', 'true');
+  await captureScreen(page, 'auth-phone-submitting');
+});
+
 test('role, invite and profile setup', async ({ openApp, t }) => {
   const page = await openApp({ userId: (await createUser(backendContext, { role: null })).id });
   await page.getByRole('radio', { name: t('auth.role.recruiterDetail') }).click();
@@ -47,6 +64,11 @@ test('role, invite and profile setup', async ({ openApp, t }) => {
   await page.getByRole('button', { name: t('common.next') }).click();
   await expect(page.getByLabel(t('auth.setup.fullName'))).toBeVisible();
   await captureScreen(page, 'auth-profile-setup');
+
+  await page.getByRole('button', { name: t('auth.setup.gradYear') }).click();
+  await page.getByRole('radio').first().click();
+  await expect(page.getByText(t('auth.setup.hiddenFields'))).toBeInViewport();
+  await captureScreen(page, 'auth-profile-setup-visibility');
 });
 
 test('dormant account', async ({ openApp, t }) => {

@@ -6,8 +6,10 @@ import { Row } from './Row';
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <Row gap="sm" isWrapping>
-      {Children.map(children, (button) => (
-        <View style={styles.cell}>{button}</View>
+      {Children.toArray(children).map((button, index) => (
+        <View key={index} style={styles.cell}>
+          {button}
+        </View>
       ))}
     </Row>
   );

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyleHook } from '../theme/createStyleHook';
-import { RADIUS } from '../theme/tokens';
+import { RADIUS, TYPOGRAPHY } from '../theme/tokens';
 import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
+const VERTICAL_PADDING = 3;
 
 interface CountBadgeProps {
   count: number;
@@ -13,9 +14,11 @@ interface CountBadgeProps {
 
 export function CountBadge({ count, label }: CountBadgeProps): ReactElement | null {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   if (count <= 0) return null;
+  const height = TYPOGRAPHY.micro.lineHeight * fontScale + 2 * VERTICAL_PADDING;
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, { minWidth: height }]}>
       <Text variant="micro" weight="bold" color="onAccent" aria-label={label}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
@@ -25,10 +28,9 @@ export function CountBadge({ count, label }: CountBadgeProps): ReactElement | nu
 
 const useStyles = createStyleHook((colors) => ({
   badge: {
-    minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: 6,
-    paddingVertical: 3,
+    paddingVertical: VERTICAL_PADDING,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accent,
   },

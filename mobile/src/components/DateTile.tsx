@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyleHook } from '../theme/createStyleHook';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Text } from './Text';
+
+/** At normal text size. Tiles of every weekday are equally wide, so the rows of a list align. */
+const MAX_WEEKDAY_WIDTH = 34;
 
 interface DateTileProps {
   weekday: string;
@@ -11,8 +14,9 @@ interface DateTileProps {
 
 export function DateTile({ weekday, day }: DateTileProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, { minWidth: MAX_WEEKDAY_WIDTH * fontScale + 2 * SPACING.xs }]}>
       <Text variant="micro" weight="bold" color="accent" style={styles.weekday}>
         {weekday}
       </Text>
@@ -25,7 +29,6 @@ export function DateTile({ weekday, day }: DateTileProps): ReactElement {
 
 const useStyles = createStyleHook((colors) => ({
   tile: {
-    minWidth: 42,
     alignItems: 'center',
     padding: SPACING.xs,
     borderRadius: RADIUS.tile,

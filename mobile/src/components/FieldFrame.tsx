@@ -37,7 +37,7 @@ export function FieldFrame({
       </Row>
       {children}
       {!!(errorMessage || hint || counter) && (
-        <Row gap="xs" align="flex-start" justify="flex-end" isWrapping>
+        <Row align="flex-start" justify="flex-end" isWrapping style={styles.details}>
           <Column style={styles.message}>
             {errorMessage ? (
               <FieldError message={errorMessage} />
@@ -56,5 +56,6 @@ export function FieldFrame({
 
 const styles = StyleSheet.create({
   label: { columnGap: SPACING.sm },
+  details: { columnGap: SPACING.lg },
   message: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -1,10 +1,10 @@
 import { groupBy, xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { ChoiceRow } from './ChoiceRow';
-import { Row } from './Row';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -51,16 +51,15 @@ export function OptionSheet<T extends string | number>({
   }
 
   const footer = (!isSingleChoice || (isClearable && hasSelection)) && (
-    <Row gap="sm" align="stretch">
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t('common.clear')}
         isDisabled={!hasSelection}
         onPress={() => applySelection([])}
-        style={styles.action}
       />
-      {!isSingleChoice && <Button label={t('common.done')} onPress={onClose} style={styles.action} />}
-    </Row>
+      {!isSingleChoice && <Button label={t('common.done')} onPress={onClose} />}
+    </ButtonRow>
   );
 
   return (
@@ -93,5 +92,3 @@ export function OptionSheet<T extends string | number>({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ action: { flex: 1 } });

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +30,7 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'children'> {
   /** False lets the content extend under the status bar; the screen then places OfflineBanner itself. */
   hasTopInset?: boolean;
   onRefresh?: () => unknown;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -39,6 +41,7 @@ export function Screen({
   isScrollable = true,
   hasTopInset = true,
   onRefresh,
+  scrollViewRef,
   contentStyle,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -72,6 +75,7 @@ export function Screen({
         {hasTopInset && <StorageBanner />}
         {isScrollable ? (
           <KeyboardAwareScrollView
+            ref={scrollViewRef}
             bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Column';
 import { Screen } from '../../components/Screen';
@@ -8,15 +8,14 @@ import { SPACING } from '../../theme/tokens';
 
 const SIGN_UP_STEP_COUNT = 4;
 
-interface AuthStepProps {
+interface AuthStepProps extends Pick<
+  ComponentProps<typeof Screen>,
+  'headerRight' | 'onBack' | 'footer' | 'scrollViewRef' | 'children'
+> {
   title: string;
   message: string;
   /** One-based. Shown only while signing up. */
   stepNumber?: number;
-  headerRight?: ReactNode;
-  onBack?: () => void;
-  footer?: ReactNode;
-  children: ReactNode;
 }
 
 export function AuthStep({

@@ -1,8 +1,10 @@
 import { profileSetupSchema } from '@engawa/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormSelectField } from '../../components/FormSelectField';
@@ -12,6 +14,7 @@ import { Text } from '../../components/Text';
 import { useCompleteSetup } from '../../data/auth/useCompleteSetup';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCatalog } from '../../i18n/useCatalog';
+import { SPACING } from '../../theme/tokens';
 import { AuthStep } from './AuthStep';
 import { LogOutButton } from './LogOutButton';
 
@@ -26,6 +29,13 @@ export function ProfileSetupStep({ userId }: { userId: string }): ReactElement {
     defaultValues: { fullName: '', school: '', gradYear: null, visible: false },
   });
 
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasGradYear = useWatch({ control: form.control, name: 'gradYear' }) !== null;
+  // On a small screen the visibility switch is out of view, and the footer's button would skip it.
+  useEffect(() => {
+    if (hasGradYear) scrollViewRef.current?.scrollToEnd();
+  }, [hasGradYear]);
+
   function handleSubmit(): void {
     void form.handleSubmit((setup) => completeSetup.run(setup))();
   }
@@ -35,6 +45,7 @@ export function ProfileSetupStep({ userId }: { userId: string }): ReactElement {
       stepNumber={4}
       title={t('auth.setup.title')}
       message={t('auth.setup.message')}
+      scrollViewRef={scrollViewRef}
       headerRight={<LogOutButton />}
       footer={
         <Button
@@ -68,7 +79,7 @@ export function ProfileSetupStep({ userId }: { userId: string }): ReactElement {
         label={t('auth.setup.gradYear')}
         options={gradYearOptions}
       />
-      <Card>
+      <Card style={styles.visibility}>
         <Controller
           control={form.control}
           name="visible"
@@ -92,3 +103,6 @@ export function ProfileSetupStep({ userId }: { userId: string }): ReactElement {
     </AuthStep>
   );
 }
+
+// The switch row has its own vertical padding.
+const styles = StyleSheet.create({ visibility: { gap: SPACING.xs, paddingTop: SPACING.xs } });

@@ -36,7 +36,7 @@ export function EntrySheetCard({ entrySheet, onOpen, onOpenActions }: EntrySheet
           <ListRow
             icon={isComplete ? 'document-text-outline' : 'create-outline'}
             title={title}
-            subtitle={`${t('entrySheets.progress', { answeredCount, questionCount })} · ${formatRelativeDay(entrySheet.updatedAt)}`}
+            subtitle={`${t('entrySheets.progress', { answeredCount, questionCount })} · ${formatRelativeDay(entrySheet.updatedAt, 'shortDate')}`}
             trailing={
               isUnsaved(saveState) ? <Tag tone="warning" label={t('resume.drafts.notSaved')} /> : null
             }
