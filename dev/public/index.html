@@ -26,6 +26,12 @@
         font-family: Roboto, sans-serif !important;
       }
 
+      /* As Text's line break strategy on iOS: no last line of one word, and no line that starts with ー or ょ. */
+      div[dir] {
+        text-wrap-style: pretty;
+        line-break: strict;
+      }
+
       /* The app's fields draw their own focus border. */
       input,
       textarea {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ILLUSTRATION_COLORS, type PatternName, type ToneName } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
@@ -18,9 +18,6 @@ const TONE_PATTERNS: Record<ToneName, PatternName> = {
   danger: 'uroko',
 };
 
-/** At normal text size. Most messages then fill two similar lines instead of leaving one word on the last. */
-const MAX_MESSAGE_WIDTH = 272;
-
 interface EmptyStateProps {
   icon: GlyphName;
   title: string;
@@ -31,19 +28,18 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone = 'accent', action }: EmptyStateProps): ReactElement {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
   return (
     <Column align="center" gap="lg" style={styles.container}>
       <View style={styles.picture}>
         <Pattern name={TONE_PATTERNS[tone]} color={ILLUSTRATION_COLORS[tone]} />
         <Icon name={icon} size={38} color={colors.onBrand} />
       </View>
-      <Column gap="xs" align="center">
+      <Column gap="xs">
         <Text variant="heading" role="heading" align="center">
           {title}
         </Text>
         {!!message && (
-          <Text color="muted" align="center" style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}>
+          <Text color="muted" align="center">
             {message}
           </Text>
         )}

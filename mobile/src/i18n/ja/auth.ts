@@ -17,7 +17,7 @@ export const auth: typeof english = {
     subtitle: '履歴書ひとつで、気軽に話せます。',
     tryIt: 'のぞいてみる',
     invitation: '学園祭の動画、見ました！\n少しお話ししませんか？',
-    question: 'ぜひ！スーツは必要ですか？',
+    question: 'ぜひ！\nスーツは必要ですか？',
     answer: 'いつもの服でどうぞ。',
   },
   phone: {

@@ -6,7 +6,7 @@ export const errors: typeof english = {
   unavailable: '混み合っています。少し待ってからお試しください。',
   unauthenticated: 'もう一度ログインしてください。',
   forbidden: 'アクセスする権限がありません。',
-  not_found: '見つかりませんでした。削除された可能性があります。',
+  not_found: '見つかりませんでした。\n削除された可能性があります。',
   invalid_request: '入力内容を確認して、もう一度お試しください。',
   rate_limited: '操作回数の上限に達しました。{{minutes}}分後にお試しください。',
   rate_limited_hours: '操作回数の上限に達しました。約{{hours}}時間後にお試しください。',

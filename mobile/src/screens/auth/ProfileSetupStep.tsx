@@ -105,4 +105,4 @@ export function ProfileSetupStep({ userId }: { userId: string }): ReactElement {
 }
 
 // The switch row has its own vertical padding.
-const styles = StyleSheet.create({ visibility: { gap: SPACING.xs, paddingTop: SPACING.xs } });
+const styles = StyleSheet.create({ visibility: { gap: SPACING.sm, paddingTop: SPACING.xs } });

@@ -15,7 +15,7 @@ interface CardHeadingProps {
 /** A company or a student at the top of a card. The tag moves below a title that leaves it no room. */
 export function CardHeading({ picture, title, subtitle, tag }: CardHeadingProps): ReactElement {
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       {picture}
       <Column isFlexible>
         <Row isWrapping justify="space-between" style={styles.titleRow}>
