@@ -15,4 +15,4 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });
+const styles = StyleSheet.create({ cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' } });

@@ -65,14 +65,14 @@ export const applications: typeof english = {
     submit: 'この内容で応募する',
     refused: 'この募集には応募できません。受付が終了した可能性があります。',
     alreadySentTitle: 'すでに応募済みです',
-    alreadySentMessage: 'この募集への応募は、{{companyName}}に届いています。',
+    alreadySentMessage: 'この募集への応募は、\n{{companyName}}に届いています。',
     sentTitle: '応募しました',
-    sentMessage: '{{companyName}}に応募が届きました。進展があればお知らせします。',
+    sentMessage: '{{companyName}}に応募が届きました。\n進展があればお知らせします。',
   },
   mine: {
     title: '応募一覧',
     emptyTitle: 'まだ応募はありません',
-    emptyMessage: '応募すると、ここで選考状況を確認できます。',
+    emptyMessage: '応募すると、ここで\n選考状況を確認できます。',
     findPostings: '募集をさがす',
     submittedContent: '提出した内容',
     explanation: {

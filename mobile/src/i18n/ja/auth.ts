@@ -101,7 +101,7 @@ export const auth: typeof english = {
   restricted: {
     removed: {
       title: '会社のメンバーから外されました',
-      message: '管理者の操作により、学生・応募・トークを見られなくなりました。',
+      message: '管理者の操作により、学生や応募、\nトークを見られなくなりました。',
     },
     company_closed: {
       title: '会社の掲載が終了しました',

@@ -19,7 +19,7 @@ export const companies: typeof english = {
     staffInvitation: '登録すると、どんな担当者と話せるかがわかります。',
     signUp: '新規登録',
     postings: '募集',
-    noPostings: '現在、募集はありません。「話したい」はいつでも送れます。',
+    noPostings: '現在、募集はありません。\n「話したい」はいつでも送れます。',
     matchingCount: '{{openCount}}件中{{matchingCount}}件が条件に一致',
     showAll: '{{openCount}}件すべて見る',
     unavailable: 'この企業は掲載を終了しました。',

@@ -4,7 +4,7 @@ export const entrySheets: typeof english = {
   title: 'エントリーシート',
   untitled: 'エントリーシート',
   emptyTitle: '最初の1枚を書きましょう',
-  emptyMessage: '設問を選んで4つの質問に答えるだけで、下書きができます。',
+  emptyMessage: '設問を選んで4つの質問に\n答えるだけで、下書きができます。',
   create: '新しく作成',
   start: '書き始める',
   needsConnection: '追加と削除にはインターネット接続が必要です。回答はこのまま書けます。',

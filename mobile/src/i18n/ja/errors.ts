@@ -3,7 +3,7 @@ import type { errors as english } from '../en/errors';
 export const errors: typeof english = {
   unknown: '問題が発生しました。もう一度お試しください。',
   offline: 'オフラインです。接続してからお試しください。',
-  unavailable: '混み合っています。少し待ってからお試しください。',
+  unavailable: '混み合っています。\n少し待ってからお試しください。',
   unauthenticated: 'もう一度ログインしてください。',
   forbidden: 'アクセスする権限がありません。',
   not_found: '見つかりませんでした。\n削除された可能性があります。',

@@ -11,7 +11,7 @@ export const guidance: typeof english = {
   forExample: 'たとえば',
   seeDraft: '下書きを見る',
   draftTitle: 'あなたの下書き',
-  draftIntro: 'すべてあなた自身の言葉です。このあと自由に直せます。',
+  draftIntro: 'すべてあなた自身の言葉です。\nこのあと自由に直せます。',
   draftEmpty: '質問にひとつ以上答えると、下書きができます。',
   useDraft: 'この下書きを使う',
   selfPrAdded: '自己PRを履歴書に反映しました',

@@ -15,27 +15,27 @@ export const interests: typeof english = {
   notificationPrompt: '企業からの連絡を、通知ですぐにお知らせします。',
   decline: {
     action: '見送る',
-    title: { offer: 'このオファーを見送りますか？', want_to_talk: 'この「話したい」を見送りますか？' },
+    title: { offer: 'オファーを見送りますか？', want_to_talk: 'この「話したい」を見送りますか？' },
     message:
       '相手（{{name}}）には「見送り」と表示され、再送信はできなくなります。理由を伝える必要はありません。',
     confirm: '見送りにする',
     done: '見送りました',
   },
-  match: { title: 'マッチしました！', message: '「{{name}}」とのトークが始まりました。' },
+  match: { title: 'マッチしました！', message: '「{{name}}」との\nトークが始まりました。' },
   empty: {
     received: {
       title: 'オファーはまだありません',
-      message: '自己PRを少し書くだけでも、企業の目に留まりやすくなります。',
+      message: '自己PRを少し書くだけでも、\n企業の目に留まりやすくなります。',
       action: '履歴書を書く',
     },
     hidden: {
       title: 'プロフィールは非公開です',
-      message: '公開すると、企業からオファーが届くようになります。',
+      message: '公開すると、企業から\nオファーが届くようになります。',
       action: 'マイページへ',
     },
     sent: {
       title: 'まだ送っていません',
-      message: '気になる企業に「話したい」を送ってみましょう。',
+      message: '気になる企業に\n「話したい」を送ってみましょう。',
       action: '企業をさがす',
     },
   },
