@@ -28,13 +28,13 @@ describe('the first page among 50,000 students', () => {
   it.each<Partial<StudentFilters>>([
     {},
     { keyword: '青大', gradYear: 2028, prefectures: ['tokyo', 'osaka'] },
-  ])('takes 22 reads of the budget of 25 with filters %j', async (filters) => {
+  ])('takes 23 reads of the budget of 25 with filters %j', async (filters) => {
     const request = { filters: { ...EMPTY_STUDENT_FILTERS, ...filters }, cursor: null };
 
     const { result, readCount } = await countServerReads(() =>
       searchStudents(context, buildCaller(recruiter.id), request),
     );
 
-    expect({ studentCount: result.students.length, readCount }).toEqual({ studentCount: 20, readCount: 22 });
+    expect({ studentCount: result.students.length, readCount }).toEqual({ studentCount: 20, readCount: 23 });
   });
 });

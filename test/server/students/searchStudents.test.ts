@@ -172,3 +172,11 @@ describe('searchStudents', () => {
     await expect(search).rejects.toMatchObject({ reason });
   });
 });
+
+it('omits a student who has hidden, before the trigger deletes their entry', async () => {
+  const { context, listIds } = await setUp([{ id: 'hidden' }, { id: 'visible' }]);
+
+  await context.firestore.doc('studentProfiles/hidden').update({ visible: false });
+
+  expect(await listIds()).toEqual(['visible']);
+});
