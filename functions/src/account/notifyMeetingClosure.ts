@@ -15,8 +15,9 @@ export async function notifyMeetingClosure(
     change: 'cancelled',
     threadId: buildThreadId(companyId, studentId),
   } as const;
+  const sourceId = `meetings/${after.id}`;
   await Promise.all([
-    sendNotification(context, { studentId }, { ...cancellation, counterpartName: companyName }),
-    sendNotification(context, { companyId }, { ...cancellation, counterpartName: studentName }),
+    sendNotification(context, { studentId }, { ...cancellation, counterpartName: companyName }, sourceId),
+    sendNotification(context, { companyId }, { ...cancellation, counterpartName: studentName }, sourceId),
   ]);
 }

@@ -12,7 +12,7 @@ export function createApplicationFunctions(context: ServerContext): FunctionTabl
     setApplicationStatus: createCallable(context, 'setApplicationStatus', setApplicationStatus),
     onApplicationWritten: onDocumentWritten(
       { document: 'applications/{applicationId}', retry: true },
-      async ({ data }) => {
+      async ({ data, id }) => {
         if (!data) return;
         const before = parseDocument(data.before, applicantSchema);
         const after = parseDocument(data.after, applicantSchema);
@@ -20,8 +20,7 @@ export function createApplicationFunctions(context: ServerContext): FunctionTabl
         if (application && before?.status !== after?.status) {
           await updateApplicationCounts(context, application);
         }
-        // Last, so that a retry of the counts does not repeat the notification.
-        if (after) await notifyStudentAction(context, before, after);
+        if (after) await notifyStudentAction(context, before, after, id);
       },
     ),
   };

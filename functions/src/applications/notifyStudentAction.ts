@@ -21,6 +21,7 @@ export async function notifyStudentAction(
   context: ServerContext,
   before: Applicant | null,
   after: Applicant,
+  triggerEventId: string,
 ): Promise<void> {
   const stage = getApplicationStage(after);
   const change = CHANGES_BY_STAGE[stage];
@@ -33,5 +34,6 @@ export async function notifyStudentAction(
     context,
     { companyId },
     { kind: 'application', applicationId, studentName: resume.fullName, postingTitle, change },
+    triggerEventId,
   );
 }

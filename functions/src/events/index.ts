@@ -13,10 +13,10 @@ export function createEventFunctions(context: ServerContext): FunctionTable {
     cancelEvent: createCallable(context, 'cancelEvent', cancelEvent),
     cancelEventReservation: createCallable(context, 'cancelEventReservation', cancelEventReservation),
     reserveEvent: createCallable(context, 'reserveEvent', reserveEvent),
-    notifyEventChange: onDocumentUpdated('events/{eventId}', async ({ data }) => {
+    notifyEventChange: onDocumentUpdated('events/{eventId}', async ({ data, id }) => {
       const before = data && parseDocument(data.before, companyEventSchema);
       const after = data && parseDocument(data.after, companyEventSchema);
-      if (before && after) await notifyEventChange(context, before, after);
+      if (before && after) await notifyEventChange(context, before, after, id);
     }),
   };
 }

@@ -21,6 +21,7 @@ export async function notifyEventChange(
   context: ServerContext,
   before: CompanyEvent,
   after: CompanyEvent,
+  triggerEventId: string,
 ): Promise<void> {
   if (ANNOUNCED_FIELDS.every((field) => before[field] === after[field])) return;
   const query = context.firestore.collection('eventReservations').where('eventId', '==', after.id);
@@ -36,6 +37,7 @@ export async function notifyEventChange(
           eventTitle: after.title,
           change: after.isCancelled ? 'cancelled' : 'updated',
         },
+        triggerEventId,
       ),
     { concurrency: CONCURRENT_NOTIFICATION_COUNT },
   );

@@ -9,6 +9,7 @@ import {
 import * as logger from 'firebase-functions/logger';
 import { findDocument, listDocuments } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
+import { claimNotification } from './claimNotification';
 import { countBadgeItems, type Recipient } from './countBadgeItems';
 import { buildNotificationText } from './notificationText';
 
@@ -40,11 +41,13 @@ async function sendToUser(
 /**
  * Notifies a student, or every recruiter of a company, each in their own language. It never rejects, because
  * a failed push must not fail the action. Call it after the write, which the badge count includes.
+ * A trigger can run twice, so it passes a `sourceId`: a recipient is notified once for each.
  */
 export async function sendNotification(
   context: ServerContext,
   recipient: Recipient,
   notification: PushNotification,
+  sourceId?: string,
 ): Promise<void> {
   function logFailure(error: unknown): void {
     logger.warn('Failed to send a notification', {
@@ -58,6 +61,7 @@ export async function sendNotification(
       listActiveUserIds(context, recipient),
       countBadgeItems(context, recipient),
     ]);
+    if (sourceId !== undefined && !(await claimNotification(context, recipient, sourceId))) return;
     await Promise.all(
       userIds.map((userId) => sendToUser(context, userId, notification, badgeCount).catch(logFailure)),
     );

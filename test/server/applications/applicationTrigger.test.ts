@@ -53,7 +53,14 @@ describe('notifyStudentAction', () => {
     const context = createTestContext();
     const { application, recruiter } = await createApplicationFixture(context);
     await context.firestore.doc(`userSettings/${recruiter.id}`).set({ language: 'en' });
-    await notifyStudentAction(context, before && { ...application, ...before }, { ...application, ...after });
+    const runTrigger = () =>
+      notifyStudentAction(
+        context,
+        before && { ...application, ...before },
+        { ...application, ...after },
+        'trigger',
+      );
+    await Promise.all([runTrigger(), runTrigger()]);
     return context.sentPushes.map(({ body }) => body);
   }
 
@@ -69,7 +76,7 @@ describe('notifyStudentAction', () => {
       'Hana Sato declined your job offer.',
       [{ status: 'offer' }, { status: 'offer', offerResponse: 'declined' }],
     ],
-  ])('tells the recruiter "%s"', async (expectedBody, change) => {
+  ])('tells the recruiter "%s" once, although the trigger runs twice', async (expectedBody, change) => {
     expect(await listPushBodies(change)).toEqual([expectedBody]);
   });
 
@@ -86,7 +93,7 @@ describe('notifyStudentAction', () => {
     const { application, company, student } = await createApplicationFixture(context);
     await context.firestore.doc(`blocks/${buildBlockId(company.id, student.id, 'recruiter')}`).set({});
 
-    await notifyStudentAction(context, application, { ...application, status: 'withdrawn' });
+    await notifyStudentAction(context, application, { ...application, status: 'withdrawn' }, 'trigger');
 
     expect(context.sentPushes).toEqual([]);
   });

@@ -72,8 +72,11 @@ describe('notifyEventChange', async () => {
     [{ location: 'Room 2' }, 'イベントの内容が変更されました。'],
     [{ linkRevision: 1 }, 'イベントの内容が変更されました。'],
     [{ isCancelled: true }, 'イベントが中止になりました。'],
-  ])('notifies only the students who reserved about %j', async (changes, body) => {
-    await notifyEventChange(context, event, { ...event, ...changes });
+  ])('notifies only the students who reserved about %j, once', async (changes, body) => {
+    const triggerEventId = JSON.stringify(changes);
+
+    await notifyEventChange(context, event, { ...event, ...changes }, triggerEventId);
+    await notifyEventChange(context, event, { ...event, ...changes }, triggerEventId);
 
     expect(context.sentPushes).toMatchObject([
       { userId: student.id, body, url: `engawa://events/${event.id}` },
@@ -81,7 +84,7 @@ describe('notifyEventChange', async () => {
   });
 
   it.each([{ reservationCount: 2 }, { capacity: 20 }])('sends nothing about %j', async (changes) => {
-    await notifyEventChange(context, event, { ...event, ...changes });
+    await notifyEventChange(context, event, { ...event, ...changes }, 'trigger');
 
     expect(context.sentPushes).toEqual([]);
   });
