@@ -38,5 +38,5 @@ export async function handleMessageCreated(
 
   const recipient =
     message.senderRole === 'student' ? { companyId: thread.companyId } : { studentId: thread.studentId };
-  await sendNotification(context, recipient, buildNotification(thread, message));
+  await sendNotification(context, recipient, buildNotification(thread, message), `${threadId}/${messageId}`);
 }

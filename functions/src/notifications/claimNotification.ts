@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { hashValue } from '../runtime/hashValue';
 import type { ServerContext } from '../runtime/ServerContext';
@@ -14,10 +14,9 @@ export async function claimNotification(
   sourceId: string,
 ): Promise<boolean> {
   const claimId = hashValue(context, JSON.stringify([recipient, sourceId]));
+  const expiresAt = addDays(context.getNow(), CLAIM_LIFETIME_DAYS);
   try {
-    await context.firestore
-      .doc(`notificationClaims/${claimId}`)
-      .create({ expiresAt: addDays(context.getNow(), CLAIM_LIFETIME_DAYS) });
+    await context.firestore.doc(`notificationClaims/${claimId}`).create({ expiresAt });
     return true;
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS) return false;

@@ -109,10 +109,11 @@ describe('repeated and reordered triggers', () => {
 });
 
 describe('handleMessageCreated', () => {
-  it('notifies the student, with a badge that counts the message', async () => {
+  it('notifies the student once, with a badge that counts the message', async () => {
     const { thread, student, recruiter, company } = await createChat(context);
     const { id } = await createMessage(context, thread, recruiter, { body: 'Welcome' });
 
+    await handleMessageCreated(context, thread.id, id);
     await handleMessageCreated(context, thread.id, id);
 
     expect(listPushes(student.id)).toMatchObject([
