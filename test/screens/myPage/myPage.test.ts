@@ -1,5 +1,5 @@
 import { getJapanDate } from '@engawa/core';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { findSelectedTab, pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
@@ -15,7 +15,7 @@ it('shows a new student their first three steps', async () => {
   expect(await screen.findByText('Your first three steps')).toBeOnTheScreen();
 });
 
-it('opens a bookmarked posting from its deadline', async () => {
+it('opens a bookmarked posting from its deadline, without showing the empty state first', async () => {
   const student = await createStudent(backendContext);
   const company = await createCompany(backendContext);
   const posting = await createPosting(backendContext, {
@@ -26,8 +26,17 @@ it('opens a bookmarked posting from its deadline', async () => {
   await createBookmarks(backendContext, student.id, 'posting', [posting.id]);
   await renderApp({ userId: student.id, url: 'engawa://my-page' });
 
+  let wasEmptyStateShown = false;
+  await waitFor(
+    () => {
+      wasEmptyStateShown ||= screen.queryByText('Your first three steps') !== null;
+      expect(screen.getByText(new RegExp(`${posting.title} closes`))).toBeOnTheScreen();
+    },
+    { interval: 10 },
+  );
   await pressButton(new RegExp(`${posting.title} closes`));
 
+  expect(wasEmptyStateShown).toBe(false);
   expect(await screen.findByText('Predict a real river.')).toBeOnTheScreen();
 });
 

@@ -21,14 +21,15 @@ import { myPageKeys } from './myPageKeys';
 const MAX_DEADLINE_COUNT = 30;
 
 /** The open bookmarked postings with the nearest deadlines, less those that the student has applied to. */
-function useUnappliedPostings(now: Date): PostingWithDeadline[] {
+function useUnappliedPostings(now: Date): { postings: PostingWithDeadline[]; isLoading: boolean } {
   const { userId } = useStudentSession();
-  const openPostings = useBookmarkedPostings().filter(
+  const bookmarks = useBookmarkedPostings();
+  const openPostings = bookmarks.postings.filter(
     (posting): posting is PostingWithDeadline => posting.deadline !== null && isPostingOpen(posting, now),
   );
   const postings = sortBy(openPostings, ['deadline']).slice(0, MAX_DEADLINE_COUNT);
   const postingIds = postings.map(({ id }) => id);
-  const applications = useLiveDocuments({
+  const { data: applications, error } = useLiveDocuments({
     queryKey: myPageKeys.applications(postingIds),
     buildQuery: (firestore) =>
       query(
@@ -39,22 +40,29 @@ function useUnappliedPostings(now: Date): PostingWithDeadline[] {
     schema: applicationSchema.pick({ postingId: true }),
     isEnabled: postingIds.length > 0,
     isPersisted: true,
-  }).data;
-  if (applications === undefined) return [];
-  return postings.filter(({ id }) => !applications.some(({ postingId }) => postingId === id));
+  });
+  if (applications === undefined) {
+    return { postings: [], isLoading: bookmarks.isLoading || (postingIds.length > 0 && !error) };
+  }
+  return {
+    postings: postings.filter(({ id }) => !applications.some(({ postingId }) => postingId === id)),
+    isLoading: bookmarks.isLoading,
+  };
 }
 
 export function useUpNextItems(): LiveQuery<UpNextItem[]> {
   const now = useNow();
-  const postings = useUnappliedPostings(now);
+  const { postings, isLoading } = useUnappliedPostings(now);
   const queries = [useUpcomingMeetings(), useReservedEvents(), usePendingInterests()] as const;
   const [{ data: meetings }, { items: events }, { data: pendingOffers }] = queries;
+  const items =
+    meetings &&
+    events &&
+    pendingOffers &&
+    buildUpNextItems({ meetings, events, postings, pendingOffers }, now);
   return {
-    data:
-      meetings &&
-      events &&
-      pendingOffers &&
-      buildUpNextItems({ meetings, events, postings, pendingOffers }, now),
+    // Deadlines take more round trips than the rest. Other items do not wait for them, but an empty list does.
+    data: items?.length === 0 && isLoading ? undefined : items,
     error: queries.find(({ error }) => error)?.error,
     async refetch() {
       await Promise.all(queries.map(({ refetch }) => refetch()));
