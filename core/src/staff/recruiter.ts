@@ -27,5 +27,7 @@ export const recruiterSchema = z.object({
   ...storedRecruiterProfileSchema.shape,
   companyId: idSchema.nullable(),
   isAdmin: z.boolean(),
+  /** Set by the recruiter's own suspension, not their company's. Students are not shown such a recruiter. */
+  isSuspended: z.boolean().optional(),
 });
 export type Recruiter = z.output<typeof recruiterSchema>;

@@ -31,7 +31,7 @@ export function setUserSuspension(
 ): Promise<boolean> {
   const reference = firestore.doc(`users/${userId}`);
   return firestore.runTransaction(async (transaction) => {
-    const { companyId, deletedAt } = await requireDocument(reference, userSchema, transaction);
+    const { role, companyId, deletedAt } = await requireDocument(reference, userSchema, transaction);
     if (deletedAt !== null) throw new DomainError('not_found', `user ${userId} is deleted`);
     const company =
       companyId === null
@@ -39,6 +39,9 @@ export function setUserSuspension(
         : await requireDocument(firestore.doc(`companies/${companyId}`), companyStatusSchema, transaction);
     const fields = buildSuspensionFields(isUserSuspended, company?.status ?? null);
     transaction.update(reference, fields);
+    if (role === 'recruiter')
+      transaction.update(firestore.doc(`recruiters/${userId}`), { isSuspended: isUserSuspended });
+    if (isUserSuspended) transaction.delete(firestore.doc(`studentSearchIndex/${userId}`));
     return fields.isSuspended;
   });
 }

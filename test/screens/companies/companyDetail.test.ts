@@ -1,6 +1,7 @@
 import type { Company } from '@engawa/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { setUserSuspension } from '../../../functions/src/account/suspension';
 import { pressButton } from '../../support/appSteps';
 import { backendContext } from '../../support/backendContext';
 import { generateId } from '../../support/builders';
@@ -50,6 +51,22 @@ describe('Company detail', () => {
     await openCompanyAsStudent();
 
     expect(await screen.findByText('Mio Tani')).toBeOnTheScreen();
+  });
+
+  it('leaves a suspended recruiter out of the staff', async () => {
+    const { company } = await createListedCompany(backendContext);
+    const companyId = company.id;
+    await createRecruiter(backendContext, { companyId, displayName: 'Mio Tani' });
+    const { id } = await createRecruiter(backendContext, { companyId, displayName: 'Ken Mori' });
+    await setUserSuspension(backendContext, id, true);
+
+    await renderApp({
+      userId: (await createStudent(backendContext)).id,
+      url: `engawa://companies/${companyId}`,
+    });
+
+    await screen.findByText('Mio Tani');
+    expect(screen.queryByText('Ken Mori')).toBeNull();
   });
 
   it('invites a guest to sign up in place of the staff', async () => {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { applyCompanyStatus } from '../../../functions/src/account/applyCompanyStatus';
 import { applyUserRestriction } from '../../../functions/src/account/applyUserRestriction';
 import { removeRecruiter } from '../../../functions/src/staff/removeRecruiter';
+import { updateStudentIndex } from '../../../functions/src/students/updateStudentIndex';
 import { SAFETY_COMMANDS } from '../../../scripts/safetyCommands';
 import { createUpcomingMeeting, readFields, readMeeting } from '../../support/account';
 import { createChat, readThread } from '../../support/chat';
@@ -37,6 +38,15 @@ describe('a suspended student', () => {
     await runUserCommand('suspend-user', student.id);
 
     expect(await readThread(context, thread.id)).toMatchObject({ isOpen: false, closureReason: 'suspended' });
+  });
+
+  it('leaves the search before any trigger runs', async () => {
+    const { student } = await createParties(context);
+    await updateStudentIndex(context, student.id);
+
+    await SAFETY_COMMANDS['suspend-user'].run(context, ['--user', student.id]);
+
+    expect((await context.firestore.doc(`studentSearchIndex/${student.id}`).get()).exists).toBe(false);
   });
 
   it('loses pending offers', async () => {

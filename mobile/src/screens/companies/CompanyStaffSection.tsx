@@ -20,7 +20,8 @@ const CARD_WIDTH = 114;
 export function CompanyStaffSection({ companyId }: { companyId: string }): ReactElement {
   const { t } = useTranslation();
   const { status } = useSession();
-  const { items: recruiters, error, refetch, loadMore } = useCompanyRecruiters(companyId);
+  const { items, error, refetch, loadMore } = useCompanyRecruiters(companyId);
+  const recruiters = items?.filter(({ isSuspended }) => !isSuspended);
 
   function renderContent(): ReactElement {
     if (status !== 'student' && status !== 'recruiter') {
