@@ -11,6 +11,7 @@ import {
   studentProfileSchema,
 } from '@engawa/core';
 import { markAccountDeleted } from '@engawa/functions/src/account/deleteAccount';
+import { releaseSuspendedPhone } from '@engawa/functions/src/account/suspendedPhones';
 import { setCompanyStatus, setUserSuspension } from '@engawa/functions/src/account/suspension';
 import { findDocument, listDocuments, requireDocument } from '@engawa/functions/src/runtime/documents';
 import type { DatabaseContext } from '@engawa/functions/src/runtime/ServerContext';
@@ -105,6 +106,8 @@ export const SAFETY_COMMANDS = {
   'reinstate-user': defineCommand({
     options: userOptions,
     async run(context, { user: userId }) {
+      if (await releaseSuspendedPhone(context, userId))
+        return `User ${userId} is deleted. Their number can sign up again`;
       const isSuspended = await setUserSuspension(context, userId, false);
       return isSuspended
         ? `User ${userId} stays suspended until their company is reinstated`

@@ -13,6 +13,8 @@ it.each(Object.entries(clients))('allows %s to get a public document', async (_c
 describe.each([
   'abuseReports',
   'deletionJobs',
+  'suspendedPhones',
+  'notificationClaims',
   'deviceTokens',
   'rateLimits',
   'verificationCodes',

@@ -36,9 +36,11 @@ it('refuses a wrong code with an error that holds neither code nor the number', 
   const context = createTestContext();
   const code = buildWrongCode(await receiveCode(context, PHONE));
 
-  const error = await verifyCode(context, buildCaller(null), { phone: PHONE, code }).catch(
-    (thrown) => thrown,
-  );
+  const error = await verifyCode(context, buildCaller(null), {
+    phone: PHONE,
+    code,
+    requestId: 'request',
+  }).catch((thrown) => thrown);
 
   expect(error.reason).toBe('code_mismatch');
   expect(`${error.message} ${readLogs()}`).not.toMatch(/\d{6}/);

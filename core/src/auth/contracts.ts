@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../catalog';
-import { createNormalizedSchema, createRequiredTextSchema, emptySchema, MAX_NAME_LENGTH } from '../schemas';
+import {
+  createNormalizedSchema,
+  createRequiredTextSchema,
+  emptySchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+} from '../schemas';
 import { normalizePhoneNumber } from './normalizePhoneNumber';
 import { normalizeVerificationCode } from './verificationCode';
 
@@ -21,6 +27,8 @@ export const AUTH_CONTRACTS = {
   },
   verifyCode: {
     request: codeRequestSchema.extend({
+      /** Random and secret. A used code works again only in an identical request, as after a lost response. */
+      requestId: idSchema,
       // After the reason `name_required`, the caller either names the account or starts a new one.
       accountName: accountNameFormSchema.shape.accountName.optional(),
       startsNewAccount: z.boolean().optional(),

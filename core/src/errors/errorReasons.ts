@@ -19,6 +19,7 @@ export const ERROR_REASONS = [
   'name_required',
   'name_mismatch',
   'phone_in_use',
+  'phone_suspended',
   'invite_invalid',
   'role_already_set',
   'last_admin',

@@ -4,6 +4,7 @@ import { requireDocument } from '../runtime/documents';
 import type { DatabaseContext } from '../runtime/ServerContext';
 import { revokeOpenInvites } from '../staff/revokeOpenInvites';
 import { getCompanyEffect } from './getCompanyEffect';
+import { retainSuspendedPhone } from './suspendedPhones';
 
 /**
  * Ends access and frees the phone number in one transaction, which also creates the job whose trigger runs
@@ -39,6 +40,8 @@ export async function markAccountDeleted(
     const now = context.getNow();
     transaction.update(reference, { deletedAt: now, phone: null, companyId: null, isAdmin: false });
     transaction.create(firestore.doc(`deletionJobs/${userId}`), { createdAt: now });
+    transaction.delete(firestore.doc(`studentSearchIndex/${userId}`));
+    retainSuspendedPhone(context, transaction, user);
   });
 }
 

@@ -1,4 +1,5 @@
 import { DomainError } from '@engawa/core';
+import { assertPhoneNotSuspended } from '../account/suspendedPhones';
 import type { CallableHandler } from '../runtime/createCallable';
 import { requireUser } from '../runtime/requireCaller';
 import { findUserByPhone, isAccountDormant } from './accountLookup';
@@ -8,6 +9,7 @@ export const changePhoneNumber: CallableHandler<'changePhoneNumber'> = async (co
   const user = await requireUser(context, caller);
   if (user.phone === request.phone) return {};
   await consumeCode(context, request);
+  await assertPhoneNotSuspended(context, request.phone);
 
   const { firestore } = context;
   const batch = firestore.batch();

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../runtime/ServerContext';
 
-const EXPIRING_COLLECTIONS = ['verificationCodes', 'rateLimits', 'invites'];
+const EXPIRING_COLLECTIONS = ['verificationCodes', 'rateLimits', 'invites', 'suspendedPhones'];
 
 /** Only frees storage: every reader of these collections checks the expiry itself. */
 export async function deleteExpiredDocuments(context: ServerContext): Promise<void> {

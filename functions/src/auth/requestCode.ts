@@ -76,6 +76,7 @@ function storeCode(context: ServerContext, phone: string, code: string): Promise
 
     const fields = {
       codeHash: hashCode(context, phone, code),
+      retryKeyHash: null,
       codeExpiresAt: nowMs + CODE_LIFETIME_MINUTES * millisecondsInMinute,
       // Replacing a code that is still valid must not earn more tries.
       failedAttemptCount: state && state.codeExpiresAt > nowMs ? state.failedAttemptCount : 0,

@@ -9,6 +9,8 @@ import type { ServerContext } from '../runtime/ServerContext';
 export const verificationStateSchema = z.object({
   /** Null once the code is used or the number is locked. */
   codeHash: z.string().nullable(),
+  /** The hash of the `retryKey` that the code was used with. */
+  retryKeyHash: z.string().nullable(),
   codeExpiresAt: z.number(),
   failedAttemptCount: z.int(),
   lockedUntil: z.number(),

@@ -1,8 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useFeedbackStore } from '../../../mobile/src/stores/feedbackStore';
-import { fillField } from '../../support/appSteps';
+import { fillField, pressButton, submitPhoneNumber, findSelectedTab } from '../../support/appSteps';
+import { backendContext } from '../../support/backendContext';
+import { createStudent } from '../../support/creators';
 import { setIsOnline } from '../../support/mocks/netInfo';
+import { renderApp } from '../../support/renderApp';
 import { ACCOUNT_SCENARIOS } from './accountScenarios';
 import { EDIT_SCENARIOS } from './editScenarios';
 import { clearFault, injectFault } from './networkFaults';
@@ -71,3 +74,18 @@ it.each(Object.entries({ ...WRITE_SCENARIOS, ...EDIT_SCENARIOS, ...ACCOUNT_SCENA
     expect((await storedQuery.get()).size).toBe(1);
   },
 );
+
+it('logs in with the same code after the response to it is lost', async () => {
+  const { phone } = await createStudent(backendContext);
+  await renderApp();
+  await pressButton(/Log in/);
+  const code = await submitPhoneNumber(phone);
+
+  const onLostResponse = injectFault('verifyCode', 'response_lost');
+  await fillField('6-digit code', code);
+  await waitForBusyText(onLostResponse);
+  clearFault();
+  await pressButton('Retry');
+
+  expect(await findSelectedTab(/^Search/)).toBeOnTheScreen();
+});

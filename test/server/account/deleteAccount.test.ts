@@ -38,7 +38,7 @@ it('lets the number sign up again as a new person', async () => {
   await requestDeletion(id);
 
   const code = await receiveCode(context, phone);
-  const { customToken } = await verifyCode(context, buildCaller(null), { phone, code });
+  const { customToken } = await verifyCode(context, buildCaller(null), { phone, code, requestId: 'request' });
 
   expect(await readFields(context, `users/${readTokenUserId(customToken)}`)).toMatchObject({
     phone,

@@ -2,7 +2,7 @@ import { deleteExpiredDocuments } from '@engawa/functions/src/auth/deleteExpired
 import { expect, it } from 'vitest';
 import { createTestContext } from '../../support/createTestContext';
 
-it.each(['verificationCodes', 'rateLimits', 'invites'])(
+it.each(['verificationCodes', 'rateLimits', 'invites', 'suspendedPhones'])(
   'deletes only the expired %s',
   async (collectionName) => {
     const context = createTestContext();

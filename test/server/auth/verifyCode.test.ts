@@ -3,6 +3,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { countBy, range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { advanceClock, readTokenUserId, receiveCode } from '../../support/auth';
+import { generateId } from '../../support/builders';
 import { buildWrongCode } from '../../support/buildWrongCode';
 import { buildCaller, createTestContext, type TestContext } from '../../support/createTestContext';
 import { createStudent } from '../../support/creators';
@@ -16,7 +17,8 @@ beforeEach(() => {
 });
 
 async function submitCode(code: string, proof = {}) {
-  const { customToken } = await verifyCode(context, buildCaller(null), { phone: PHONE, code, ...proof });
+  const request = { phone: PHONE, code, requestId: generateId('request'), ...proof };
+  const { customToken } = await verifyCode(context, buildCaller(null), request);
   return readTokenUserId(customToken);
 }
 
@@ -49,6 +51,16 @@ describe('verifyCode', () => {
     const results = await Promise.allSettled([submitCode(code), submitCode(code)]);
 
     expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+
+  it('accepts a used code again only with its requestId, until it expires', async () => {
+    const code = await receiveCode(context, PHONE);
+    const userId = await submitCode(code, { requestId: 'first' });
+
+    expect(await submitCode(code, { requestId: 'first' })).toBe(userId);
+    await expect(submitCode(code, { requestId: 'second' })).rejects.toMatchObject({ reason: 'code_expired' });
+    advanceClock(context, 5 * millisecondsInMinute);
+    await expect(submitCode(code, { requestId: 'first' })).rejects.toMatchObject({ reason: 'code_expired' });
   });
 
   it('rejects a code after 5 minutes', async () => {
@@ -137,6 +149,12 @@ describe('an account unused for 90 days', () => {
     await expect(submitCode(code, { accountName: '森田 海' })).rejects.toMatchObject({
       reason: 'code_locked',
     });
+  });
+
+  it('refuses a retry that omits startsNewAccount', async () => {
+    await submitCode(code, { requestId: 'first', startsNewAccount: true });
+
+    await expect(submitCode(code, { requestId: 'first' })).rejects.toMatchObject({ reason: 'code_expired' });
   });
 
   it('gives its number to a new account on request', async () => {

@@ -31,9 +31,8 @@ export const ACCOUNT_SCENARIOS = {
     repeatRefusal: 'code_resend_too_soon',
   },
   verifyCode: {
-    setUp: async () => ({ callerId: null, input: await createCodeInput() }),
+    setUp: async () => ({ callerId: null, input: { ...(await createCodeInput()), requestId: 'request' } }),
     effects: ['create users', 'update verificationCodes'],
-    repeatRefusal: 'code_expired',
   },
   chooseStudentRole: {
     setUp: async () => ({ callerId: (await createUser(context, { role: null })).id, input: {} }),

@@ -33,6 +33,7 @@ export const DELETION_TEXT: LegalText = {
         heading: 'What stays',
         items: [
           'A record without your name or number, that an account existed, applied or had a chat, and the reason of any report that you made.',
+          "For a suspended account: its phone number, for 90 days. The number can't sign up again until then.",
           'What other people wrote, and files that a company saved before the deletion.',
           "For a recruiter: the company's page, postings and events. A closed company keeps its name, logo, basic facts, and closed postings and events.",
         ],
@@ -40,7 +41,7 @@ export const DELETION_TEXT: LegalText = {
       {
         heading: 'When',
         items: [
-          "Access ends at once, and the number can sign up again as a new account. Your data is normally erased within minutes, and a recruiter's unsent chat images within eight days.",
+          "Access ends at once, and the number can sign up again as a new account unless yours was suspended. Your data is normally erased within minutes, and a recruiter's unsent chat images within eight days.",
         ],
       },
     ],
@@ -77,6 +78,7 @@ export const DELETION_TEXT: LegalText = {
         heading: '残るもの',
         items: [
           'アカウントや応募、トークがあったことの記録と、通報の理由（氏名や電話番号は含みません）',
+          '利用停止中のアカウントの場合、電話番号（90日間保存され、その間は再登録できません）',
           'ほかの人が書いた内容と、企業が削除前に保存したファイル',
           '採用担当者の場合は、企業ページ、募集、イベント（掲載を終了した会社は、会社名、ロゴ、基本情報、終了した募集とイベントのみ）',
         ],
@@ -84,7 +86,7 @@ export const DELETION_TEXT: LegalText = {
       {
         heading: '削除の時期',
         items: [
-          'アカウントはすぐに利用できなくなり、同じ電話番号で新しく登録できるようになります。データは通常数分以内に、採用担当者の未送信の画像は8日以内に消去されます。',
+          'アカウントはすぐに利用できなくなり、利用停止中でなければ、同じ電話番号で新しく登録できるようになります。データは通常数分以内に、採用担当者の未送信の画像は8日以内に消去されます。',
         ],
       },
     ],

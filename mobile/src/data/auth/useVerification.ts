@@ -1,6 +1,7 @@
 import { type CallableInput, CODE_RESEND_INTERVAL_SECONDS, DomainError } from '@engawa/core';
 import { millisecondsInSecond } from 'date-fns/constants';
-import { useRef } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../services/useServices';
 import { callFunction } from '../callFunction';
@@ -30,21 +31,17 @@ export function useRequestCode(options: ActionOptions<string, SentCode>): Action
   }, options);
 }
 
-export type CodeSubmission = CallableInput<'verifyCode'>;
+export type CodeSubmission = Omit<CallableInput<'verifyCode'>, 'requestId'>;
 
 export function useLogIn(
   onError: (error: unknown, submission: CodeSubmission) => void,
 ): Action<CodeSubmission> {
   const { backend } = useServices();
-  // A code works once, so a retry after a failed sign-in reuses the token that the code earned.
-  const earnedTokenRef = useRef<{ phone: string; customToken: string } | null>(null);
+  const [requestId] = useState(randomUUID);
   return useAction(
     async (submission: CodeSubmission) => {
-      if (earnedTokenRef.current?.phone !== submission.phone) {
-        const { customToken } = await callFunction(backend, 'verifyCode', submission);
-        earnedTokenRef.current = { phone: submission.phone, customToken };
-      }
-      await signInWithToken(backend, earnedTokenRef.current.customToken);
+      const { customToken } = await callFunction(backend, 'verifyCode', { ...submission, requestId });
+      await signInWithToken(backend, customToken);
     },
     { showsErrorInline: true, onError },
   );

@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import type { DeletionPreview } from '../../data/account/useDeletionPreview';
+import { useSession } from '../../data/auth/useSession';
 import { ExportDataRow } from './ExportDataRow';
 
 const DELETED_ITEMS = [
@@ -30,11 +31,15 @@ function SummaryLine({ icon, text }: { icon: GlyphName; text: string }): ReactEl
 
 export function DeletionSummary({ preview }: { preview: DeletionPreview }): ReactElement {
   const { t } = useTranslation();
+  const session = useSession();
+  const isSuspended = session.status === 'restricted' && session.cause === 'suspended';
   const role = preview.role ?? 'student';
   const closesCompany = preview.companyEffect === 'closes_company';
   return (
     <>
-      <Text color="muted">{t('account.deletion.introduction')}</Text>
+      <Text color="muted">
+        {t(isSuspended ? 'account.deletion.suspendedIntroduction' : 'account.deletion.introduction')}
+      </Text>
       {closesCompany && (
         <Notice tone="warning" icon="business-outline" message={t('account.deletion.closesCompany')} />
       )}
