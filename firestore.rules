@@ -243,11 +243,6 @@ service cloud.firestore {
       allow get: if isRecruiterOf(companyId);
     }
 
-    // Hiding a profile deletes its entry in the same write, without waiting for the trigger.
-    match /studentSearchIndex/{userId} {
-      allow delete: if isUser(userId);
-    }
-
     match /recruiters/{userId} {
       allow read: if isActiveUser();
       allow update: if isUser(userId)
