@@ -1,4 +1,5 @@
 import { buildBlockId } from '@engawa/core';
+import { refreshStudentFields } from '../chat/refreshPairFields';
 import type { CallableHandler } from '../runtime/createCallable';
 import { requireUser } from '../runtime/requireCaller';
 import { setStudentRelation } from '../students/setStudentRelation';
@@ -22,5 +23,6 @@ export const unblockCounterpart: CallableHandler<'unblockCounterpart'> = async (
   }
   await batch.commit();
   await syncPairClosure(context, { companyId, studentId });
+  if (side === 'student') await refreshStudentFields(context, studentId);
   return {};
 };

@@ -1,3 +1,4 @@
+import { studentRelationsSchema } from '@engawa/core';
 import { isEqual } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { updateMatches } from '../account/bulkWrites';
@@ -16,22 +17,26 @@ function buildCopyQueries(
   field: 'companyId' | 'studentId',
   id: string,
 ): Query[] {
-  return collectionNames.map((name) => firestore.collection(name).where(field, '==', id).select());
+  return collectionNames.map((name) => firestore.collection(name).where(field, '==', id).select('companyId'));
 }
 
-/** Copies the student's current name and photo. A deleted profile clears them. */
+/** Copies the student's current name and photo, except to a company they block. A deleted profile clears all. */
 export function refreshStudentFields(context: ServerContext, studentId: string): Promise<void> {
   const reference = context.firestore.doc(`studentProfiles/${studentId}`);
+  const relationsReference = context.firestore.doc(`studentRelations/${studentId}`);
   // In a transaction, so that a late run cannot restore a name that a deletion has cleared.
   return context.firestore.runTransaction(async (transaction) => {
     const profile = await findDocument(reference, studentIdentitySchema, transaction);
+    const relations =
+      profile && (await findDocument(relationsReference, studentRelationsSchema, transaction));
     const snapshots = await Promise.all(
       buildCopyQueries(context, PAIR_COLLECTIONS, 'studentId', studentId).map((query) =>
         transaction.get(query),
       ),
     );
-    for (const { ref } of snapshots.flatMap(({ docs }) => docs)) {
-      transaction.update(ref, {
+    for (const copy of snapshots.flatMap(({ docs }) => docs)) {
+      if (relations?.blockedCompanyIds.includes(String(copy.get('companyId')))) continue;
+      transaction.update(copy.ref, {
         studentName: profile?.fullName ?? '',
         studentPhotoKey: profile?.photoKey ?? null,
       });

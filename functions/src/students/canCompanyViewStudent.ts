@@ -1,39 +1,18 @@
-import {
-  buildInterestId,
-  buildThreadId,
-  getInterestStatus,
-  interestSchema,
-  isProfileDiscoverable,
-  type StudentProfile,
-} from '@engawa/core';
+import { getInterestStatus, isProfileDiscoverable, type StudentProfile } from '@engawa/core';
 import { isPairBlocked } from '../account/isPairBlocked';
-import { findDocument } from '../runtime/documents';
 import type { ServerContext } from '../runtime/ServerContext';
 import { findActiveProfile } from './findActiveProfile';
+import { readContactHistory } from './readContactHistory';
 
 async function hasStudentContactedCompany(
   context: ServerContext,
   companyId: string,
   studentId: string,
 ): Promise<boolean> {
-  const { firestore } = context;
-  const [thread, wantToTalk, applications] = await Promise.all([
-    firestore.doc(`threads/${buildThreadId(companyId, studentId)}`).get(),
-    findDocument(
-      firestore.doc(`interests/${buildInterestId(companyId, studentId, 'want_to_talk')}`),
-      interestSchema,
-    ),
-    firestore
-      .collection('applications')
-      .where('companyId', '==', companyId)
-      .where('studentId', '==', studentId)
-      .select()
-      .limit(1)
-      .get(),
-  ]);
+  const { hasThreadOrApplication, wantToTalk } = await readContactHistory(context, companyId, studentId);
   const isWantToTalkPending =
     wantToTalk !== null && getInterestStatus(wantToTalk, context.getNow()) === 'pending';
-  return thread.exists || isWantToTalkPending || !applications.empty;
+  return hasThreadOrApplication || isWantToTalkPending;
 }
 
 /** The student's profile, or null when the company may not see it. */

@@ -3,8 +3,10 @@ import { expect, it } from 'vitest';
 import { reportCounterpart } from '../../../functions/src/account/reportCounterpart';
 import { SAFETY_COMMANDS } from '../../../scripts/safetyCommands';
 import { listReports } from '../../support/account';
+import { createApplicationFixture } from '../../support/applications';
 import { createChat, createMessage } from '../../support/chat';
 import { buildCaller, createTestContext } from '../../support/createTestContext';
+import { createPairBlock } from '../../support/interests';
 import { sendReport } from './accountFixtures';
 
 async function arrangeReport(comment = '') {
@@ -14,6 +16,16 @@ async function arrangeReport(comment = '') {
   const listing = await SAFETY_COMMANDS['list-reports'].run(context, []);
   return { ...chat, context, listing, reportOptions: ['--report', listing.match(/^Report (\S+)/)![1]!] };
 }
+
+it('lets a recruiter report an applicant who has blocked the company', async () => {
+  const context = createTestContext();
+  const fixture = await createApplicationFixture(context);
+  await createPairBlock(context, fixture, 'student');
+
+  await sendReport(context, fixture.recruiter.id, fixture.student.id);
+
+  expect(await listReports(context, fixture.recruiter.id)).toHaveLength(1);
+});
 
 it('stores one report when a request is repeated', async () => {
   const context = createTestContext();

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { unblockCounterpart } from '../../../functions/src/account/unblockCounterpart';
 import { ensureThread } from '../../../functions/src/chat/ensureThread';
 import { handleMessageCreated } from '../../../functions/src/chat/handleMessageCreated';
 import { readPair } from '../../../functions/src/chat/readPair';
@@ -6,8 +7,9 @@ import { refreshCompanyFields, refreshStudentFields } from '../../../functions/s
 import { refreshRecruiterCopies } from '../../../functions/src/staff/recruiterCopies';
 import { createApplicationFixture, findApplication } from '../../support/applications';
 import { createChat, createMeeting, createMessage, readThread } from '../../support/chat';
-import { createTestContext } from '../../support/createTestContext';
+import { buildCaller, createTestContext } from '../../support/createTestContext';
 import { createCompany, createInterest, createRecruiter, createStudent } from '../../support/creators';
+import { createPairBlock } from '../../support/interests';
 
 const context = createTestContext();
 
@@ -19,6 +21,14 @@ async function createCopies() {
   const readCopies = (field: string) =>
     Promise.all(paths.map(async (path) => (await context.firestore.doc(path).get()).get(field)));
   return { ...chat, readCopies };
+}
+
+async function renameWhileBlocking(fullName: string) {
+  const copies = await createCopies();
+  await createPairBlock(context, copies, 'student');
+  await context.firestore.doc(`studentProfiles/${copies.student.id}`).update({ fullName });
+  await refreshStudentFields(context, copies.student.id);
+  return copies;
 }
 
 function openThread(companyId: string, studentId: string) {
@@ -51,6 +61,20 @@ describe('ensureThread', () => {
 });
 
 describe('copied names', () => {
+  it('do not reach a company that the student blocks', async () => {
+    const { student, readCopies } = await renameWhileBlocking('Hana Mori');
+
+    expect(await readCopies('studentName')).toEqual([student.fullName, student.fullName, student.fullName]);
+  });
+
+  it('are updated when the student unblocks the company', async () => {
+    const { student, company, readCopies } = await renameWhileBlocking('Hana Mori');
+
+    await unblockCounterpart(context, buildCaller(student.id), { counterpartId: company.id });
+
+    expect(await readCopies('studentName')).toEqual(['Hana Mori', 'Hana Mori', 'Hana Mori']);
+  });
+
   it("follow the student's new name", async () => {
     const { student, readCopies } = await createCopies();
     await context.firestore.doc(`studentProfiles/${student.id}`).update({ fullName: '髙﨑　𠮷乃' });
