@@ -33,10 +33,10 @@ async function readPostingBookmark(firestore: Firestore, targetId: string): Prom
   return { kind: 'posting', targetId, posting: { ...summary, companyName: company?.name ?? '' } };
 }
 
-/** A page of either kind takes 20 reads. */
+/** A posting takes 2 reads. The account and the IDs, which the app also reads, add 3 to a page's. */
 const SOURCES = {
   company: { pageSize: 20, readBookmark: readCompanyBookmark },
-  posting: { pageSize: 10, readBookmark: readPostingBookmark },
+  posting: { pageSize: 11, readBookmark: readPostingBookmark },
 } satisfies Record<BookmarkKind, object>;
 
 async function listNewestFirstIds(

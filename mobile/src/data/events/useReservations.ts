@@ -1,7 +1,7 @@
 import { buildReservationId, type EventReservation, eventReservationSchema } from '@engawa/core';
 import { collection, orderBy, query, where } from 'firebase/firestore';
 import type { PagedListState } from '../../components/PagedList';
-import { useSession, useStudentSession } from '../auth/useSession';
+import { useStudentSession } from '../auth/useSession';
 import { useLiveDocument } from '../useLiveDocument';
 import { useLiveList } from '../useLiveList';
 import type { LiveQuery } from '../useLiveQuery';
@@ -18,10 +18,8 @@ export function useReservation(eventId: string): LiveQuery<EventReservation | nu
   });
 }
 
-/** In the order of reserving. Empty for another company's event, and listens to nothing for a student. */
-export function useAttendees(eventId: string): PagedListState<EventReservation> {
-  const session = useSession();
-  const companyId = session.status === 'recruiter' ? session.companyId : null;
+/** In the order of reserving. Empty for another company's event. */
+export function useAttendees(eventId: string, companyId: string): PagedListState<EventReservation> {
   return useLiveList({
     queryKey: eventKeys.attendees(eventId),
     buildQuery: (firestore) =>
@@ -32,6 +30,5 @@ export function useAttendees(eventId: string): PagedListState<EventReservation> 
         orderBy('createdAt'),
       ),
     schema: eventReservationSchema,
-    isEnabled: companyId !== null,
   });
 }

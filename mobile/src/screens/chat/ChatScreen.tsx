@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { parseThreadId } from '@engawa/core';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { useHasBlocked } from '../../data/account/useBlocks';
+import { useMemberSession } from '../../data/auth/useSession';
 import { useReadStates } from '../../data/chat/useReadStates';
 import { useRecentMessages } from '../../data/chat/useRecentMessages';
 import { useThread } from '../../data/chat/useThread';
@@ -14,14 +17,20 @@ import { ChatHeader } from './ChatHeader';
 import { Conversation } from './Conversation';
 
 function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
+  const { companyId, studentId } = parseThreadId(threadId);
+  const counterpartId = useMemberSession().status === 'student' ? companyId : studentId;
   // These listeners start together, so the first page takes one round trip.
   const threadQuery = requireData(useThread(threadId));
   const messageQuery = useRecentMessages(threadId);
   const readStates = useReadStates(threadId);
   useRecentMeetings(threadId);
+  useHasBlocked(counterpartId);
   const thread = threadQuery.data;
   const recentPage = messageQuery.data;
   const error = threadQuery.error ?? messageQuery.error;
+  // Opened by a link, the header waits for the messages, so that one batch signs the images of both.
+  const [wasThreadCached] = useState(thread !== undefined);
+  const hasHeader = wasThreadCached || recentPage !== undefined || Boolean(error);
 
   function retryLoading(): void {
     void threadQuery.refetch();
@@ -31,7 +40,7 @@ function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
   return (
     <Screen
       isScrollable={false}
-      header={thread && <ChatHeader thread={thread} messages={recentPage?.messages ?? []} />}
+      header={thread && hasHeader && <ChatHeader thread={thread} messages={recentPage?.messages ?? []} />}
     >
       {thread && recentPage ? (
         <Conversation thread={thread} recentPage={recentPage} readStates={readStates} />
