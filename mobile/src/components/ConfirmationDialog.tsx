@@ -16,18 +16,14 @@ export function ConfirmationDialog({ request }: { request: ConfirmationRequest }
 
   return (
     <Dialog visible onDismiss={() => resolveConfirmation('dismissed')} style={styles.dialog}>
-      <ScrollView
-        role="alertdialog"
-        aria-label={title}
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
-        <Column gap="sm">
+      <Column role="alertdialog" aria-label={title} gap="xl" style={styles.content}>
+        {/* Only the text scrolls, so the buttons stay visible at large text sizes. */}
+        <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.texts}>
           <Text variant="title" role="heading">
             {title}
           </Text>
           <Text color="muted">{message}</Text>
-        </Column>
+        </ScrollView>
         <Column gap="sm">
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
@@ -36,12 +32,13 @@ export function ConfirmationDialog({ request }: { request: ConfirmationRequest }
           />
           <Button variant="secondary" label={cancelLabel} onPress={() => resolveConfirmation('declined')} />
         </Column>
-      </ScrollView>
+      </Column>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: '85%', borderRadius: RADIUS.sheet },
-  content: { gap: SPACING.xl, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+  content: { flexShrink: 1, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+  texts: { gap: SPACING.sm },
 });
