@@ -14,7 +14,9 @@ const PATTERNS = {
   time: { en: 'HH:mm', ja: 'H:mm' },
   weekday: { en: 'EEE', ja: 'E' },
   dayOfMonth: { en: 'd', ja: 'd' },
-  shortDate: { en: 'd MMM', ja: 'M/d' },
+  // A no-break space, because this one often ends a line.
+  shortDate: { en: 'd\u00A0MMM', ja: 'M/d' },
+  shortDateWithYear: { en: 'd MMM yyyy', ja: 'yyyy/M/d' },
   date: { en: 'd MMMM', ja: 'M月d日' },
   dateWithYear: { en: 'd MMMM yyyy', ja: 'yyyy年M月d日' },
   dateWithWeekday: { en: 'EEE, d MMMM', ja: 'M月d日(E)' },

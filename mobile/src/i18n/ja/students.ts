@@ -7,7 +7,8 @@ export const students: typeof english = {
   searchPlaceholder: '学校名・キーワード',
   findStudents: '学生をさがす',
   notificationPrompt: '学生からの「話したい」を、通知ですぐにお知らせします。',
-  shortGradYear: '{{year}}年卒',
+  // Word joiners prevent a line break inside it.
+  shortGradYear: '{{year}}\u2060年\u2060卒',
   mediaCount_one: '写真・動画{{count}}件',
   mediaCount: '写真・動画{{count}}件',
   filters: { gradYear: '卒業年', criteria: '企業選びの軸', location: '居住地', jobHuntStatus: '就活状況' },

@@ -46,13 +46,15 @@ function ApplicationReview({ applicant }: { applicant: Applicant }): ReactElemen
     <Screen title={t('applications.detailTitle')} footer={footer}>
       <ApplicantIdentity resume={applicant.resume} isLarge />
       <Card>
-        <Row gap="sm" isWrapping>
-          <Column style={styles.posting}>
-            <Text weight="medium">{applicant.postingTitle}</Text>
-            <ApplicationDates application={applicant} />
-          </Column>
-          <StatusControl applicant={applicant} />
-        </Row>
+        <Column gap="xs">
+          <Row gap="sm" isWrapping>
+            <Text weight="medium" style={styles.posting}>
+              {applicant.postingTitle}
+            </Text>
+            <StatusControl applicant={applicant} />
+          </Row>
+          <ApplicationDates application={applicant} />
+        </Column>
       </Card>
       <SubmittedDocuments applicant={applicant} />
     </Screen>

@@ -7,11 +7,15 @@ import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useScaledWindowWidth } from '../../../hooks/useScaledWindowWidth';
 import { ILLUSTRATION_COLORS } from '../../../theme/colors';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 
 const ENDED_STATUSES = ['rejected', 'withdrawn'] as const;
+
+/** In a narrower scaled window the four counts do not fit on one line, and form two columns. */
+const MIN_SINGLE_LINE_WIDTH = 320;
 
 interface StatusFilterProps {
   statusCounts: StatusCounts;
@@ -23,6 +27,7 @@ interface StatusFilterProps {
 export function StatusFilter({ statusCounts, selectedStatus, onChange }: StatusFilterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasTwoColumns = useScaledWindowWidth() < MIN_SINGLE_LINE_WIDTH;
   const barStatuses = PIPELINE_STATUSES.filter((status) => statusCounts[status] > 0);
   const endedStatuses = ENDED_STATUSES.filter(
     (status) => statusCounts[status] > 0 || status === selectedStatus,
@@ -51,11 +56,18 @@ export function StatusFilter({ statusCounts, selectedStatus, onChange }: StatusF
             aria-label={getCountLabel(status)}
             accessibilityState={{ selected: status === selectedStatus }}
             onPress={() => toggleStatus(status)}
-            style={[styles.count, status === selectedStatus && styles.selectedCount]}
+            style={[
+              styles.count,
+              hasTwoColumns && styles.halfWidth,
+              status === selectedStatus && styles.selectedCount,
+            ]}
           >
-            <Text variant="title" color={status === selectedStatus ? 'accent' : 'text'}>
-              {statusCounts[status]}
-            </Text>
+            <Row gap="xs">
+              <Text variant="title" color={status === selectedStatus ? 'accent' : 'text'}>
+                {statusCounts[status]}
+              </Text>
+              <View style={[styles.legendDot, styles[status]]} />
+            </Row>
             <Text variant="caption" color={status === selectedStatus ? 'accent' : 'muted'}>
               {t(`applications.stage.${status}`)}
             </Text>
@@ -90,7 +102,9 @@ const useStyles = createStyleHook((colors) => ({
   reviewing: { backgroundColor: ILLUSTRATION_COLORS.warning },
   interview: { backgroundColor: colors.isDark ? colors.text : colors.accent },
   offer: { backgroundColor: ILLUSTRATION_COLORS.success },
-  counts: { marginHorizontal: -6, marginTop: SPACING.xs },
-  count: { minWidth: 56, paddingHorizontal: 6, paddingVertical: SPACING.xs, borderRadius: RADIUS.tile },
+  counts: { marginHorizontal: -SPACING.xs, marginTop: SPACING.xs },
+  count: { minWidth: 56, padding: SPACING.xs, borderRadius: RADIUS.tile },
+  halfWidth: { width: '50%' },
+  legendDot: { width: 8, height: 8, marginLeft: 2, borderRadius: RADIUS.pill },
   selectedCount: { backgroundColor: colors.tones.accent.background },
 }));
