@@ -1,4 +1,4 @@
-import type { Posting } from '@engawa/core';
+import { EMPTY_STATUS_COUNTS, type Posting } from '@engawa/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { postings as postingText } from '../../../mobile/src/i18n/en/postings';
 import { confirmAction, fillField, pressButton } from '../../support/appSteps';
@@ -159,5 +159,21 @@ describe('posting actions', () => {
 
     await screen.findByText('No drafts');
     expect(await readPostings()).toEqual([]);
+  });
+
+  it('offers no Delete for a posting with applications', async () => {
+    const { company, postings } = await createListedCompany(backendContext, {}, [{ title: 'Data sprint' }]);
+    const recruiter = await createRecruiter(backendContext, { companyId: company.id });
+    const countsByPostingId = Object.fromEntries(
+      postings.map(({ id }) => [id, { ...EMPTY_STATUS_COUNTS, reviewing: 2 }]),
+    );
+    await backendContext.firestore.doc(`applicationCounts/${company.id}`).set({ countsByPostingId });
+    await renderApp({ userId: recruiter.id, url: POSTINGS_URL });
+    await screen.findByText('2 applications');
+
+    await pressButton('Actions for Data sprint');
+
+    await screen.findByRole('button', { name: 'Close posting' });
+    expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
   });
 });

@@ -83,6 +83,7 @@ export const postings = {
   },
   form: {
     editTitle: 'Edit posting',
+    titleExample: 'e.g. 5-day design internship',
     schedule: 'Who and when',
     description: 'Description',
     descriptionHint: 'What they will do, and with whom.',
@@ -95,6 +96,7 @@ export const postings = {
     internshipStart: 'Internship starts',
     internshipEnd: 'Internship ends',
     termsHint: 'Japanese law requires these in a published posting. A draft can leave them empty.',
+    questionExample: 'e.g. Why do you want to join us?',
     questionsHint: 'Optional. An applicant starts their entry sheet with these.',
     question: 'Question {{number}}',
     questionLimit: 'Answer length for question {{number}}',

@@ -89,6 +89,7 @@ export const postings: typeof english = {
   },
   form: {
     editTitle: '募集を編集',
+    titleExample: '例：5日間のデザインインターン',
     schedule: '対象と日程',
     description: '仕事内容',
     descriptionHint: '誰と何をする仕事かを書きましょう。',
@@ -101,6 +102,7 @@ export const postings: typeof english = {
     internshipStart: 'インターン開始日',
     internshipEnd: 'インターン終了日',
     termsHint: '募集を公開するには、職業安定法に基づく明示が必要です。下書きでは空欄でもかまいません。',
+    questionExample: '例：志望動機を教えてください。',
     questionsHint: '任意です。応募者はこの設問でエントリーシートを書き始めます。',
     question: '設問{{number}}',
     questionLimit: '設問{{number}}の文字数',

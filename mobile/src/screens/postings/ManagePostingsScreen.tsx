@@ -1,3 +1,4 @@
+import { getStatusCounts, sumStatusCounts } from '@engawa/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -7,12 +8,14 @@ import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useApplicationCounts } from '../../data/applications/useApplicationCounts';
 import { useRecruiterSession } from '../../data/auth/useSession';
 import { usePostingsByStatus } from '../../data/postings/useCompanyPostings';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { useDraftStore } from '../../stores/draftStore';
 import { PostingActionSheet } from './PostingActionSheet';
+import { PostingApplicationCount } from './PostingApplicationCount';
 import { PostingCard } from './PostingCard';
 import { NEW_POSTING_DRAFT_KEY } from './postingDraftKeys';
 
@@ -24,6 +27,7 @@ export function ManagePostingsScreen({ route, navigation }: ScreenProps<'ManageP
   // A deep link can carry any text as `status`.
   const status = SEGMENTS.find((segment) => segment === route.params?.status) ?? 'open';
   const list = usePostingsByStatus(useRecruiterSession().companyId, status);
+  const counts = useApplicationCounts().data;
   const hasUnsavedPosting = useDraftStore(({ drafts }) => NEW_POSTING_DRAFT_KEY in drafts);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
@@ -72,7 +76,11 @@ export function ManagePostingsScreen({ route, navigation }: ScreenProps<'ManageP
                 onPress={() => setSelectedId(posting.id)}
               />
             }
-          />
+          >
+            {counts !== undefined && status !== 'draft' && (
+              <PostingApplicationCount statusCounts={getStatusCounts(counts, posting.id)} />
+            )}
+          </PostingCard>
         )}
         skeleton="card"
         empty={
@@ -85,6 +93,9 @@ export function ManagePostingsScreen({ route, navigation }: ScreenProps<'ManageP
       />
       <PostingActionSheet
         posting={list.items?.find((posting) => posting.id === selectedId)}
+        hasApplications={
+          selectedId !== null && sumStatusCounts(getStatusCounts(counts ?? null, selectedId)) > 0
+        }
         onClose={() => setSelectedId(null)}
       />
     </Screen>

@@ -10,10 +10,16 @@ type SheetAction = ComponentProps<typeof ActionSheet>['actions'][number];
 interface PostingActionSheetProps {
   /** The sheet is open while there is one. */
   posting: Posting | undefined;
+  /** The server refuses to delete a posting that has applications. */
+  hasApplications: boolean;
   onClose: () => void;
 }
 
-export function PostingActionSheet({ posting, onClose }: PostingActionSheetProps): ReactElement | null {
+export function PostingActionSheet({
+  posting,
+  hasApplications,
+  onClose,
+}: PostingActionSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = usePostingActions();
@@ -32,6 +38,12 @@ export function PostingActionSheet({ posting, onClose }: PostingActionSheetProps
           label: t(posting.status === 'draft' ? 'postings.manage.publish' : 'postings.manage.reopen'),
           onPress: () => actions.publishPosting(posting),
         };
+  const deleteAction: SheetAction = {
+    icon: 'trash-outline',
+    label: t('common.delete'),
+    isDestructive: true,
+    onPress: () => void actions.confirmDelete(posting),
+  };
   return (
     <ActionSheet
       isOpen
@@ -54,12 +66,7 @@ export function PostingActionSheet({ posting, onClose }: PostingActionSheetProps
           onPress: () => actions.duplicatePosting(posting),
         },
         statusAction,
-        {
-          icon: 'trash-outline',
-          label: t('common.delete'),
-          isDestructive: true,
-          onPress: () => void actions.confirmDelete(posting),
-        },
+        ...(hasApplications ? [] : [deleteAction]),
       ]}
     />
   );

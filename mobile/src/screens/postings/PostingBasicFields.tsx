@@ -18,6 +18,7 @@ export function PostingBasicFields({ control }: PostingFieldsProps): ReactElemen
         control={control}
         name="title"
         label={t('postings.field.title')}
+        placeholder={t('postings.form.titleExample')}
         characterLimit={MAX_NAME_LENGTH}
       />
       <FormSelectField

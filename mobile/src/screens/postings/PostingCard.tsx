@@ -19,9 +19,17 @@ interface PostingCardProps {
   onPress: () => void;
   /** An icon button for the top right corner. */
   action?: ReactNode;
+  /** Shown under the tags. */
+  children?: ReactNode;
 }
 
-export function PostingCard({ posting, companyName, onPress, action }: PostingCardProps): ReactElement {
+export function PostingCard({
+  posting,
+  companyName,
+  onPress,
+  action,
+  children,
+}: PostingCardProps): ReactElement {
   const { t } = useTranslation();
   const { getPrefectureLabel } = useCatalog();
   const facts = compact([
@@ -43,6 +51,7 @@ export function PostingCard({ posting, companyName, onPress, action }: PostingCa
           {posting.exclusive && <ExclusiveTag />}
           <PostingStatusTag posting={posting} />
         </Row>
+        {children}
       </Card>
       <View style={styles.action}>{action}</View>
     </View>

@@ -7,9 +7,8 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Row';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/Screen';
 import { readBaseValues } from '../../data/drafts/draftSource';
 import type { BaseValues } from '../../data/drafts/editConflict';
@@ -18,7 +17,6 @@ import { useSharedEdit } from '../../data/drafts/useSharedEdit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { discardDraft } from '../../stores/draftStore';
 import { showFailure, showSuccess } from '../../stores/feedbackStore';
-import { SPACING } from '../../theme/tokens';
 import { RestoredDraftNotice } from '../companies/RestoredDraftNotice';
 import { PostingBasicFields } from './PostingBasicFields';
 import { PostingQuestionFields } from './PostingQuestionFields';
@@ -83,18 +81,26 @@ export function PostingForm({
         isLoading={save.isPending && save.input?.status === status}
         isDisabled={!isOnline}
         onPress={() => setSubmission({ status })}
-        style={styles.button}
       />
     );
   }
 
-  const footer = (
-    <Row gap="sm" align="stretch">
-      {renderButton(savedStatus, t(savedStatus === 'draft' ? 'postings.form.saveDraft' : 'common.save'))}
-      {savedStatus === 'draft' && renderButton('open', t('postings.manage.publish'))}
-      {savedStatus === 'closed' && renderButton('open', t('postings.manage.reopen'))}
-    </Row>
+  const saveButton = renderButton(
+    savedStatus,
+    t(savedStatus === 'draft' ? 'postings.form.saveDraft' : 'common.save'),
   );
+  const footer =
+    savedStatus === 'open' ? (
+      saveButton
+    ) : (
+      <ButtonRow>
+        {saveButton}
+        {renderButton(
+          'open',
+          t(savedStatus === 'draft' ? 'postings.manage.publish' : 'postings.manage.reopen'),
+        )}
+      </ButtonRow>
+    );
 
   return (
     <Screen title={title} footer={footer}>
@@ -106,5 +112,3 @@ export function PostingForm({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: SPACING.sm } });

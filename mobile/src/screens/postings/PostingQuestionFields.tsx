@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { FormSelectField } from '../../components/FormSelectField';
 import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
+import { SPACING } from '../../theme/tokens';
 import type { PostingFieldsProps } from './PostingFieldsProps';
 
 const DEFAULT_ANSWER_LENGTH = 400;
@@ -25,16 +25,15 @@ export function PostingQuestionFields({ control }: PostingFieldsProps): ReactEle
     <Section
       title={t('postings.field.questions')}
       detail={t('postings.form.questionCount', { questionCount: fields.length, limit: MAX_QUESTION_COUNT })}
+      description={t('postings.form.questionsHint')}
     >
-      <Text variant="caption" color="muted">
-        {t('postings.form.questionsHint')}
-      </Text>
       {fields.map(({ id }, index) => (
         <Card key={id}>
           <FormTextField
             control={control}
             name={`questions.${index}.q`}
             label={t('postings.form.question', { number: index + 1 })}
+            placeholder={t('postings.form.questionExample')}
             characterLimit={MAX_QUESTION_LENGTH}
             isMultiline
             style={styles.input}
@@ -52,6 +51,7 @@ export function PostingQuestionFields({ control }: PostingFieldsProps): ReactEle
             icon="trash-outline"
             label={t('postings.form.removeQuestion', { number: index + 1 })}
             onPress={() => remove(index)}
+            style={styles.remove}
           />
         </Card>
       ))}
@@ -67,4 +67,7 @@ export function PostingQuestionFields({ control }: PostingFieldsProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 72 } });
+const styles = StyleSheet.create({
+  input: { minHeight: 72 },
+  remove: { alignSelf: 'flex-end', marginVertical: -SPACING.sm },
+});

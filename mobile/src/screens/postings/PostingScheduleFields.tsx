@@ -6,14 +6,12 @@ import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { FieldFrame } from '../../components/FieldFrame';
 import { FormTextField } from '../../components/FormTextField';
-import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useNow } from '../../hooks/useNow';
-import { SPACING } from '../../theme/tokens';
 import type { PostingFieldsProps } from './PostingFieldsProps';
 
 /** From those who graduate this year to those who have just entered a four-year degree. */
@@ -38,7 +36,7 @@ export function PostingScheduleFields({ control }: PostingFieldsProps): ReactEle
   return (
     <Section title={t('postings.form.schedule')}>
       <FieldFrame label={t('postings.field.gradYears')} hint={t('postings.form.gradYearsHint')}>
-        <Row isWrapping style={styles.chips}>
+        <ChipGroup>
           {sortYears(union(offeredYears, gradYears.value)).map((year) => (
             <Chip
               key={year}
@@ -47,7 +45,7 @@ export function PostingScheduleFields({ control }: PostingFieldsProps): ReactEle
               onPress={() => gradYears.onChange(sortYears(xor(gradYears.value, [year])))}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </FieldFrame>
       <FormTextField
         {...dateFieldProps}
@@ -72,5 +70,3 @@ export function PostingScheduleFields({ control }: PostingFieldsProps): ReactEle
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: SPACING.sm } });

@@ -4,16 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
 import type { PostingFieldsProps } from './PostingFieldsProps';
 
 export function PostingTermFields({ control }: PostingFieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t('postings.field.terms')}>
-      <Text variant="caption" color="muted">
-        {t('postings.form.termsHint')}
-      </Text>
+    <Section title={t('postings.field.terms')} description={t('postings.form.termsHint')}>
       {POSTING_TERMS.map((term) => (
         <FormTextField
           key={term}
