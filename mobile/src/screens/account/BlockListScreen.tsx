@@ -2,7 +2,9 @@ import type { Block } from '@engawa/core';
 import { orderBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { CompanyLogo } from '../../components/CompanyLogo';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -23,8 +25,15 @@ function BlockRow({ block }: { block: Block }): ReactElement {
   const { confirmUnblock, isPending } = useBlockActions(isCompany ? block.companyId : block.studentId);
   return (
     <ListRow
+      leading={
+        isCompany ? (
+          <CompanyLogo companyId={block.companyId} name={block.companyName} size={40} />
+        ) : (
+          <Avatar name={block.studentName} size={40} />
+        )
+      }
       title={isCompany ? block.companyName : block.studentName}
-      subtitle={t('account.blockList.blockedOn', { date: formatAs(block.createdAt, 'dateWithYear') })}
+      subtitle={t('account.blockList.blockedOn', { date: formatAs(block.createdAt, 'shortDateWithYear') })}
       trailing={
         <Button
           variant="text"

@@ -20,7 +20,7 @@ export function ReportSentView({ counterpartId }: { counterpartId: string }): Re
     <Screen footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
       <EmptyState
         tone="success"
-        icon="checkmark"
+        icon="shield-checkmark"
         title={t('account.report.sentTitle')}
         message={t('account.report.sentMessage')}
       />

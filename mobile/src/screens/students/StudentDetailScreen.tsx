@@ -39,7 +39,7 @@ export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): Re
         )
       }
     >
-      <BlockGuard companyId={companyId} studentId={studentId}>
+      <BlockGuard companyId={companyId} studentId={studentId} isFullScreen>
         <StudentQueryView query={studentQuery}>
           {({ profile }) => (
             <>
