@@ -9,6 +9,7 @@ import { SPACING } from '../../theme/tokens';
 import { useMeetingText } from '../meetings/useMeetingText';
 import type { ChatRow, MessageRow } from './buildChatRows';
 import { MessageRowView } from './MessageRowView';
+import { PairPictures } from './PairPictures';
 
 function CaptionRowView({ row }: { row: Exclude<ChatRow, MessageRow> }): ReactElement {
   const { t } = useTranslation();
@@ -25,15 +26,18 @@ function CaptionRowView({ row }: { row: Exclude<ChatRow, MessageRow> }): ReactEl
 
   const isNotice = row.type === 'meetingNotice';
   return (
-    <Text
-      variant={isNotice ? 'caption' : 'micro'}
-      weight={isNotice ? 'medium' : 'regular'}
-      color="muted"
-      align="center"
-      style={styles.caption}
-    >
-      {getCaption()}
-    </Text>
+    <>
+      {row.type === 'origin' && <PairPictures pair={row.pair} />}
+      <Text
+        variant={isNotice ? 'caption' : 'micro'}
+        weight={isNotice ? 'medium' : 'regular'}
+        color="muted"
+        align="center"
+        style={styles.caption}
+      >
+        {getCaption()}
+      </Text>
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import { Linking, Text as NativeText, StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { showFailure } from '../../stores/feedbackStore';
+import { useColors } from '../../theme/useColors';
 import { splitLinks } from './splitLinks';
 
 type LinkedTextProps = Omit<ComponentProps<typeof Text>, 'children'> & { text: string };
@@ -10,6 +11,8 @@ type LinkedTextProps = Omit<ComponentProps<typeof Text>, 'children'> & { text: s
 /** Text whose web and email addresses can be tapped. */
 export function LinkedText({ text, ...textProps }: LinkedTextProps): ReactElement {
   const getErrorMessage = useErrorMessage();
+  const colors = useColors();
+  const linkColor = textProps.color === 'onAccent' ? colors.onAccent : colors.accent;
 
   function openLink(url: string): void {
     // Rejects when no app handles the URL, as on a phone without a mail app.
@@ -22,7 +25,12 @@ export function LinkedText({ text, ...textProps }: LinkedTextProps): ReactElemen
         url === undefined ? (
           segmentText
         ) : (
-          <NativeText key={index} role="link" onPress={() => openLink(url)} style={styles.link}>
+          <NativeText
+            key={index}
+            role="link"
+            onPress={() => openLink(url)}
+            style={[styles.link, { color: linkColor }]}
+          >
             {segmentText}
           </NativeText>
         ),

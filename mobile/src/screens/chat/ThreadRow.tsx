@@ -51,7 +51,7 @@ export function ThreadRow({ thread, draft, onPress }: ThreadRowProps): ReactElem
 
   function formatTime(time: number): string {
     if (isToday(time)) return formatAs(time, 'time');
-    return isThisYear(time) ? formatRelativeDay(time, 'shortDate') : formatAs(time, 'month');
+    return isThisYear(time) ? formatRelativeDay(time, 'shortDate') : formatAs(time, 'shortDateWithYear');
   }
 
   return (

@@ -4,6 +4,14 @@ import { buildChatRows, type ChatRowSources } from './buildChatRows';
 
 const NOON = new Date('2027-01-11T12:00').getTime();
 const TEN_MINUTES_MS = 600_000;
+const PAIR = {
+  companyId: 'company',
+  companyName: 'Aoba Robotics',
+  companyLogoKey: null,
+  studentId: 'student',
+  studentName: 'Hana Sato',
+  studentPhotoKey: null,
+};
 
 function buildMessage(id: string, overrides: Partial<LoadedMessage> = {}): LoadedMessage {
   return {
@@ -35,7 +43,11 @@ function buildEntry(id: string, overrides: Partial<OutboxEntry> = {}): OutboxEnt
 
 function buildRows(overrides: Partial<ChatRowSources>) {
   return buildChatRows({
-    thread: { origin: { kind: 'offer', senderId: 'recruiter', text: 'Shall we talk?' }, createdAt: NOON },
+    thread: {
+      ...PAIR,
+      origin: { kind: 'offer', senderId: 'recruiter', text: 'Shall we talk?' },
+      createdAt: NOON,
+    },
     viewer: { id: 'student', role: 'student' },
     messages: [],
     hasOlder: true,
@@ -48,13 +60,14 @@ function buildRows(overrides: Partial<ChatRowSources>) {
 describe('buildChatRows', () => {
   it('opens a thread with the offer that started it', () => {
     expect(buildRows({ hasOlder: false })).toMatchObject([
-      { type: 'origin' },
+      { type: 'origin', pair: PAIR },
       { message: { body: 'Shall we talk?', senderId: 'recruiter', senderRole: 'recruiter' } },
     ]);
   });
 
   it("does not show an interview's posting title as a message", () => {
     const thread = {
+      ...PAIR,
       origin: { kind: 'interview', senderId: 'recruiter', text: 'Engineer' },
       createdAt: NOON,
     } as const;

@@ -1,5 +1,6 @@
-import type { MeetingEvent, Message, Role, Thread } from '@engawa/core';
+import { type MeetingEvent, type Message, type Pair, pairSchema, type Role, type Thread } from '@engawa/core';
 import { startOfDay } from 'date-fns/startOfDay';
+import { pick } from 'es-toolkit';
 import type { LoadedMessage } from '../../data/chat/messagePage';
 import type { OutboxEntry } from '../../stores/outboxStore';
 
@@ -22,13 +23,13 @@ export interface MessageRow {
 }
 
 export type ChatRow =
-  | { type: 'origin'; key: string; origin: Thread['origin']; createdAt: number }
+  | { type: 'origin'; key: string; origin: Thread['origin']; createdAt: number; pair: Pair }
   | { type: 'day'; key: string; day: number }
   | { type: 'meetingNotice'; key: string; event: MeetingEvent }
   | MessageRow;
 
 export interface ChatRowSources {
-  thread: Pick<Thread, 'origin' | 'createdAt'>;
+  thread: Pair & Pick<Thread, 'origin' | 'createdAt'>;
   viewer: { id: string; role: Role };
   messages: LoadedMessage[];
   hasOlder: boolean;
@@ -42,8 +43,11 @@ function buildMessageRow(message: DisplayedMessage): MessageRow {
   return { type: 'message', key: message.id, message, isGroupStart: true, isGroupEnd: true };
 }
 
-function buildOriginRows({ origin, createdAt }: ChatRowSources['thread']): ChatRow[] {
-  const captionRow: ChatRow = { type: 'origin', key: 'origin_caption', origin, createdAt };
+function buildOriginRows(thread: ChatRowSources['thread']): ChatRow[] {
+  const { origin, createdAt } = thread;
+  // Rows are compared by value, so this one leaves out the fields that change with each message.
+  const pair = pick(thread, pairSchema.keyof().options);
+  const captionRow: ChatRow = { type: 'origin', key: 'origin_caption', origin, createdAt, pair };
   if (origin.kind === 'interview' || origin.text === '') return [captionRow];
   const message: DisplayedMessage = {
     ...EMPTY_CONTENT,
