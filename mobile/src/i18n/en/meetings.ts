@@ -12,7 +12,7 @@ export const meetings = {
   },
   online: 'Online',
   inPerson: 'In person',
-  duration: '{{minutes}} min',
+  duration: '{{minutes}}\u00A0min',
   timeRange: '{{start}}–{{end}}',
   heading: {
     pick: 'Pick a time',

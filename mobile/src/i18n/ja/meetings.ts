@@ -9,8 +9,8 @@ export const meetings: typeof english = {
   },
   kind: { casual: 'カジュアル面談', interview: '選考面接' },
   kindDescription: {
-    casual: 'お互いを知るための場です。選考には影響しません。',
-    interview: '選考の一部です。学生にもそのように表示されます。',
+    casual: 'お互いを知る場です。選考には影響しません。',
+    interview: '選考の一部です。学生にもそう表示されます。',
   },
   online: 'オンライン',
   inPerson: '対面',
@@ -19,10 +19,10 @@ export const meetings: typeof english = {
   heading: {
     pick: '日時を選んでください',
     waiting: '返事を待っています',
-    unavailable: '選べる日時がなくなりました',
+    unavailable: '選べる日時がありません',
     confirmed: '日時が決まりました',
     ended: '終了しました',
-    declined: '都合の合う日時がありませんでした',
+    declined: '都合が合いませんでした',
     cancelled: 'キャンセルされました',
   },
   cancelledBy: { student: '学生がキャンセルしました', recruiter: '企業がキャンセルしました' },

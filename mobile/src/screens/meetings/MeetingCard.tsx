@@ -1,7 +1,7 @@
 import { getOpenTimes, isConfirmedMeeting, isMeetingActive, type Meeting, type Role } from '@engawa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
@@ -24,6 +24,9 @@ import { TimeOption } from './TimeOption';
 import { TimeSelector } from './TimeSelector';
 import { useCalendarEntry } from './useCalendarEntry';
 import { useMeetingText } from './useMeetingText';
+
+/** At normal text size. */
+const MAX_CARD_WIDTH = 284;
 
 type CardState = 'pick' | 'waiting' | 'unavailable' | 'confirmed' | 'ended' | 'declined' | 'cancelled';
 
@@ -77,11 +80,7 @@ function MeetingDetails({ meeting }: { meeting: Meeting }): ReactElement {
         </Text>
         {/* The address helps to pick a time. A link is of use only once there is one. */}
         {(isConfirmed || (isProposal && !meeting.isOnline)) && (
-          <LinkedText
-            variant="caption"
-            color={meeting.isOnline ? 'accent' : 'muted'}
-            text={meeting.location}
-          />
+          <LinkedText variant="caption" color="muted" text={meeting.location} />
         )}
       </Column>
       <ClosureNotice closureReason={meeting.closureReason} />
@@ -101,12 +100,17 @@ function MeetingDetails({ meeting }: { meeting: Meeting }): ReactElement {
 /** A meeting in its current state, at the place in the chat where it was proposed. */
 export function MeetingCard({ threadId, meetingId }: { threadId: string; meetingId: string }): ReactElement {
   const getErrorMessage = useErrorMessage();
+  const { fontScale } = useWindowDimensions();
   const { data: meeting, error } = requireData(useMeeting(threadId, meetingId));
   const placeholder = error ? <Text color="muted">{getErrorMessage(error)}</Text> : <Spinner />;
-  return <Card style={styles.card}>{meeting ? <MeetingDetails meeting={meeting} /> : placeholder}</Card>;
+  return (
+    <Card style={[styles.card, { maxWidth: MAX_CARD_WIDTH * fontScale }]}>
+      {meeting ? <MeetingDetails meeting={meeting} /> : placeholder}
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, maxWidth: 284, gap: SPACING.sm, marginTop: SPACING.xs, padding: 14 },
+  card: { flex: 1, gap: SPACING.sm, marginTop: SPACING.xs, padding: 14 },
   cancelledTime: { textDecorationLine: 'line-through' },
 });

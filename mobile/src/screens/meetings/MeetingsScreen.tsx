@@ -16,10 +16,10 @@ import { useMemberSession } from '../../data/auth/useSession';
 import { useMeetingList } from '../../data/meetings/useUpcomingMeetings';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import type { ScreenProps } from '../../navigation/rootParams';
-import { LinkedText } from '../chat/LinkedText';
 import { useCounterpartName } from '../chat/useCounterpartName';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { CancelMeetingButton } from './CancelMeetingButton';
+import { MeetingFact } from './MeetingFact';
 import { useCalendarEntry } from './useCalendarEntry';
 import { useMeetingText } from './useMeetingText';
 import { useTimeRange } from './useTimeRange';
@@ -51,21 +51,20 @@ function UpcomingMeetingCard({ meeting }: { meeting: ConfirmedMeeting }): ReactE
           <Icon name="chevron-forward" size={18} color="muted" />
         </Row>
       </Touchable>
-      <Column gap="xs">
-        <Text variant="caption" color="muted">
-          {describeMeeting(meeting)}
-        </Text>
+      <Column gap="sm">
+        <MeetingFact icon="cafe-outline" text={describeMeeting(meeting)} />
         {recruiterName !== '' && (
-          <Text variant="caption" color="muted">
-            {t('meetings.host', { name: recruiterName })}
-          </Text>
+          <MeetingFact icon="person-outline" text={t('meetings.host', { name: recruiterName })} />
         )}
-        <LinkedText variant="caption" color={meeting.isOnline ? 'accent' : 'muted'} text={meeting.location} />
+        <MeetingFact
+          icon={meeting.isOnline ? 'videocam-outline' : 'location-outline'}
+          text={meeting.location}
+        />
       </Column>
-      <Row gap="md" justify="space-between" isWrapping>
+      <Column gap="sm">
         <AddToCalendarButton entry={calendarEntry} />
         <CancelMeetingButton key={meeting.id} meeting={meeting} />
-      </Row>
+      </Column>
     </Card>
   );
 }

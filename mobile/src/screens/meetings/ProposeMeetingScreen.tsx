@@ -79,6 +79,7 @@ export function ProposeMeetingScreen({ route }: ScreenProps<'ProposeMeeting'>): 
       }
     >
       <KindField control={control} />
+      <ProposedTimesField control={control} />
       <FormSelectField
         control={control}
         name="durationMinutes"
@@ -89,7 +90,6 @@ export function ProposeMeetingScreen({ route }: ScreenProps<'ProposeMeeting'>): 
         }))}
       />
       <LocationFields control={control} characterLimit={MAX_MEETING_LOCATION_LENGTH} />
-      <ProposedTimesField control={control} />
     </Screen>
   );
 }

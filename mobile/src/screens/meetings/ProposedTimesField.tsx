@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
 import { useValidationMessage } from '../../i18n/useValidationMessage';
 import { DateTimeField } from './DateTimeField';
 
@@ -22,10 +21,10 @@ export function ProposedTimesField({ control }: { control: Control<MeetingPropos
   }
 
   return (
-    <Section title={t('meetings.propose.times')}>
-      <Text variant="caption" color="muted">
-        {t('meetings.propose.timesHint', { limit: MAX_PROPOSED_TIME_COUNT })}
-      </Text>
+    <Section
+      title={t('meetings.propose.times')}
+      description={t('meetings.propose.timesHint', { limit: MAX_PROPOSED_TIME_COUNT })}
+    >
       {times.map((time, index) => (
         <DateTimeField
           key={index}
