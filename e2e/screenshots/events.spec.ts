@@ -72,6 +72,9 @@ test("a recruiter's events", async ({ openApp, t }) => {
   await captureScreen(page, 'events-manage');
 
   await eventCard.click();
+  await expect(page.getByRole('button', { name: t('events.cancel.action') })).toBeVisible();
+  await captureScreen(page, 'events-detail-recruiter');
+
   await page.getByText('Sora Aoki').filter({ visible: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'events-attendees');
 

@@ -31,10 +31,9 @@ export function EventCard({ event, isReserved, children }: EventCardProps): Reac
         <Column isFlexible gap="sm">
           <Column>
             <Text weight="bold">{event.title}</Text>
-            <Text
-              variant="caption"
-              color="muted"
-            >{`${formatAs(event.startsAt, 'date')} · ${timeRange}`}</Text>
+            <Text variant="caption" color="muted">
+              {formatAs(event.startsAt, 'shortDate')} · {timeRange}
+            </Text>
           </Column>
           {children}
           <EventTags event={event} isReserved={isReserved} />

@@ -37,7 +37,7 @@ export function EventLocationRow({ event }: { event: CompanyEvent }): ReactEleme
     <Row gap="md" style={styles.row}>
       <IconTile icon={icon} />
       <Column isFlexible>
-        <LinkedText selectable weight="medium" color={event.isOnline ? 'accent' : 'text'} text={location} />
+        <LinkedText selectable weight="medium" text={location} />
         <Text variant="caption" color="muted">
           {label}
         </Text>

@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useCompany } from '../../data/companies/useCompany';
@@ -48,7 +49,9 @@ export function EventOverview({ event, isReserved, isLinkShown }: EventOverviewP
       <Card isPadded={false} variant="surface">
         <StoredCompanyCover companyId={companyId} coverKey={coverKey} height={COVER_HEIGHT} />
       </Card>
-      <EventTags event={event} isReserved={isReserved} />
+      <EventTags event={event} isReserved={isReserved}>
+        <Tag tone="offer" icon="sparkles" label={t('events.exclusive')} />
+      </EventTags>
       <Text variant="title" role="heading">
         {event.title}
       </Text>
@@ -73,11 +76,7 @@ export function EventOverview({ event, isReserved, isLinkShown }: EventOverviewP
         ) : (
           <EventLocationRow event={event} />
         )}
-        <ListRow
-          icon="people-outline"
-          title={t('events.seatsTaken', { reservationCount, capacity })}
-          subtitle={t('events.exclusive')}
-        />
+        <ListRow icon="people-outline" title={t('events.seatsTaken', { reservationCount, capacity })} />
       </ListGroup>
       {!!event.description && (
         <Section title={t('events.about')}>

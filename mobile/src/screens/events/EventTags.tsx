@@ -1,5 +1,5 @@
 import { type CompanyEvent, countOpenSeats, getEventStatus } from '@engawa/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
@@ -25,12 +25,17 @@ function StatusTag({ event, isReserved = false }: EventTagsProps): ReactElement 
   );
 }
 
-export function EventTags({ event, isReserved }: EventTagsProps): ReactElement {
+export function EventTags({
+  event,
+  isReserved,
+  children,
+}: EventTagsProps & { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="sm" isWrapping>
       <Tag tone="accent" label={t(event.isOnline ? 'events.online' : 'events.inPerson')} />
       <StatusTag event={event} isReserved={isReserved} />
+      {children}
     </Row>
   );
 }

@@ -2,12 +2,11 @@ import { type CompanyEvent, type EventReservation, isEventUpcoming } from '@enga
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ListRow } from '../../components/ListRow';
 import { PagedList, type PagedListState } from '../../components/PagedList';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -35,22 +34,20 @@ function EventActions({ event }: { event: CompanyEvent }): ReactElement {
   }
 
   return (
-    <Row gap="sm" align="stretch">
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t('events.cancel.action')}
         isLoading={cancelEvent.isPending}
         isDisabled={!isOnline}
         onPress={() => void confirmCancellation()}
-        style={styles.action}
       />
       <Button
         label={t('common.edit')}
         isDisabled={!isOnline}
         onPress={() => navigation.navigate('EditEvent', { eventId: event.id })}
-        style={styles.action}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -74,7 +71,7 @@ export function RecruiterEventDetail({ event, attendees }: RecruiterEventDetailP
         header={
           <>
             <EventOverview event={event} isLinkShown />
-            <Section title={t('events.attendees.title')}>{null}</Section>
+            <Section title={t('events.attendees.title')} />
           </>
         }
         keyExtractor={(reservation) => reservation.id}
@@ -92,5 +89,3 @@ export function RecruiterEventDetail({ event, attendees }: RecruiterEventDetailP
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ action: { flex: 1 } });
