@@ -71,7 +71,7 @@ describe('bookmarks', () => {
     await renderApp({ userId, url: 'engawa://bookmarks' });
     await openPostingBookmarks();
     await screen.findByText(/100 of 100/);
-    await openUrl(`engawa://postings/${postingId}`);
+    openUrl(`engawa://postings/${postingId}`);
 
     await pressButton('Bookmark Data sprint');
 
