@@ -24,7 +24,7 @@ export const common: typeof english = {
   characterCount: '{{characterCount, number}} / {{limit, number}}',
   charactersOver: '{{excessCount, number}}字オーバー',
   stepProgress: 'ステップ {{currentStep}} / {{stepCount}}',
-  offlineBanner: 'オフラインです。保存済みの内容を表示中',
+  offlineBanner: 'オフライン：保存済みの内容を表示中',
   storageFull:
     '端末の空き容量が不足しています。アプリを閉じると、下書きと未送信のメッセージが失われます。空き容量を増やしてから「再試行」をタップしてください。',
   goBack: '前の画面に戻る',
