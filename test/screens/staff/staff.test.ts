@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { Share } from 'react-native';
 import { backendContext } from '../../support/backendContext';
 import { createCompany, createRecruiter } from '../../support/creators';
@@ -27,6 +28,20 @@ it('shares a new invite code', async () => {
   await waitFor(() =>
     expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/enter \w{4}-\w{4}-\w{4}/) }),
   );
+});
+
+it('shows the rest of a long staff list on request', async () => {
+  const { id: companyId } = await createCompany(backendContext);
+  const [viewer] = await Promise.all(
+    range(10, 27).map((index) =>
+      createRecruiter(backendContext, { companyId, displayName: `Staff ${index}` }),
+    ),
+  );
+  await renderApp({ userId: viewer!.id, url: 'engawa://staff' });
+
+  await pressButton('Show more staff');
+
+  expect(await screen.findByText('Staff 26')).toBeOnTheScreen();
 });
 
 it('removes a colleague after a confirmation', async () => {

@@ -45,7 +45,7 @@ function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
       {thread && recentPage ? (
         <Conversation thread={thread} recentPage={recentPage} readStates={readStates} />
       ) : (
-        <View style={styles.placeholder}>
+        <View style={[styles.placeholder, !error && styles.skeleton]}>
           {error ? <ErrorState error={error} onRetry={retryLoading} /> : <Skeleton shape="bubbles" />}
         </View>
       )}
@@ -59,4 +59,8 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   return <ThreadScreen key={threadId} threadId={threadId} />;
 }
 
-const styles = StyleSheet.create({ placeholder: { padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  placeholder: { padding: SPACING.lg },
+  // At the bottom, where the messages appear.
+  skeleton: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+});
