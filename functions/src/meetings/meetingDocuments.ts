@@ -51,13 +51,7 @@ export function listRecruiterMeetings(
   return listDocuments(query, meetingSchema, transaction);
 }
 
-/** Writes `meeting`, and the message from `sender` that reports its status in the pair's thread. */
-export function saveMeetingChange(
-  { firestore }: ServerContext,
-  transaction: Transaction,
-  meeting: Meeting,
-  sender: { id: string; role: Role },
-): void {
+export function saveMeeting({ firestore }: ServerContext, transaction: Transaction, meeting: Meeting): void {
   const { id, ...fields } = meeting;
   const startsAt = toOptionalDate(meeting.startsAt);
   transaction.set(firestore.doc(`meetings/${id}`), {
@@ -67,16 +61,26 @@ export function saveMeetingChange(
     endsAt: new Date(meeting.endsAt),
     createdAt: new Date(meeting.createdAt),
   });
+}
+
+/** Writes `meeting`, and the message from `sender` that reports its status in the pair's thread. */
+export function saveMeetingChange(
+  context: ServerContext,
+  transaction: Transaction,
+  meeting: Meeting,
+  sender: { id: string; role: Role },
+): void {
+  saveMeeting(context, transaction, meeting);
 
   const threadId = buildThreadId(meeting.companyId, meeting.studentId);
-  transaction.create(firestore.collection(`threads/${threadId}/messages`).doc(), {
+  transaction.create(context.firestore.collection(`threads/${threadId}/messages`).doc(), {
     senderId: sender.id,
     senderRole: sender.role,
     body: '',
     imageKey: null,
     sentAt: FieldValue.serverTimestamp(),
     meetingEvent: {
-      meetingId: id,
+      meetingId: meeting.id,
       status: meeting.status,
       proposedTimeCount: meeting.proposedTimes.length,
       startsAt: meeting.startsAt,

@@ -8,13 +8,14 @@ import {
   pairSchema,
   threadSchema,
 } from '@engawa/core';
-import { uniq } from 'es-toolkit';
+import { isEqual, uniq } from 'es-toolkit';
 import type { CallableHandler } from '../runtime/createCallable';
 import { findDocument, requireDocument } from '../runtime/documents';
 import { requireRecruiter } from '../runtime/requireCaller';
 import { findRecruiterProfile } from '../staff/recruiterCopies';
-import { listRecruiterMeetings, saveMeetingChange } from './meetingDocuments';
+import { assertProposed, listRecruiterMeetings, saveMeeting, saveMeetingChange } from './meetingDocuments';
 
+/** A form that is corrected after a lost response repeats its `meetingId`, and replaces the stored proposal. */
 export const proposeMeeting: CallableHandler<'proposeMeeting'> = async (context, caller, request) => {
   const { firestore } = context;
   const { meetingId, studentId, ...proposal } = request;
@@ -28,9 +29,13 @@ export const proposeMeeting: CallableHandler<'proposeMeeting'> = async (context,
       meetingSchema,
       transaction,
     );
-    if (existingMeeting?.recruiterId === recruiter.id) return;
-    if (existingMeeting)
-      throw new DomainError('forbidden', `meeting ${meetingId} belongs to another recruiter`);
+    if (existingMeeting) {
+      if (existingMeeting.recruiterId !== recruiter.id || existingMeeting.studentId !== studentId) {
+        throw new DomainError('forbidden', `meeting ${meetingId} belongs to another recruiter or student`);
+      }
+      if (isEqual(existingMeeting, { ...existingMeeting, ...proposal, proposedTimes })) return;
+      assertProposed(existingMeeting);
+    }
 
     const thread = await requireDocument(firestore.doc(`threads/${threadId}`), threadSchema, transaction);
     if (!thread.isOpen) throw new DomainError('thread_closed', `thread ${threadId} is closed`);
@@ -59,7 +64,8 @@ export const proposeMeeting: CallableHandler<'proposeMeeting'> = async (context,
       closureReason: null,
       createdAt: nowMs,
     };
-    saveMeetingChange(context, transaction, meeting, { id: recruiter.id, role: 'recruiter' });
+    if (existingMeeting) saveMeeting(context, transaction, meeting);
+    else saveMeetingChange(context, transaction, meeting, { id: recruiter.id, role: 'recruiter' });
   });
   return {};
 };

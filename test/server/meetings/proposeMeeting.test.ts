@@ -30,6 +30,28 @@ describe('proposeMeeting', () => {
     expect(await listEventMessages(thread.id, 'proposed')).toMatchObject([{ senderId: recruiter.id }]);
   });
 
+  it('stores a correction that repeats the meetingId, without a second message', async () => {
+    const { thread, student, recruiter } = await createChat(context);
+    const proposal = buildProposal(student.id);
+    const correction = { location: 'https://meet.example/corrected', proposedTimes: [parseTime('17:00')] };
+    await proposeMeeting(context, buildCaller(recruiter.id), proposal);
+
+    await proposeMeeting(context, buildCaller(recruiter.id), { ...proposal, ...correction });
+
+    expect(await readMeeting(proposal.meetingId)).toMatchObject(correction);
+    expect(await listEventMessages(thread.id, 'proposed')).toHaveLength(1);
+  });
+
+  it('rejects a correction to a confirmed meeting', async () => {
+    const chat = await createChat(context);
+    const { id } = await createMeeting(context, chat, { proposedTimes: [], startsAt: parseTime('18:00') });
+    const correction = { ...buildProposal(chat.student.id), meetingId: id };
+
+    await expect(proposeMeeting(context, buildCaller(chat.recruiter.id), correction)).rejects.toMatchObject({
+      reason: 'meeting_changed',
+    });
+  });
+
   it('rejects a time that has passed', async () => {
     const { student, recruiter } = await createChat(context);
     const proposal = buildProposal(student.id, { proposedTimes: [context.getNow().getTime()] });
