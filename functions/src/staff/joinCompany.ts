@@ -1,4 +1,4 @@
-import { companySchema, DomainError, inviteSchema, type recruiterSchema } from '@engawa/core';
+import { companySchema, DomainError, inviteSchema, type recruiterSchema, userSchema } from '@engawa/core';
 import { millisecondsInHour } from 'date-fns/constants';
 import { assignRoleClaim } from '../auth/assignRoleClaim';
 import { consumeRateLimit, type RateLimit } from '../runtime/consumeRateLimit';
@@ -25,6 +25,11 @@ export const joinCompany: CallableHandler<'joinCompany'> = async (
   await firestore.runTransaction(async (transaction) => {
     const inviteReference = firestore.doc(`invites/${inviteCode}`);
     const invite = await findDocument(inviteReference, inviteSchema, transaction);
+    if (invite === null) {
+      // A member's request repeats the one that consumed the invite, whose response was lost.
+      const member = await requireDocument(firestore.doc(`users/${userId}`), userSchema, transaction);
+      if (member.companyId !== null) return;
+    }
     if (invite === null || invite.expiresAt <= context.getNow().getTime()) {
       throw new DomainError('invite_invalid', 'inviteCode is unknown, used or expired');
     }

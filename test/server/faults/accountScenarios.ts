@@ -82,7 +82,6 @@ export const ACCOUNT_SCENARIOS = {
       input: { inviteCode: (await createInviteFixture()).inviteCode, displayName: 'Mio Tani', title: 'HR' },
     }),
     effects: ['create recruiters', 'delete invites', 'update users'],
-    repeatRefusal: 'invite_invalid',
   },
   createInvite: {
     setUp: async () => ({ callerId: (await createStaff()).adminId, input: { requestId: 'request' } }),
