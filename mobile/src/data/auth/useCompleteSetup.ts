@@ -6,13 +6,15 @@ import { type Action, useAction } from '../useAction';
 
 export function useCompleteSetup(userId: string): Action<ProfileSetup> {
   const { backend } = useServices();
-  return useAction((setup: ProfileSetup) =>
-    commitWrite(backend, (transaction) =>
-      transaction.update(doc(backend.firestore, 'studentProfiles', userId), {
-        ...setup,
-        isSetupComplete: true,
-        updatedAt: serverTimestamp(),
-      }),
-    ),
+  return useAction(
+    (setup: ProfileSetup) =>
+      commitWrite(backend, (transaction) =>
+        transaction.update(doc(backend.firestore, 'studentProfiles', userId), {
+          ...setup,
+          isSetupComplete: true,
+          updatedAt: serverTimestamp(),
+        }),
+      ),
+    { showsErrorInline: true },
   );
 }

@@ -10,6 +10,7 @@ import { useCallable } from '../../data/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/rootParams';
 import { requestConfirmation, showSuccess } from '../../stores/feedbackStore';
+import { ActionError } from '../auth/ActionError';
 import { DeletionSummary } from './DeletionSummary';
 
 /** `SessionProvider` ends the login on every device when it sees `deletedAt`. */
@@ -20,6 +21,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const companyEffect = previewQuery.data?.companyEffect;
   const closesCompany = companyEffect === 'closes_company';
   const deleteAccount = useCallable('deleteAccount', {
+    // After a lost response the listener still ends the login, and a snackbar would outlive this screen.
+    showsErrorInline: true,
     onSuccess: () => showSuccess(t('account.deletion.done')),
     onError: (error) => {
       if (['conflict', 'last_admin'].includes(getErrorReason(error))) void previewQuery.refetch();
@@ -41,13 +44,16 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       title={t('account.deletion.title')}
       footer={
         (companyEffect === 'none' || closesCompany) && (
-          <Button
-            variant="danger"
-            label={t(closesCompany ? 'account.deletion.closeAndDelete' : 'account.deletion.action')}
-            onPress={() => void confirmDeletion()}
-            isLoading={deleteAccount.isPending}
-            isDisabled={!isOnline}
-          />
+          <>
+            <ActionError error={deleteAccount.error} onRetry={() => deleteAccount.run({ closesCompany })} />
+            <Button
+              variant="danger"
+              label={t(closesCompany ? 'account.deletion.closeAndDelete' : 'account.deletion.action')}
+              onPress={() => void confirmDeletion()}
+              isLoading={deleteAccount.isPending}
+              isDisabled={!isOnline}
+            />
+          </>
         )
       }
     >

@@ -15,6 +15,7 @@ import { useCompleteSetup } from '../../data/auth/useCompleteSetup';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCatalog } from '../../i18n/useCatalog';
 import { SPACING } from '../../theme/tokens';
+import { ActionError } from './ActionError';
 import { AuthStep } from './AuthStep';
 import { LogOutButton } from './LogOutButton';
 
@@ -48,12 +49,15 @@ export function ProfileSetupStep({ userId }: { userId: string }): ReactElement {
       scrollViewRef={scrollViewRef}
       headerRight={<LogOutButton />}
       footer={
-        <Button
-          label={t('auth.setup.finish')}
-          onPress={handleSubmit}
-          isLoading={completeSetup.isPending}
-          isDisabled={!isOnline}
-        />
+        <>
+          <ActionError error={completeSetup.error} onRetry={handleSubmit} />
+          <Button
+            label={t('auth.setup.finish')}
+            onPress={handleSubmit}
+            isLoading={completeSetup.isPending}
+            isDisabled={!isOnline}
+          />
+        </>
       }
     >
       <FormTextField

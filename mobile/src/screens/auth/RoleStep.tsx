@@ -8,6 +8,7 @@ import { useCallable } from '../../data/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStepBack } from '../../hooks/useStepBack';
 import { JoinCompanyStep } from '../staff/JoinCompanyStep';
+import { ActionError } from './ActionError';
 import { AuthStep } from './AuthStep';
 import { LogOutButton } from './LogOutButton';
 
@@ -18,7 +19,7 @@ export function RoleStep(): ReactElement {
   const isOnline = useIsOnline();
   const [selectedRole, setSelectedRole] = useState<Role>('student');
   const [isJoiningCompany, setIsJoiningCompany] = useState(false);
-  const chooseStudentRole = useCallable('chooseStudentRole');
+  const chooseStudentRole = useCallable('chooseStudentRole', { showsErrorInline: true });
   useStepBack(isJoiningCompany, () => setIsJoiningCompany(false));
 
   function handleContinue(): void {
@@ -34,12 +35,15 @@ export function RoleStep(): ReactElement {
       message={t('auth.role.message')}
       headerRight={<LogOutButton />}
       footer={
-        <Button
-          label={t('common.next')}
-          onPress={handleContinue}
-          isLoading={chooseStudentRole.isPending}
-          isDisabled={!isOnline}
-        />
+        <>
+          <ActionError error={chooseStudentRole.error} onRetry={handleContinue} />
+          <Button
+            label={t('common.next')}
+            onPress={handleContinue}
+            isLoading={chooseStudentRole.isPending}
+            isDisabled={!isOnline}
+          />
+        </>
       }
     >
       <Column role="radiogroup" aria-label={t('auth.role.title')} gap="md">
