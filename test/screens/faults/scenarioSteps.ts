@@ -14,6 +14,10 @@ export interface WriteScenario {
   fieldLabel?: string;
   /** For a form that shows its error inline, instead of in a snackbar with Retry. */
   retryLabel?: string;
+  /** The query matches one document before the write, and none after it. */
+  removesMatch?: boolean;
+  /** The session's listener replaces the screen when the write commits, so a lost response needs no Retry. */
+  changesSession?: boolean;
   successText: string | RegExp;
 }
 
