@@ -1,3 +1,4 @@
+import { DUPLICATION_SCENARIOS } from './duplicationScenarios';
 import { IDENTITY_SCENARIOS } from './identityScenarios';
 import { MEDIA_SCENARIOS } from './mediaScenarios';
 import { REMOVAL_SCENARIOS } from './removalScenarios';
@@ -10,7 +11,13 @@ jest.mock('firebase/firestore', () => ({
 }));
 
 it.each(
-  Object.entries({ ...STATUS_SCENARIOS, ...IDENTITY_SCENARIOS, ...REMOVAL_SCENARIOS, ...MEDIA_SCENARIOS }),
+  Object.entries({
+    ...STATUS_SCENARIOS,
+    ...IDENTITY_SCENARIOS,
+    ...REMOVAL_SCENARIOS,
+    ...MEDIA_SCENARIOS,
+    ...DUPLICATION_SCENARIOS,
+  }),
 )('stores %s once when the network drops during, before and after the request', (_name, scenario) =>
   expectOneWriteAfterFaults(scenario),
 );
