@@ -16,6 +16,7 @@ function buildMeeting(status: Meeting['status']) {
     studentName: 'Hana Sato',
     studentPhotoKey: null,
     recruiterId: 'recruiter',
+    recruiterName: 'Ken Mori',
     kind: 'casual',
     isOnline: false,
     location: 'Office',
