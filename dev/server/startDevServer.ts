@@ -39,6 +39,11 @@ function createApp(config: BackendConfig): Hono {
       const { html } = await context.req.json<{ html: string }>();
       return context.body(await printPdf(html, baseUrl), 200, { 'content-type': 'application/pdf' });
     })
+    .use('/_expo/static/*', (context, next) => {
+      // These file names contain a hash of their content.
+      context.header('cache-control', 'max-age=31536000, immutable');
+      return next();
+    })
     .get('*', (context, next) => {
       // The browser tests' build of the app, in which every page is index.html.
       const filePath = path.extname(context.req.path) ? undefined : 'index.html';
